@@ -1,0 +1,166 @@
+import { z } from 'zod';
+import { endpoint } from '../endpoint';
+import { checksum, id, instant, userText, wallClock } from '../fields';
+import { selection } from './filter';
+
+export const dateSource = z.enum(['edit', 'sidecar', 'capture', 'fileName', 'fileTime']);
+export type DateSource = z.infer<typeof dateSource>;
+
+export const face = z.object({
+    id,
+    assetId: id,
+    personId: id.nullable(),
+    personName: z.string().nullable(),
+    boxX: z.number(),
+    boxY: z.number(),
+    boxW: z.number(),
+    boxH: z.number(),
+});
+export type Face = z.infer<typeof face>;
+
+export const asset = z.object({
+    id,
+    ownerId: id,
+    type: z.enum(['image', 'video']),
+    mimeType: z.string(),
+    checksum: z.string(),
+    byteSize: z.number(),
+    deviceAssetId: z.string().nullable(),
+    originalFileName: z.string(),
+    takenAt: wallClock,
+    timezone: z.string().nullable(),
+    dateSource,
+    width: z.int(),
+    height: z.int(),
+    durationSec: z.number().nullable(),
+    latitude: z.number().nullable(),
+    longitude: z.number().nullable(),
+    city: z.string().nullable(),
+    region: z.string().nullable(),
+    country: z.string().nullable(),
+    make: z.string().nullable(),
+    model: z.string().nullable(),
+    description: z.string(),
+    isFavorite: z.boolean(),
+    isScreenshot: z.boolean(),
+    /** A Live Photo or motion photo: its `playback` file is the moving part. */
+    isLive: z.boolean(),
+    /** Why the file cannot be drawn, when it cannot. */
+    problem: z.string().nullable(),
+    deletedAt: instant.nullable(),
+    faces: z.array(face),
+});
+export type Asset = z.infer<typeof asset>;
+
+/** The files of an asset, at `/api/assets/:id/<file>`. `playback` is video that any client plays. */
+export type AssetFile = 'thumbnail' | 'preview' | 'original' | 'playback';
+
+export const assetPath = (assetId: string, file: AssetFile): string =>
+    `/api/assets/${assetId}/${file}`;
+
+const description = userText(10_000);
+
+/** What an XMP or Google Takeout file says about the photo beside it. */
+export const sidecar = z.object({
+    takenAt: wallClock.optional(),
+    utcOffsetMinutes: z.int().min(-1080).max(1080).optional(),
+    /** For a sidecar that knows only the moment, as Takeout's does. */
+    takenAtUtc: instant.optional(),
+    latitude: z.number().min(-90).max(90).optional(),
+    longitude: z.number().min(-180).max(180).optional(),
+    description: description.optional(),
+    isFavorite: z.boolean().optional(),
+});
+export type Sidecar = z.infer<typeof sidecar>;
+
+/** What is sent with a file's bytes: the query of `POST /api/assets`, or tus metadata. */
+export const uploadDetails = z.object({
+    fileName: userText(1024).min(1),
+    /** With the device's offset. An unescaped `+` arrives as a space. */
+    fileCreatedAt: z
+        .string()
+        .transform((text) => text.replace(/ (?=\d\d:\d\d$)/, '+'))
+        .pipe(instant)
+        .optional(),
+    deviceAssetId: userText(1024).optional(),
+    /** When given, the upload is refused unless the bytes that arrive have this SHA-1. */
+    checksum: checksum.optional(),
+});
+export type UploadDetails = z.infer<typeof uploadDetails>;
+
+export const uploaded = z.object({ id });
+
+const changed = z.object({ ids: z.array(id) });
+
+export const assetEndpoints = {
+    check: endpoint('POST /api/assets/check', {
+        summary: 'Tell which checksums need no upload',
+        input: z.object({ checksums: z.array(checksum).max(10_000) }),
+        output: z.object({
+            held: z.array(z.string()),
+            /** The part of `held` that is in the library, with the asset of each. */
+            assets: z.record(z.string(), id),
+            /** The rest of `held`: trashed or purged, so backup must not send it again. */
+            deleted: z.array(z.string()),
+        }),
+    }),
+    get: endpoint('GET /api/assets/:id', {
+        summary: 'Describe an asset',
+        input: z.object({ id }),
+        output: asset,
+    }),
+    edit: endpoint('PATCH /api/assets/:id', {
+        summary: 'Edit one of your assets',
+        input: z.object({
+            id,
+            takenAt: wallClock.optional(),
+            description: description.optional(),
+            isFavorite: z.boolean().optional(),
+        }),
+        output: asset,
+    }),
+    attachSidecar: endpoint('PUT /api/assets/:id/sidecar', {
+        summary: "Apply a sidecar's facts to one of your assets. Your own edits win",
+        input: sidecar.extend({ id }),
+    }),
+    trash: endpoint('DELETE /api/assets/:id', {
+        summary: 'Move one of your assets to the trash',
+        input: z.object({ id }),
+    }),
+    editMany: endpoint('PATCH /api/assets', {
+        summary: 'Edit your assets within a selection. Answers those that changed',
+        input: z.object({
+            selection,
+            isFavorite: z.boolean().optional(),
+            takenAt: wallClock.optional(),
+            /** Moves each date by this much, as for a camera whose clock was wrong. */
+            shiftSeconds: z.int().min(-1e10).max(1e10).optional(),
+        }),
+        output: changed,
+    }),
+    trashMany: endpoint('POST /api/assets/trash', {
+        summary: 'Move your assets within a selection to the trash',
+        input: z.object({ selection }),
+        output: changed,
+    }),
+    restoreMany: endpoint('POST /api/assets/restore', {
+        summary: 'Take your assets within a selection out of the trash',
+        input: z.object({ selection }),
+        output: changed,
+    }),
+    purgeMany: endpoint('POST /api/assets/purge', {
+        summary: 'Delete your trashed assets within a selection for good',
+        input: z.object({ selection }),
+        output: changed,
+    }),
+    prepareDownload: endpoint('POST /api/downloads', {
+        summary: 'Get a path that serves the originals of a selection as one zip, for an hour',
+        status: 201,
+        input: z.object({ selection }),
+        output: z.object({ path: z.string(), count: z.int(), byteSize: z.number() }),
+    }),
+    progress: endpoint('GET /api/assets/progress', {
+        summary: 'Tell how many of your uploads are not yet in Timeline',
+        output: z.object({ processing: z.int() }),
+    }),
+};

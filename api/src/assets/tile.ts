@@ -1,0 +1,67 @@
+import { z } from 'zod';
+
+/** The bits of a tile's `flags`. */
+export const TileFlag = {
+    video: 1,
+    favorite: 2,
+    screenshot: 4,
+    live: 8,
+    /** The file is kept but cannot be drawn, so it has no thumbnail. */
+    undrawable: 16,
+    /** Someone else owns it. */
+    shared: 32,
+} as const;
+
+/** All that a grid needs of an asset. */
+export const tile = z.object({
+    id: z.string(),
+    /** The local wall clock in milliseconds: see `wall-clock.ts`. */
+    takenAtMs: z.number(),
+    flags: z.int(),
+    /** The placeholder, 0xRRGGBB. */
+    color: z.int(),
+    /** Upright width over height, to two decimals. */
+    ratio: z.number(),
+    durationSec: z.number().nullable(),
+    city: z.string().nullable(),
+});
+export type Tile = z.infer<typeof tile>;
+
+/** Tiles as parallel arrays, which are smaller and quicker to parse than objects. */
+export const tileColumns = z.object({
+    id: z.array(tile.shape.id),
+    takenAtMs: z.array(tile.shape.takenAtMs),
+    flags: z.array(tile.shape.flags),
+    color: z.array(tile.shape.color),
+    ratio: z.array(tile.shape.ratio),
+    durationSec: z.array(tile.shape.durationSec),
+    city: z.array(tile.shape.city),
+});
+export type TileColumns = z.infer<typeof tileColumns>;
+
+export const toTileColumns = (tiles: Tile[]): TileColumns => ({
+    id: tiles.map((each) => each.id),
+    takenAtMs: tiles.map((each) => each.takenAtMs),
+    flags: tiles.map((each) => each.flags),
+    color: tiles.map((each) => each.color),
+    ratio: tiles.map((each) => each.ratio),
+    durationSec: tiles.map((each) => each.durationSec),
+    city: tiles.map((each) => each.city),
+});
+
+export const fromTileColumns = (columns: TileColumns): Tile[] =>
+    columns.id.map((id, row) => ({
+        id,
+        takenAtMs: columns.takenAtMs[row] ?? 0,
+        flags: columns.flags[row] ?? 0,
+        color: columns.color[row] ?? 0,
+        ratio: columns.ratio[row] ?? 1,
+        durationSec: columns.durationSec[row] ?? null,
+        city: columns.city[row] ?? null,
+    }));
+
+/** The order of every dated list: newest first, and by id within one moment. */
+export const newestFirst = (
+    a: Pick<Tile, 'id' | 'takenAtMs'>,
+    b: Pick<Tile, 'id' | 'takenAtMs'>
+): number => b.takenAtMs - a.takenAtMs || (a.id < b.id ? 1 : a.id > b.id ? -1 : 0);

@@ -1,0 +1,134 @@
+import axios, { type AxiosInstance, type CreateAxiosDefaults } from 'axios';
+import type { UploadDetails } from './assets/endpoints';
+import { type CallOptions, type Calls, type Endpoint, pathFields, sendsBody } from './endpoint';
+import { type Endpoints, endpoints } from './endpoints';
+import { ApiError, errorBody, quotaReached, timedOut, unreachable } from './errors';
+
+const TIMEOUT_MS = 15_000;
+
+export interface UploadOptions extends CallOptions {
+    onProgress?(sentBytes: number): void;
+}
+
+/** A Blob in browsers, or a stream or bytes in Node. Phones upload from disk, outside axios. */
+export type UploadBody = Blob | Uint8Array | AsyncIterable<Uint8Array>;
+
+export type JsonCalls = { [Group in keyof Endpoints]: Calls<Endpoints[Group]> };
+
+export interface Client extends JsonCalls {
+    upload(
+        body: UploadBody,
+        details: UploadDetails,
+        options?: UploadOptions
+    ): Promise<{ id: string; isNew: boolean }>;
+}
+
+export interface ClientOptions {
+    /** Asked at each call, so that one client outlives a change of server or session. */
+    baseUrl(): string;
+    token(): string | null | undefined;
+    /** The server no longer accepts the session. */
+    onSignedOut?(): void;
+    /** After each call: whether the server answered at all. */
+    onReachability?(isReachable: boolean): void;
+    axios?: CreateAxiosDefaults;
+}
+
+/** Makes one function of every endpoint. */
+export function bindEndpoints(
+    bind: (
+        endpoint: Endpoint,
+        group: string,
+        name: string
+    ) => (input?: Record<string, unknown>, options?: CallOptions) => Promise<unknown>
+): JsonCalls {
+    const bindGroup = (group: string, members: Record<string, Endpoint>) =>
+        Object.fromEntries(
+            Object.entries(members).map(([name, member]) => [name, bind(member, group, name)])
+        );
+    return Object.fromEntries(
+        Object.entries(endpoints).map(([group, members]) => [group, bindGroup(group, members)])
+    ) as unknown as JsonCalls;
+}
+
+/** Reads a refusal, which may come from a proxy in front of the server. */
+export function refusal(status: number, body: unknown): ApiError {
+    const parsed = errorBody.safeParse(body);
+    if (parsed.success) return new ApiError(status, parsed.data.code, parsed.data.message);
+    if (status === 413) return new ApiError(413, 'proxy_limit', quotaReached().message);
+    if (status >= 502 && status <= 504) return unreachable();
+    return new ApiError(status, 'unexpected', `The server answered with status ${status}`);
+}
+
+function queryString(fields: Record<string, unknown>): string {
+    return Object.entries(fields)
+        .filter(([, value]) => value !== undefined)
+        .map(([name, value]) => {
+            const text = typeof value === 'string' ? value : JSON.stringify(value);
+            return `${name}=${encodeURIComponent(text)}`;
+        })
+        .join('&');
+}
+
+function createHttp(options: ClientOptions): AxiosInstance {
+    const http = axios.create({
+        timeout: TIMEOUT_MS,
+        paramsSerializer: { serialize: queryString },
+        transitional: { clarifyTimeoutError: true },
+        ...options.axios,
+    });
+    http.interceptors.request.use((request) => {
+        request.baseURL = options.baseUrl();
+        const token = options.token();
+        if (token) request.headers.Authorization = `Bearer ${token}`;
+        return request;
+    });
+    http.interceptors.response.use(
+        (response) => {
+            options.onReachability?.(true);
+            return response;
+        },
+        (failure: unknown) => {
+            if (axios.isCancel(failure) || !axios.isAxiosError(failure)) throw failure;
+            if (failure.code === 'ETIMEDOUT') throw timedOut();
+            const { response } = failure;
+            const error = response?.status
+                ? refusal(response.status, response.data)
+                : unreachable();
+            options.onReachability?.(error.status !== 0);
+            if (error.code === 'signed_out') options.onSignedOut?.();
+            throw error;
+        }
+    );
+    return http;
+}
+
+export function createClient(options: ClientOptions): Client {
+    const http = createHttp(options);
+    return {
+        ...bindEndpoints(({ method, path }) => async (input, call) => {
+            const rest = { ...input };
+            let url = path;
+            for (const name of pathFields(path)) {
+                url = url.replace(`:${name}`, encodeURIComponent(String(rest[name])));
+                delete rest[name];
+            }
+            const payload = sendsBody(method) ? { data: rest } : { params: rest };
+            const response = await http.request({ method, url, signal: call?.signal, ...payload });
+            return response.status === 204 ? undefined : response.data;
+        }),
+        async upload(body, details, { signal, onProgress } = {}) {
+            const response = await http.post<{ id: string }>('/api/assets', body, {
+                params: details,
+                headers: { 'Content-Type': 'application/octet-stream' },
+                signal,
+                // A large video takes as long as it takes.
+                timeout: 0,
+                // Following redirects would keep the whole body in memory, to send it again.
+                maxRedirects: 0,
+                onUploadProgress: onProgress && (({ loaded }) => onProgress(loaded)),
+            });
+            return { id: response.data.id, isNew: response.status === 201 };
+        },
+    };
+}

@@ -1,0 +1,31 @@
+import { accountEndpoints } from './accounts/endpoints';
+import { adminEndpoints } from './admin/endpoints';
+import { albumEndpoints } from './albums/endpoints';
+import { assetEndpoints } from './assets/endpoints';
+import { linkEndpoints } from './links/endpoints';
+import { memoryEndpoints } from './memories/endpoints';
+import { peopleEndpoints } from './people/endpoints';
+import { placeEndpoints } from './places/endpoints';
+import { searchEndpoints } from './search/endpoints';
+import { sentenceEndpoints } from './sentences/endpoints';
+import { spaceEndpoints } from './spaces/endpoints';
+import { syncEndpoints } from './sync/endpoints';
+import { timelineEndpoints } from './timeline/endpoints';
+
+/** Every JSON call. The server's routes, the client, the fake and OpenAPI all come from this. */
+export const endpoints = {
+    accounts: accountEndpoints,
+    assets: assetEndpoints,
+    timeline: timelineEndpoints,
+    sync: syncEndpoints,
+    search: searchEndpoints,
+    sentences: sentenceEndpoints,
+    people: peopleEndpoints,
+    places: placeEndpoints,
+    memories: memoryEndpoints,
+    albums: albumEndpoints,
+    spaces: spaceEndpoints,
+    links: linkEndpoints,
+    admin: adminEndpoints,
+};
+export type Endpoints = typeof endpoints;

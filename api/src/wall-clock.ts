@@ -1,0 +1,40 @@
+/*
+ * A photo's date is its local wall clock, held as the epoch milliseconds at which a UTC clock shows
+ * the same. Only UTC methods ever touch it, so no machine's zone can move a photo to another day.
+ */
+
+export const DAY_MS = 86_400_000;
+
+export const wallClockMs = (wallClock: string): number => Date.parse(`${wallClock}Z`);
+
+export const wallClockText = (ms: number): string => new Date(ms).toISOString().slice(0, 19);
+
+/** `2024-03-05` */
+export const dayText = (ms: number): string => new Date(ms).toISOString().slice(0, 10);
+
+/** The wall clock at which a day such as `2024-03-05` begins. */
+export const dayStartMs = (day: string): number => Date.parse(day);
+
+/** 20240305 */
+export function dayNumber(ms: number): number {
+    const date = new Date(ms);
+    return date.getUTCFullYear() * 10_000 + (date.getUTCMonth() + 1) * 100 + date.getUTCDate();
+}
+
+export const dayTextToNumber = (day: string): number => Number(day.replaceAll('-', ''));
+
+export function dayNumberToText(day: number): string {
+    const digits = String(day).padStart(8, '0');
+    return `${digits.slice(0, 4)}-${digits.slice(4, 6)}-${digits.slice(6)}`;
+}
+
+/** What this device's own clock showed at a moment. */
+export const deviceWallClockMs = (moment: Date): number =>
+    moment.getTime() - moment.getTimezoneOffset() * 60_000;
+
+/** A moment with this device's offset, as `fileCreatedAt` wants it. */
+export function withDeviceOffset(moment: Date): string {
+    const minutes = -Math.round(moment.getTimezoneOffset());
+    const offset = new Date(Math.abs(minutes) * 60_000).toISOString().slice(11, 16);
+    return `${wallClockText(deviceWallClockMs(moment))}${minutes < 0 ? '-' : '+'}${offset}`;
+}

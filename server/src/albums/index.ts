@@ -1,0 +1,5 @@
+import type { Context, Feature } from '../platform/context';
+
+export function albums(_context: Context): Feature {
+    return {};
+}

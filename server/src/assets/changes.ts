@@ -1,0 +1,27 @@
+import { dayNumber } from '@gallery/api';
+import type { Updateable } from 'kysely';
+import { anyOf, type Transaction } from '../platform/database';
+import type { AssetTable } from '../platform/database/tables/assets';
+import { nextVersion } from '../platform/database/version';
+
+export type AssetChange = Omit<Updateable<AssetTable>, 'id' | 'ownerId' | 'version'>;
+
+/** The two date columns of a wall clock, which must always agree. */
+export const dated = (takenAt: number): { takenAt: number; day: number } => ({
+    takenAt,
+    day: dayNumber(takenAt),
+});
+
+/** The one way to change assets: it stamps them, so that phones and search indexes follow. */
+export async function changeAssets(
+    tx: Transaction,
+    ids: string[],
+    change: AssetChange
+): Promise<void> {
+    if (ids.length === 0) return;
+    await tx
+        .updateTable('assets')
+        .set({ ...change, version: await nextVersion(tx) })
+        .where('id', 'in', anyOf(ids))
+        .execute();
+}

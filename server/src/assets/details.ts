@@ -1,0 +1,34 @@
+import { type Asset, notFound, wallClockText } from '@gallery/api';
+import { mayOpen } from '../access';
+import type { Queries } from '../platform/database';
+
+export async function describeAsset(db: Queries, userId: string, id: string): Promise<Asset> {
+    const row = await db
+        .selectFrom('assets')
+        .select(['id', 'ownerId', 'type', 'mimeType', 'checksum', 'byteSize', 'deviceAssetId'])
+        .select(['originalFileName', 'takenAt', 'timezone', 'dateSource', 'width', 'height'])
+        .select(['durationSec', 'latitude', 'longitude', 'city', 'region', 'country', 'make'])
+        .select(['model', 'description', 'isFavorite', 'isScreenshot', 'isLive', 'problem'])
+        .select('deletedAt')
+        .where('id', '=', id)
+        .where(mayOpen(userId))
+        .executeTakeFirst();
+    if (!row) throw notFound('Photo');
+    const faces = await db
+        .selectFrom('faces')
+        .leftJoin('people', 'people.id', 'faces.personId')
+        .select(['faces.id', 'assetId', 'personId', 'people.name as personName'])
+        .select(['boxX', 'boxY', 'boxW', 'boxH'])
+        .where('assetId', '=', id)
+        .orderBy('boxX')
+        .execute();
+    return {
+        ...row,
+        takenAt: wallClockText(row.takenAt),
+        isFavorite: row.isFavorite === 1,
+        isScreenshot: row.isScreenshot === 1,
+        isLive: row.isLive === 1,
+        deletedAt: row.deletedAt === null ? null : new Date(row.deletedAt).toISOString(),
+        faces,
+    };
+}

@@ -1,0 +1,132 @@
+import { randomUUID } from 'node:crypto';
+import { extname } from 'node:path';
+import type { Readable } from 'node:stream';
+import { notFound, type ParsedSelection, wallClockText } from '@gallery/api';
+import sanitize from 'sanitize-filename';
+import { ZipFile } from 'yazl';
+import { z } from 'zod';
+import { mayOpen } from '../access';
+import type { Context } from '../platform/context';
+import { anyOf, type Queries } from '../platform/database';
+import type { App } from '../platform/http/app';
+import type { Storage } from '../platform/storage';
+import { resolveSelection } from '../timeline/selection';
+
+const LIFETIME_MS = 3_600_000;
+
+interface Original {
+    storageKey: string;
+    originalFileName: string;
+    byteSize: number;
+    takenAt: number;
+}
+
+/** Of the assets that the user may still open, with the video halves of their Live Photos. */
+function findOriginals(db: Queries, userId: string, ids: string[]): Promise<Original[]> {
+    const allowed = db.selectFrom('assets').where('id', 'in', anyOf(ids)).where(mayOpen(userId));
+    const columns = ['storageKey', 'originalFileName', 'byteSize', 'takenAt'] as const;
+    return allowed
+        .select(columns)
+        .unionAll(
+            db.selectFrom('assets').select(columns).where('companionOf', 'in', allowed.select('id'))
+        )
+        .orderBy('takenAt')
+        .execute();
+}
+
+/** Gives each file a safe name that no earlier one has, even where letter case is ignored. */
+export function distinctNames(): (wanted: string) => string {
+    const uses = new Map<string, number>();
+    return function name(wanted): string {
+        const safe = sanitize(wanted, { replacement: '_' }) || 'photo';
+        const count = uses.get(safe.toLowerCase()) ?? 0;
+        uses.set(safe.toLowerCase(), count + 1);
+        if (count === 0) return safe;
+        const extension = extname(safe).slice(0, 10);
+        // Short enough that the cut to 255 bytes can never take the number off again.
+        const stem = [...safe.slice(0, safe.length - extension.length)].slice(0, 50).join('');
+        return name(`${stem} (${count + 1})${extension}`);
+    };
+}
+
+/** Opens one original at a time, as the zip is read. */
+export function zipOriginals(storage: Storage, originals: Original[]): Readable {
+    const zip = new ZipFile();
+    const output = zip.outputStream as Readable;
+    const nameOf = distinctNames();
+    let current: Readable | undefined;
+    const fail = (error: Error): void => void output.destroy(error);
+    zip.on('error', fail);
+    output.on('close', () => current?.destroy());
+    for (const { storageKey, originalFileName, byteSize, takenAt } of originals) {
+        const options = {
+            compress: false,
+            size: byteSize,
+            mtime: new Date(wallClockText(takenAt)),
+        };
+        zip.addReadStreamLazy(nameOf(originalFileName), options, (deliver) => {
+            storage.stream(storageKey).then((stream) => {
+                current = stream.on('error', fail);
+                if (output.destroyed) stream.destroy();
+                else deliver(null, stream);
+            }, fail);
+        });
+    }
+    zip.end();
+    return output;
+}
+
+/** A browser saves only what it can GET, and a selection is too long for an address. */
+export async function prepareDownload(
+    { db }: Context,
+    userId: string,
+    selection: ParsedSelection
+): Promise<{ path: string; count: number; byteSize: number }> {
+    const ids = await resolveSelection(db.scan, userId, selection, mayOpen(userId));
+    const originals = await findOriginals(db.scan, userId, ids);
+    if (originals.length === 0) throw notFound('Photo');
+    const id = randomUUID();
+    await db.write(async (tx) => {
+        await tx.deleteFrom('downloads').where('expiresAt', '<', Date.now()).execute();
+        await tx
+            .insertInto('downloads')
+            .values({
+                id,
+                userId,
+                assetIds: JSON.stringify(ids),
+                expiresAt: Date.now() + LIFETIME_MS,
+            })
+            .execute();
+    });
+    return {
+        path: `/api/downloads/${id}`,
+        count: originals.length,
+        byteSize: originals.reduce((sum, original) => sum + original.byteSize, 0),
+    };
+}
+
+export function downloadRoute(app: App, { db, storage }: Context): void {
+    app.get<{ Params: { id: string } }>(
+        '/api/downloads/:id',
+        {
+            compress: false,
+            schema: { summary: 'Get a prepared zip', params: z.object({ id: z.uuid() }) },
+        },
+        async ({ params, user }, reply) => {
+            const download = await db.read
+                .selectFrom('downloads')
+                .select('assetIds')
+                .where('id', '=', params.id)
+                .where('userId', '=', user.id)
+                .where('expiresAt', '>', Date.now())
+                .executeTakeFirst();
+            if (!download) throw notFound('Download');
+            const originals = await findOriginals(db.scan, user.id, JSON.parse(download.assetIds));
+            return reply
+                .type('application/zip')
+                .header('cache-control', 'no-store')
+                .header('content-disposition', 'attachment; filename="Photos.zip"')
+                .send(zipOriginals(storage, originals));
+        }
+    );
+}

@@ -1,0 +1,75 @@
+import { invalid, notFound, type Sidecar, wallClockMs } from '@gallery/api';
+import { ownedBy } from '../access';
+import type { Context } from '../platform/context';
+import { anyOf, flag, type Queries, type Transaction } from '../platform/database';
+import { nextVersion } from '../platform/database/version';
+import { changeAssets, dated } from './changes';
+
+const [EARLIEST, LATEST] = [Date.UTC(1800, 0, 1), Date.UTC(2200, 0, 1)];
+
+function editedDate(takenAt: number) {
+    if (takenAt < EARLIEST || takenAt >= LATEST) throw invalid('Use a date from 1800 to 2199');
+    return { ...dated(takenAt), dateSource: 'edit' as const };
+}
+
+export async function getOwnAsset(db: Queries, userId: string, id: string) {
+    const asset = await db
+        .selectFrom('assets')
+        .selectAll()
+        .where('id', '=', id)
+        .where(ownedBy(userId))
+        .executeTakeFirst();
+    if (!asset) throw notFound('Photo');
+    return asset;
+}
+
+export async function editAssets(
+    tx: Transaction,
+    ids: string[],
+    edit: { takenAt?: string; description?: string; isFavorite?: boolean }
+): Promise<void> {
+    await changeAssets(tx, ids, {
+        ...(edit.takenAt !== undefined && editedDate(wallClockMs(edit.takenAt))),
+        ...(edit.isFavorite !== undefined && { isFavorite: flag(edit.isFavorite) }),
+        description: edit.description,
+    });
+}
+
+export async function shiftDates(tx: Transaction, ids: string[], seconds: number): Promise<void> {
+    const rows = await tx
+        .selectFrom('assets')
+        .select(['id', 'takenAt'])
+        .where('id', 'in', anyOf(ids))
+        .execute();
+    const version = await nextVersion(tx);
+    for (const { id, takenAt } of rows) {
+        await tx
+            .updateTable('assets')
+            .set({ ...editedDate(takenAt + seconds * 1000), version })
+            .where('id', '=', id)
+            .execute();
+    }
+}
+
+/** The date and the position are weighed against the file's own by the metadata job. */
+export function attachSidecar(
+    { db, jobs }: Context,
+    userId: string,
+    id: string,
+    sidecar: Sidecar
+): Promise<void> {
+    return db.write(async (tx) => {
+        const asset = await getOwnAsset(tx, userId, id);
+        const known: Sidecar = JSON.parse(asset.sidecar ?? '{}');
+        const merged = JSON.stringify({ ...known, ...sidecar });
+        // The same import again must not bring back what the user has since changed.
+        if (merged === JSON.stringify(known)) return;
+        await changeAssets(tx, [id], {
+            sidecar: merged,
+            ...(asset.description === '' &&
+                !known.description && { description: sidecar.description }),
+            ...(sidecar.isFavorite && !known.isFavorite && { isFavorite: 1 }),
+        });
+        await jobs.queue(tx, 'metadata', [id]);
+    });
+}

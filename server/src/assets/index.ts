@@ -1,0 +1,82 @@
+import { endpoints, type ParsedSelection } from '@gallery/api';
+import { sql } from 'kysely';
+import { isInOwnLibrary, isInOwnTrash, ownedBy } from '../access';
+import type { Context, Feature } from '../platform/context';
+import type { Transaction } from '../platform/database';
+import { type Handlers, implement } from '../platform/http/implement';
+import { resolveSelection } from '../timeline/selection';
+import { checkChecksums } from './checksums';
+import { describeAsset } from './details';
+import { downloadRoute, prepareDownload } from './downloads';
+import { attachSidecar, editAssets, getOwnAsset, shiftDates } from './edits';
+import { fileRoutes } from './files';
+import { emptyOldTrash, purgeAssets, removeDoomedFiles, restoreAssets, trashAssets } from './trash';
+import { uploadRoute } from './upload';
+
+function handlers(context: Context): Handlers<typeof endpoints.assets> {
+    const { db } = context;
+
+    const changeSelection = (
+        userId: string,
+        selection: ParsedSelection,
+        allowed: typeof ownedBy,
+        change: (tx: Transaction, ids: string[]) => Promise<void>
+    ): Promise<{ ids: string[] }> =>
+        db.write(async (tx) => {
+            const ids = await resolveSelection(tx, userId, selection, allowed(userId));
+            await change(tx, ids);
+            return { ids };
+        });
+
+    return {
+        check: ({ checksums }, { user }) => checkChecksums(db.read, user.id, checksums),
+        get: ({ id }, { user }) => describeAsset(db.read, user.id, id),
+        edit: ({ id, ...edit }, { user }) =>
+            db.write(async (tx) => {
+                await getOwnAsset(tx, user.id, id);
+                await editAssets(tx, [id], edit);
+                return describeAsset(tx, user.id, id);
+            }),
+        attachSidecar: ({ id, ...sidecar }, { user }) =>
+            attachSidecar(context, user.id, id, sidecar),
+        trash: ({ id }, { user }) =>
+            db.write(async (tx) => {
+                const { deletedAt, companionOf } = await getOwnAsset(tx, user.id, id);
+                if (deletedAt === null) await trashAssets(tx, [companionOf ?? id]);
+            }),
+        editMany: ({ selection, shiftSeconds, ...edit }, { user }) =>
+            changeSelection(user.id, selection, isInOwnLibrary, async (tx, ids) => {
+                await editAssets(tx, ids, edit);
+                if (shiftSeconds) await shiftDates(tx, ids, shiftSeconds);
+            }),
+        trashMany: ({ selection }, { user }) =>
+            changeSelection(user.id, selection, isInOwnLibrary, trashAssets),
+        restoreMany: ({ selection }, { user }) =>
+            changeSelection(user.id, selection, isInOwnTrash, restoreAssets),
+        async purgeMany({ selection }, { user }) {
+            const purged = await changeSelection(user.id, selection, isInOwnTrash, purgeAssets);
+            await removeDoomedFiles(context);
+            return purged;
+        },
+        prepareDownload: ({ selection }, { user }) => prepareDownload(context, user.id, selection),
+        progress: (_, { user }) =>
+            db.read
+                .selectFrom('assets')
+                .select((eb) => eb.fn.countAll<number>().as('processing'))
+                .where(ownedBy(user.id))
+                .where('status', '=', sql.lit('processing'))
+                .executeTakeFirstOrThrow(),
+    };
+}
+
+export function assets(context: Context): Feature {
+    return {
+        routes(app) {
+            implement(app, endpoints.assets, handlers(context));
+            uploadRoute(app, context);
+            fileRoutes(app, context);
+            downloadRoute(app, context);
+        },
+        chores: [{ everyMs: 3_600_000, run: () => emptyOldTrash(context) }],
+    };
+}

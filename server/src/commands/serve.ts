@@ -1,0 +1,40 @@
+import { networkInterfaces } from 'node:os';
+import { type Config, type Flags, readConfig } from '../platform/config';
+import { VERSION } from '../platform/package';
+import { type RunningServer, startServer } from './server';
+
+const isLoopback = (host: string): boolean => /^(127\.|localhost$|::1$)/.test(host);
+
+function hostsOf({ host }: Config): string[] {
+    if (host !== '0.0.0.0' && host !== '::') return [host.includes(':') ? `[${host}]` : host];
+    const outward = Object.values(networkInterfaces())
+        .flat()
+        .flatMap((each) => (each?.family === 'IPv4' && !each.internal ? [each.address] : []));
+    return ['127.0.0.1', ...outward];
+}
+
+function greeting(config: Config, { port, setUpKey }: RunningServer): string {
+    if (port === undefined) return `Gallery ${VERSION} is running jobs.`;
+    const urls = hostsOf(config).map((host) => `http://${host}:${port}`);
+    const lines = [
+        `Gallery ${VERSION} is running at ${urls.join(' and ')}`,
+        `Your library is in ${config.dataDir}`,
+    ];
+    if (isLoopback(config.host)) {
+        lines.push('Only this computer can reach it. For phones, start it with --host 0.0.0.0');
+    }
+    if (setUpKey) {
+        const link = `${config.publicUrl ?? urls[0]}/setup?key=${setUpKey}`;
+        lines.push('', 'Open this link to make your account. It works once:', `  ${link}`);
+    }
+    return lines.join('\n');
+}
+
+export async function serve(flags: Flags): Promise<void> {
+    const config = readConfig(flags);
+    const server = await startServer(config);
+    for (const signal of ['SIGINT', 'SIGTERM']) {
+        process.once(signal, () => server.stop().then(() => process.exit(0)));
+    }
+    console.log(greeting(config, server));
+}

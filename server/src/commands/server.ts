@@ -1,0 +1,101 @@
+import type { AddressInfo } from 'node:net';
+import { accounts } from '../accounts';
+import { prepareFirstAdmin } from '../accounts/first-admin';
+import { requireSessions } from '../accounts/sessions';
+import { admin } from '../admin';
+import { albums } from '../albums';
+import { assets } from '../assets';
+import { links } from '../links';
+import { memories } from '../memories';
+import { people } from '../people';
+import { places } from '../places';
+import type { Config } from '../platform/config';
+import { type Context, type Feature, openContext } from '../platform/context';
+import { type App, createApp } from '../platform/http/app';
+import { serveWebApp } from '../platform/http/web-app';
+import { runChores } from '../platform/jobs/chores';
+import { runJobs } from '../platform/jobs/runner';
+import { errorCode, Problem, reasonOf } from '../platform/problem';
+import { processing } from '../processing';
+import { search } from '../search';
+import { sentences } from '../sentences';
+import { spaces } from '../spaces';
+import { sync } from '../sync';
+import { timeline } from '../timeline';
+import { uploads } from '../uploads';
+
+const FEATURES = [
+    assets,
+    uploads,
+    processing,
+    timeline,
+    sync,
+    search,
+    sentences,
+    people,
+    places,
+    memories,
+    albums,
+    spaces,
+    links,
+    admin,
+];
+
+export interface RunningServer {
+    context: Context;
+    /** Unset for a process that only runs jobs. */
+    port?: number;
+    /** Set while the server has no user. */
+    setUpKey?: string;
+    stop(): Promise<void>;
+}
+
+async function listen(app: App, context: Context, features: Feature[]): Promise<number> {
+    const { host, port } = context.config;
+    requireSessions(app, context);
+    for (const feature of features) feature.routes?.(app);
+    await serveWebApp(app);
+    await app.ready();
+    await app.listen({ host, port }).catch((error) => {
+        throw new Problem(
+            errorCode(error) === 'EADDRINUSE'
+                ? `Port ${port} is taken. Stop the program that uses it, or choose another with --port.`
+                : `Cannot listen on ${host}, port ${port}: ${reasonOf(error)}`
+        );
+    });
+    return (app.server.address() as AddressInfo).port;
+}
+
+/** Puts the features together, and starts the parts that the role asks for. */
+export async function startServer(config: Config): Promise<RunningServer> {
+    const context = await openContext(config);
+    const stops: (() => Promise<unknown>)[] = [context.db.close];
+    async function stop(): Promise<void> {
+        for (const stopPart of stops.splice(0).reverse()) await stopPart();
+    }
+
+    try {
+        const setUpKey = await prepareFirstAdmin(context);
+        const features = [accounts(context, setUpKey), ...FEATURES.map((make) => make(context))];
+        stops.push(() => Promise.all(features.map((feature) => feature.stop?.())));
+        for (const kind of features.flatMap((feature) => feature.jobs ?? [])) {
+            context.jobs.kinds.set(kind.name, kind);
+        }
+
+        let port: number | undefined;
+        if (config.role !== 'worker') {
+            const app = await createApp(context);
+            stops.push(() => app.close());
+            port = await listen(app, context, features);
+        }
+        for (const feature of features) feature.start?.();
+        if (config.role !== 'api') {
+            const chores = features.flatMap((feature) => feature.chores ?? []);
+            stops.push(runJobs(context), runChores(chores, context.log));
+        }
+        return { context, port, setUpKey, stop };
+    } catch (error) {
+        await stop();
+        throw error;
+    }
+}

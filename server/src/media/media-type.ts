@@ -1,0 +1,18 @@
+import { ApiError } from '@gallery/api';
+import { fileTypeFromFile } from 'file-type';
+
+export interface MediaType {
+    type: 'image' | 'video';
+    mimeType: string;
+    extension: string;
+}
+
+/** Tells a file's type from its first bytes, or refuses it with 415 and the reason. */
+export async function detectMediaType(path: string): Promise<MediaType> {
+    const found = await fileTypeFromFile(path);
+    const type = found?.mime.split('/')[0];
+    if (!found || (type !== 'image' && type !== 'video')) {
+        throw new ApiError(415, 'unsupported_type', 'The file is not a photo or a video');
+    }
+    return { type, mimeType: found.mime, extension: found.ext };
+}

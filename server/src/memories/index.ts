@@ -1,0 +1,5 @@
+import type { Context, Feature } from '../platform/context';
+
+export function memories(_context: Context): Feature {
+    return {};
+}

@@ -1,0 +1,10 @@
+import { accounts } from './001-accounts';
+import { assets } from './002-assets';
+import { jobs } from './003-jobs';
+import { search } from './004-search';
+import { people } from './005-people';
+import { sharing } from './006-sharing';
+import { sync } from './007-sync';
+import type { Migration } from './migration';
+
+export const migrations: Migration[] = [accounts, assets, jobs, search, people, sharing, sync];

@@ -1,0 +1,10 @@
+import type { Engine } from '../database';
+
+/** The spellings that differ. `keyed` ends a table whose rows are found only by its primary key. */
+export const columnTypes = {
+    sqlite: { id: 'text', bytes: 'blob', keyed: 'without rowid' },
+    postgres: { id: 'text collate "C"', bytes: 'bytea', keyed: '' },
+};
+
+/** Statements to run in order. A released migration never changes. */
+export type Migration = (types: (typeof columnTypes)[Engine], engine: Engine) => string[];

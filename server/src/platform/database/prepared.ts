@@ -1,0 +1,20 @@
+import type { Compilable } from 'kysely';
+import type { Queries } from './database';
+
+/**
+ * Builds a query once, for routes so hot that building it would be most of their cost. `build` is
+ * given stand-ins for the named string values, which each call then replaces.
+ */
+export function prepared<Name extends string, Row>(
+    db: Queries,
+    names: Name[],
+    build: (values: Record<Name, string>) => Compilable<Row>
+): (values: Record<Name, string>) => Promise<Row[]> {
+    const standIns = Object.fromEntries(names.map((name) => [name, `\0${name}`]));
+    const query = build(standIns as Record<Name, string>).compile();
+    const slots = query.parameters.map((value) => names.find((name) => standIns[name] === value));
+    return async (values) => {
+        const parameters = slots.map((name, at) => (name ? values[name] : query.parameters[at]));
+        return (await db.executeQuery({ ...query, parameters })).rows as Row[];
+    };
+}

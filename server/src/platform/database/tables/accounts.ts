@@ -1,0 +1,20 @@
+import type { Generated } from 'kysely';
+import type { Flag } from '../portable';
+
+export interface AccountTables {
+    /** One row. `version` counts changes, in commit order. */
+    library: { serverId: string; version: number };
+    users: {
+        id: string;
+        email: string;
+        name: string;
+        isAdmin: Flag;
+        passwordHash: string;
+        quotaBytes: number | null;
+        /** Kept by a trigger on `assets`. */
+        usedBytes: Generated<number>;
+        createdAt: number;
+    };
+    sessions: { tokenHash: string; userId: string; expiresAt: number };
+    tries: { subject: string; count: number; resetsAt: number };
+}

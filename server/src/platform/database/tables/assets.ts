@@ -1,0 +1,73 @@
+import type { DateSource } from '@gallery/api';
+import type { Generated, Selectable } from 'kysely';
+import type { Flag } from '../portable';
+
+export interface AssetTable {
+    id: string;
+    ownerId: string;
+    /** Only `ready` assets are listed. A `companion` is the video half of a Live Photo. */
+    status: 'processing' | 'ready' | 'companion';
+    deletedAt: number | null;
+    /** The library's version at this row's last change. */
+    version: number;
+    /** The local wall clock, not a moment. Set it and `day` together, with `dated`. */
+    takenAt: number;
+    /** 20240305 */
+    day: number;
+    type: 'image' | 'video';
+    isFavorite: Generated<Flag>;
+    isScreenshot: Generated<Flag>;
+    isLive: Generated<Flag>;
+    /** The placeholder, 0xRRGGBB. Null while the asset has no pictures. */
+    color: number | null;
+    width: Generated<number>;
+    height: Generated<number>;
+    durationSec: number | null;
+    latitude: number | null;
+    longitude: number | null;
+    city: string | null;
+    region: string | null;
+    country: string | null;
+    make: string | null;
+    model: string | null;
+    timezone: string | null;
+    dateSource: DateSource;
+    description: Generated<string>;
+    mimeType: string;
+    checksum: string;
+    byteSize: number;
+    deviceAssetId: string | null;
+    originalFileName: string;
+    /** ISO 8601 with the device's offset. */
+    fileCreatedAt: string;
+    createdAt: number;
+    /** The API's `Sidecar`, as JSON. */
+    sidecar: string | null;
+    problem: string | null;
+    liveContentId: string | null;
+    /** For a companion, its still. */
+    companionOf: string | null;
+    storageKey: string;
+    thumbKey: string | null;
+    previewKey: string | null;
+    playbackKey: string | null;
+}
+export type AssetRow = Selectable<AssetTable>;
+
+export interface AssetTables {
+    assets: AssetTable;
+    /** Listed assets by day, kept by triggers. A day that was emptied stays, at zero. */
+    dayCounts: {
+        ownerId: string;
+        day: number;
+        total: number;
+        videos: number;
+        favorites: number;
+        screenshots: number;
+    };
+    /** Tells phones of the purge, and keeps backup from sending the photo again. */
+    purgedAssets: { id: string; ownerId: string; checksum: string; version: number };
+    /** Stored files whose rows are gone, until the storage has removed them too. */
+    doomedFiles: { key: string };
+    downloads: { id: string; userId: string; assetIds: string; expiresAt: number };
+}

@@ -1,0 +1,19 @@
+import type { AccountTables } from './accounts';
+import type { AssetTables } from './assets';
+import type { JobTables } from './jobs';
+import type { PeopleTables } from './people';
+import type { SearchTables } from './search';
+import type { SharingTables } from './sharing';
+import type { SyncTables } from './sync';
+
+/** The tables as the last migration leaves them. Moments are epoch milliseconds. */
+export interface Tables
+    extends AccountTables,
+        AssetTables,
+        JobTables,
+        SearchTables,
+        PeopleTables,
+        SharingTables,
+        SyncTables {
+    migrations: { number: number };
+}

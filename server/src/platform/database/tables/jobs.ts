@@ -1,0 +1,19 @@
+import type { Generated } from 'kysely';
+
+export interface JobTables {
+    /** A finished job leaves no row, only a count in `jobTotals`. */
+    jobs: {
+        assetId: string;
+        name: string;
+        /** A `waiting` job is queued when the job that it follows has ended. */
+        state: 'waiting' | 'queued' | 'active' | 'failed';
+        /** The asset's date, since the newest photo goes first. */
+        priority: number;
+        attempts: Generated<number>;
+        /** When a retry is due, or when an active job's lease runs out. */
+        notBefore: Generated<number>;
+        lease: string | null;
+        error: string | null;
+    };
+    jobTotals: { name: string; done: number };
+}

@@ -1,0 +1,9 @@
+export interface SearchTables {
+    embeddings: {
+        assetId: string;
+        momentMs: number;
+        model: string;
+        vector: Uint8Array;
+        version: number;
+    };
+}

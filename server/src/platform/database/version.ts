@@ -1,0 +1,18 @@
+import type { Queries, Transaction } from './database';
+
+/**
+ * The next number of the library's change counter. Writes take turns, so these numbers commit in
+ * order, and a reader that asks for `version > n` misses nothing.
+ */
+export async function nextVersion(tx: Transaction): Promise<number> {
+    const { version } = await tx
+        .updateTable('library')
+        .set((eb) => ({ version: eb('version', '+', 1) }))
+        .returning('version')
+        .executeTakeFirstOrThrow();
+    return version;
+}
+
+export async function currentVersion(db: Queries): Promise<number> {
+    return (await db.selectFrom('library').select('version').executeTakeFirstOrThrow()).version;
+}

@@ -1,0 +1,49 @@
+import { ApiError } from '@gallery/api';
+import type { FastifyReply } from 'fastify';
+import parseRange from 'range-parser';
+import type { Storage } from '../storage';
+
+export interface StoredFile {
+    key: string;
+    mimeType: string;
+    /** Read in one go, which is quicker for a thumbnail or a preview. */
+    isSmall?: boolean;
+    headers?: Record<string, string>;
+}
+
+/** Sends a stored file, or the range of it that was asked for. */
+export async function sendStored(
+    reply: FastifyReply,
+    storage: Storage,
+    { key, mimeType, isSmall, headers }: StoredFile
+): Promise<FastifyReply> {
+    const describe = (): FastifyReply =>
+        reply.headers({
+            'content-type': mimeType,
+            'accept-ranges': 'bytes',
+            // Kept by the browser for this session alone, and by no proxy.
+            'cache-control': 'private, max-age=31536000, immutable',
+            vary: 'cookie, authorization',
+            // Whatever was uploaded, it must never run as a page.
+            'x-content-type-options': 'nosniff',
+            'content-security-policy': 'sandbox',
+            ...headers,
+        });
+    const asked = reply.request.headers.range;
+    if (isSmall && !asked) {
+        const bytes = await storage.read(key);
+        return describe().send(bytes);
+    }
+    const size = await storage.size(key);
+    const ranges = asked ? parseRange(size, asked, { combine: true }) : undefined;
+    if (ranges === -1) {
+        reply.header('content-range', `bytes */${size}`);
+        throw new ApiError(416, 'invalid', 'The range lies outside the file');
+    }
+    const range = Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
+    const content = await storage.stream(key, range);
+    if (range) reply.code(206).header('content-range', `bytes ${range.start}-${range.end}/${size}`);
+    return describe()
+        .header('content-length', range ? range.end - range.start + 1 : size)
+        .send(content);
+}

@@ -1,0 +1,23 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Logger } from 'pino';
+
+export interface Chore {
+    everyMs: number;
+    run(): Promise<void>;
+}
+
+/** Runs each chore now and then at its interval, until the returned function is called. */
+export function runChores(chores: Chore[], log: Logger): () => Promise<unknown> {
+    const stopping = new AbortController();
+    const { signal } = stopping;
+    const loops = chores.map(async ({ everyMs, run }) => {
+        while (!signal.aborted) {
+            await run().catch((error) => log.error({ err: error }, 'Housekeeping failed'));
+            await sleep(everyMs, undefined, { signal }).catch(() => {});
+        }
+    });
+    return () => {
+        stopping.abort();
+        return Promise.all(loops);
+    };
+}

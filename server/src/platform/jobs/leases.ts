@@ -1,0 +1,133 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { anyOf, type Transaction } from '../database';
+import type { JobKind, JobName, Save } from './kind';
+
+/** How long the jobs of a process that died stay untouched. */
+export const LEASE_MS = 20_000;
+
+const RETRY_DELAYS_MS = [1000, 5000];
+
+export interface Claim {
+    assetId: string;
+    name: string;
+    attempts: number;
+    lease: string | null;
+}
+
+const CLAIM = ['assetId', 'name', 'attempts', 'lease'] as const;
+
+export async function claimJobs(tx: Transaction, name: JobName, most: number): Promise<Claim[]> {
+    const now = Date.now();
+    const due = tx
+        .selectFrom('jobs')
+        .select('assetId')
+        .where('name', '=', name)
+        .where('state', '=', 'queued')
+        .where('notBefore', '<=', now)
+        .orderBy('priority', 'desc')
+        .limit(most);
+    const ids = (await due.execute()).map((job) => job.assetId);
+    if (ids.length === 0) return [];
+    return tx
+        .updateTable('jobs')
+        .set((eb) => ({
+            state: 'active',
+            attempts: eb('attempts', '+', 1),
+            notBefore: now + LEASE_MS,
+            lease: randomUUID(),
+        }))
+        .where('name', '=', name)
+        .where('assetId', 'in', anyOf(ids))
+        .returning(CLAIM)
+        .execute();
+}
+
+/** Fails once the job was queued again, taken over, or deleted with its asset. */
+const isHeld = (job: Claim) =>
+    sql<boolean>`"assetId" = ${job.assetId} and name = ${job.name} and lease = ${job.lease}`;
+
+export async function renewLease(tx: Transaction, job: Claim): Promise<void> {
+    await tx
+        .updateTable('jobs')
+        .set({ notBefore: Date.now() + LEASE_MS })
+        .where(isHeld(job))
+        .execute();
+}
+
+/** Hands a job back untried, at shutdown. */
+export async function releaseJob(tx: Transaction, job: Claim): Promise<void> {
+    await tx
+        .updateTable('jobs')
+        .set({ state: 'queued', attempts: job.attempts - 1, notBefore: 0, lease: null })
+        .where(isHeld(job))
+        .execute();
+}
+
+async function releaseFollowers(tx: Transaction, job: Claim, kinds: JobKind[]): Promise<void> {
+    const names = kinds.filter((kind) => kind.after === job.name).map((kind) => kind.name);
+    if (names.length === 0) return;
+    await tx
+        .updateTable('jobs')
+        .set((eb) => ({
+            state: 'queued',
+            priority: eb.selectFrom('assets').select('takenAt').where('id', '=', job.assetId),
+        }))
+        .where('assetId', '=', job.assetId)
+        .where('name', 'in', names)
+        .where('state', '=', 'waiting')
+        .execute();
+}
+
+export async function finishJob(
+    tx: Transaction,
+    job: Claim,
+    kinds: JobKind[],
+    save?: Save
+): Promise<void> {
+    const { numDeletedRows } = await tx.deleteFrom('jobs').where(isHeld(job)).executeTakeFirst();
+    if (!numDeletedRows) return;
+    await save?.(tx);
+    await releaseFollowers(tx, job, kinds);
+    await tx
+        .insertInto('jobTotals')
+        .values({ name: job.name, done: 1 })
+        .onConflict((conflict) =>
+            conflict.column('name').doUpdateSet((eb) => ({ done: eb('jobTotals.done', '+', 1) }))
+        )
+        .execute();
+}
+
+export async function failJob(
+    tx: Transaction,
+    job: Claim,
+    kinds: JobKind[],
+    reason: string
+): Promise<void> {
+    const delay = RETRY_DELAYS_MS[job.attempts - 1];
+    const { numUpdatedRows } = await tx
+        .updateTable('jobs')
+        .set({
+            state: delay === undefined ? 'failed' : 'queued',
+            notBefore: Date.now() + (delay ?? 0),
+            lease: null,
+            error: reason.replaceAll('\0', '').slice(0, 1000),
+        })
+        .where(isHeld(job))
+        .executeTakeFirst();
+    if (!numUpdatedRows || delay !== undefined) return;
+    await kinds.find((kind) => kind.name === job.name)?.onFailed?.(tx, job.assetId, reason);
+    await releaseFollowers(tx, job, kinds);
+}
+
+/** A process that dies says nothing about its jobs' files, so they lose no attempt. */
+export async function recoverLapsedJobs(tx: Transaction, kinds: JobKind[]): Promise<void> {
+    const lapsed = await tx
+        .selectFrom('jobs')
+        .select(CLAIM)
+        .where('name', 'in', anyOf(kinds.map((kind) => kind.name)))
+        .where('state', '=', 'active')
+        .where('notBefore', '<', Date.now())
+        .execute();
+    for (const job of lapsed) await releaseJob(tx, job);
+}

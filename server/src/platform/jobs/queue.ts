@@ -1,0 +1,133 @@
+import { type Expression, type ExpressionBuilder, type SqlBool, sql } from 'kysely';
+import { anyOf, type Database, type Tables, type Transaction } from '../database';
+import type { AssetRow } from '../database/tables/assets';
+import { JOB_NAMES, type JobKind, type JobName } from './kind';
+
+export interface QueueCounts {
+    name: JobName;
+    queued: number;
+    active: number;
+    done: number;
+    failed: number;
+    /** False when the kind's model is off. */
+    isOn: boolean;
+    notice: string | null;
+}
+
+export interface JobQueue {
+    /** The kinds that are switched on, which the server fills in as it starts. */
+    kinds: Map<JobName, JobKind>;
+    /** Called when this process has queued something. */
+    onQueued?: () => void;
+    queueForUpload(
+        tx: Transaction,
+        asset: Pick<AssetRow, 'id' | 'type' | 'takenAt'>
+    ): Promise<void>;
+    /** Does nothing for a kind that is off. A job that is running will run again. */
+    queue(tx: Transaction, name: JobName, assetIds: string[]): Promise<void>;
+    queueLibrary(name: JobName, which: 'missing' | 'all'): Promise<void>;
+    counts(): Promise<QueueCounts[]>;
+}
+
+type AssetTest = (eb: ExpressionBuilder<Tables, 'assets'>) => Expression<SqlBool>;
+
+/** Small enough that queueing a whole library never keeps an upload waiting for long. */
+const ASSETS_PER_WRITE = 2000;
+
+async function queueWhere(tx: Transaction, kind: JobKind, test: AssetTest): Promise<void> {
+    const mustWait = sql`exists (select 1 from jobs as earlier where earlier."assetId" = assets.id
+        and earlier.name = ${kind.after ?? ''} and earlier.state <> 'failed')`;
+    await tx
+        .insertInto('jobs')
+        .columns(['assetId', 'name', 'state', 'priority'])
+        .expression(
+            tx
+                .selectFrom('assets')
+                .select([
+                    'id',
+                    sql.lit(kind.name).as('name'),
+                    sql`case when ${mustWait} then 'waiting' else 'queued' end`.as('state'),
+                    'takenAt',
+                ])
+                .where(test)
+        )
+        .onConflict((conflict) =>
+            conflict.columns(['assetId', 'name']).doUpdateSet((eb) => ({
+                state: eb.ref('excluded.state'),
+                attempts: 0,
+                notBefore: 0,
+                lease: null,
+                error: null,
+            }))
+        )
+        .execute();
+}
+
+export function createJobQueue(db: Database): JobQueue {
+    const kinds = new Map<JobName, JobKind>();
+    const jobs: JobQueue = {
+        kinds,
+        async queueForUpload(tx, { id, type, takenAt }) {
+            const wanted = [...kinds.values()].filter((kind) => kind.isForUpload(type));
+            if (wanted.length === 0) return;
+            const rows = wanted.map(({ name, after }) => ({
+                assetId: id,
+                name,
+                state: wanted.some((kind) => kind.name === after)
+                    ? ('waiting' as const)
+                    : ('queued' as const),
+                priority: takenAt,
+            }));
+            await tx.insertInto('jobs').values(rows).execute();
+            jobs.onQueued?.();
+        },
+        async queue(tx, name, assetIds) {
+            const kind = kinds.get(name);
+            if (!kind) return;
+            await queueWhere(tx, kind, (eb) => eb('assets.id', 'in', anyOf(assetIds)));
+            jobs.onQueued?.();
+        },
+        async queueLibrary(name, which) {
+            const kind = kinds.get(name);
+            if (!kind) return;
+            const types = (['image', 'video'] as const).filter((type) => kind.isForUpload(type));
+            const isPending = sql<SqlBool>`exists (select 1 from jobs where "assetId" = assets.id
+                and name = ${name} and state <> 'failed')`;
+            const rows = await db.scan
+                .selectFrom('assets')
+                .select('assets.id')
+                .where((eb) => eb.not(isPending))
+                .where((eb) =>
+                    which === 'all' && types.length > 0
+                        ? eb('assets.type', 'in', types)
+                        : kind.isMissing(eb)
+                )
+                .execute();
+            for (let start = 0; start < rows.length; start += ASSETS_PER_WRITE) {
+                const ids = rows.slice(start, start + ASSETS_PER_WRITE).map((row) => row.id);
+                await db.write((tx) => jobs.queue(tx, name, ids));
+            }
+        },
+        async counts() {
+            // One statement, so that a job that hands over to another is never missed between them.
+            const { rows } = await sql<{ name: string; state: string; count: number }>`
+                select name, state, count(*) as count from jobs group by name, state
+                union all select name, 'done', done from "jobTotals"`.execute(db.scan);
+            return JOB_NAMES.map((name) => {
+                const count = (state: string): number =>
+                    rows.find((row) => row.name === name && row.state === state)?.count ?? 0;
+                const kind = kinds.get(name);
+                return {
+                    name,
+                    queued: kind ? count('queued') + count('waiting') : 0,
+                    active: kind ? count('active') : 0,
+                    done: count('done'),
+                    failed: count('failed'),
+                    isOn: kind !== undefined,
+                    notice: kind?.notice?.() ?? null,
+                };
+            });
+        },
+    };
+    return jobs;
+}

@@ -1,0 +1,113 @@
+import { availableParallelism } from 'node:os';
+import type { Context } from '../context';
+import type { Transaction } from '../database';
+import { reasonOf } from '../problem';
+import { JOB_NAMES, type JobKind } from './kind';
+import {
+    type Claim,
+    claimJobs,
+    failJob,
+    finishJob,
+    LEASE_MS,
+    recoverLapsedJobs,
+    releaseJob,
+    renewLease,
+} from './leases';
+
+/** One more than the cores, so that none idles while a job waits for the disk. */
+const SLOTS = availableParallelism() + 1;
+
+/** How soon a retry, a finished download or another process's work is noticed. */
+const POLL_MS = 500;
+
+/** Runs queued jobs until the returned function is called. */
+export function runJobs({ db, jobs, log }: Context): () => Promise<void> {
+    const kinds = JOB_NAMES.flatMap((name) => jobs.kinds.get(name) ?? []);
+    const running = new Map<Claim, Promise<void>>();
+    const stopping = new AbortController();
+    let filling: Promise<void> | undefined;
+    let mustFillAgain = false;
+
+    const report = (error: unknown): void => log.error({ err: error }, 'The job queue failed');
+
+    async function perform(kind: JobKind, job: Claim): Promise<void> {
+        try {
+            const asset = await db.read
+                .selectFrom('assets')
+                .selectAll()
+                .where('id', '=', job.assetId)
+                .executeTakeFirst();
+            const save = asset && (await kind.run(asset, stopping.signal));
+            await db.write((tx) => finishJob(tx, job, kinds, save));
+        } catch (error) {
+            if (stopping.signal.aborted) return db.write((tx) => releaseJob(tx, job));
+            const reason = reasonOf(error);
+            log.warn({ job: job.name, assetId: job.assetId, reason }, 'A job failed');
+            await db.write((tx) => failJob(tx, job, kinds, reason));
+        }
+    }
+
+    async function claimFreeSlots(tx: Transaction): Promise<[JobKind, Claim][]> {
+        const claimed: [JobKind, Claim][] = [];
+        const busy = [...running.keys()];
+        const take = async (kind: JobKind, share: number, free: number): Promise<void> => {
+            const most = Math.min(
+                free,
+                share - busy.filter((job) => job.name === kind.name).length
+            );
+            if (most <= 0) return;
+            for (const job of await claimJobs(tx, kind.name, most)) {
+                busy.push(job);
+                claimed.push([kind, job]);
+            }
+        };
+        const ready = kinds.filter((kind) => kind.isReady?.() ?? true);
+        for (const kind of ready) await take(kind, kind.reserved ?? 0, SLOTS);
+        for (const kind of ready) await take(kind, kind.concurrency, SLOTS - busy.length);
+        return claimed;
+    }
+
+    async function fill(): Promise<void> {
+        do {
+            mustFillAgain = false;
+            for (const [kind, job] of await db.write(claimFreeSlots)) {
+                const ended = perform(kind, job)
+                    .catch(report)
+                    .finally(() => {
+                        running.delete(job);
+                        wake();
+                    });
+                running.set(job, ended);
+            }
+        } while (mustFillAgain && !stopping.signal.aborted);
+    }
+
+    function wake(): void {
+        if (stopping.signal.aborted) return;
+        mustFillAgain = true;
+        filling ??= fill()
+            .catch(report)
+            .finally(() => {
+                filling = undefined;
+            });
+    }
+
+    async function tendLeases(tx: Transaction): Promise<void> {
+        for (const job of [...running.keys()]) await renewLease(tx, job);
+        await recoverLapsedJobs(tx, kinds);
+    }
+
+    const timers = [
+        setInterval(wake, POLL_MS),
+        setInterval(() => db.write(tendLeases).catch(report), LEASE_MS / 4),
+    ];
+    jobs.onQueued = wake;
+    wake();
+
+    return async () => {
+        stopping.abort();
+        for (const timer of timers) clearInterval(timer);
+        await filling;
+        await Promise.all(running.values());
+    };
+}

@@ -1,0 +1,5 @@
+import type { Context, Feature } from '../platform/context';
+
+export function uploads(_context: Context): Feature {
+    return {};
+}

@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import pg from 'pg';
+import { packagePath } from '../server/src/platform/package';
+
+export const ADMIN = { email: 'admin@example.com', password: 'correct horse' };
+
+/** Real photos that are not part of the project. Whatever needs them skips when they are absent. */
+export const MEDIA_DIR = process.env.GALLERY_TEST_MEDIA ?? packagePath('..', 'shared', 'media');
+
+/** Apart from the user's own models, and kept between runs. */
+export const MODELS_DIR = process.env.GALLERY_TEST_MODELS ?? packagePath('.cache', 'models');
+
+export type Settings = Record<string, string>;
+
+export interface Sandbox {
+    dataDir: string;
+    env: Settings;
+    remove(): Promise<void>;
+}
+
+async function onPostgres(url: string, statement: string): Promise<void> {
+    const client = new pg.Client(url);
+    await client.connect();
+    await client.query(statement).finally(() => client.end());
+}
+
+export const baseSettings: Settings = {
+    GALLERY_ADMIN_EMAIL: ADMIN.email,
+    GALLERY_ADMIN_PASSWORD: ADMIN.password,
+    GALLERY_SEARCH_MODEL: 'off',
+    GALLERY_FACE_MODEL: 'off',
+    GALLERY_MODELS: MODELS_DIR,
+    GALLERY_LOG_LEVEL: 'error',
+};
+
+/** An empty place for one library: on PostgreSQL when `postgresUrl` is given. Models are off. */
+export async function createSandbox(
+    settings: Settings = {},
+    postgresUrl = process.env.GALLERY_TEST_DATABASE_URL
+): Promise<Sandbox> {
+    const dataDir = await mkdtemp(join(tmpdir(), 'gallery-'));
+    const env = { ...baseSettings, ...settings };
+    const database = `gallery_${randomUUID().slice(0, 8)}`;
+    if (postgresUrl) {
+        await onPostgres(postgresUrl, `create database ${database}`);
+        env.GALLERY_DATABASE_URL = new URL(database, postgresUrl).href;
+    }
+    return {
+        dataDir,
+        env,
+        async remove() {
+            await rm(dataDir, { recursive: true, force: true, maxRetries: 3 });
+            if (postgresUrl)
+                await onPostgres(postgresUrl, `drop database ${database} with (force)`);
+        },
+    };
+}

@@ -1,0 +1,84 @@
+import { hash, randomUUID } from 'node:crypto';
+import { type Asset, wallClockMs } from '@gallery/api';
+import sharp from 'sharp';
+import { dated } from '../server/src/assets/changes';
+import type { Context } from '../server/src/platform/context';
+import { flag } from '../server/src/platform/database';
+import { nextVersion } from '../server/src/platform/database/version';
+import { makeJpeg } from './pictures';
+
+export type Seed = Partial<Omit<Asset, 'ownerId' | 'faces' | 'deletedAt'>>;
+
+export interface SeedPicture {
+    storageKey: string;
+    thumbKey: string;
+    previewKey: string;
+    color: number;
+}
+
+const ROWS_PER_INSERT = 500;
+
+/** Stores a JPEG with its thumbnail and preview, for any number of seeded assets to share. */
+export async function storeSeedPicture(
+    { storage }: Pick<Context, 'storage'>,
+    jpeg: Buffer
+): Promise<SeedPicture> {
+    const name = randomUUID();
+    const keys = {
+        storageKey: `originals/seed/${name}.jpg`,
+        thumbKey: `thumbnails/seed/${name}.webp`,
+        previewKey: `previews/seed/${name}.jpg`,
+    };
+    const thumbnail = await sharp(jpeg).resize(320, 320, { fit: 'outside' }).webp().toBuffer();
+    await storage.put(keys.storageKey, jpeg);
+    await storage.put(keys.previewKey, jpeg);
+    await storage.put(keys.thumbKey, thumbnail);
+    const average = await sharp(thumbnail).resize(1, 1).removeAlpha().raw().toBuffer();
+    return { ...keys, color: average.readUIntBE(0, 3) };
+}
+
+/** Adds finished assets straight to the database, where uploading would be too slow or too vague. */
+export async function seedAssets(
+    context: Pick<Context, 'db' | 'storage'>,
+    ownerId: string,
+    seeds: Seed[],
+    pictures?: SeedPicture[]
+): Promise<string[]> {
+    const shown = pictures ?? [await storeSeedPicture(context, await makeJpeg())];
+    const rows = seeds.map((seed, index) => {
+        const id = seed.id ?? randomUUID();
+        return {
+            type: 'image' as const,
+            mimeType: 'image/jpeg',
+            checksum: hash('sha1', id),
+            byteSize: 1000,
+            originalFileName: `IMG_${index}.jpg`,
+            dateSource: 'capture' as const,
+            width: 4032,
+            height: 3024,
+            description: '',
+            ...(shown[index % shown.length] as SeedPicture),
+            ...seed,
+            ...dated(wallClockMs(seed.takenAt ?? '2024-03-05T12:00:00')),
+            id,
+            ownerId,
+            status: 'ready' as const,
+            isFavorite: flag(seed.isFavorite ?? false),
+            isScreenshot: flag(seed.isScreenshot ?? false),
+            isLive: flag(seed.isLive ?? false),
+            fileCreatedAt: '2024-03-05T12:00:00+00:00',
+            createdAt: Date.now(),
+        };
+    });
+    await context.db.write(async (tx) => {
+        for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+            const version = await nextVersion(tx);
+            const batch = rows.slice(start, start + ROWS_PER_INSERT);
+            await tx
+                .insertInto('assets')
+                .values(batch.map((row) => ({ ...row, version })))
+                .execute();
+        }
+    });
+    return rows.map((row) => row.id);
+}

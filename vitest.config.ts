@@ -1,0 +1,32 @@
+import { defineConfig } from 'vitest/config';
+
+const postgres = process.env.GALLERY_TEST_DATABASE_URL;
+
+export default defineConfig({
+    test: {
+        globalSetup: 'testing/build.mjs',
+        testTimeout: 60_000,
+        hookTimeout: 120_000,
+        expect: { poll: { timeout: 30_000 } },
+        env: { ORT_DISABLE_TELEMETRY: '1' },
+        projects: [
+            {
+                extends: true,
+                test: {
+                    name: 'sqlite',
+                    include: ['{api,server}/src/**/*.test.ts'],
+                    env: { GALLERY_TEST_DATABASE_URL: '' },
+                },
+            },
+            // A `.db.test.ts` file starts a server, so it runs on both databases.
+            ...(postgres
+                ? [
+                      {
+                          extends: true,
+                          test: { name: 'postgres', include: ['server/src/**/*.db.test.ts'] },
+                      },
+                  ]
+                : []),
+        ],
+    },
+});
