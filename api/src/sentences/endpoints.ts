@@ -1,1 +1,72 @@
-export const sentenceEndpoints = {};
+import { z } from 'zod';
+import { assetFilter, assetKind, dateRange, place } from '../assets/filter';
+import { endpoint } from '../endpoint';
+import { day, id, userText } from '../fields';
+
+export * from './filter';
+
+export const MAX_SENTENCE_LENGTH = 1000;
+export const MAX_CHIPS = 20;
+
+const anyOf = <Item extends z.ZodType>(item: Item) => z.array(item).min(1).max(100);
+
+const chipFields = {
+    /** What it says, such as `Lisbon` or `Summer 2024`. The app adds the "Not". */
+    label: userText(500),
+    negated: z.boolean().default(false),
+    /** Where a sentence said it. A chip that was set by hand has none. */
+    source: z
+        .object({
+            /** The words that name it. Send them in `plain` to have them read as ordinary words. */
+            words: z.string(),
+            /** The part of the text to cut in order to drop it, with its "in" or "without". */
+            start: z.int(),
+            end: z.int(),
+        })
+        .optional(),
+};
+
+/** One filter of a search. */
+export const chip = z.discriminatedUnion('type', [
+    z.object({ type: z.literal('person'), ids: anyOf(id), ...chipFields }),
+    z.object({ type: z.literal('place'), places: anyOf(place), ...chipFields }),
+    z.object({ type: z.literal('date'), ranges: anyOf(dateRange), ...chipFields }),
+    z.object({ type: z.literal('kind'), kind: assetKind, ...chipFields }),
+]);
+export type Chip = z.infer<typeof chip>;
+export type ChipType = Chip['type'];
+
+/** What the search box holds. */
+export const sentence = z.object({
+    text: userText(MAX_SENTENCE_LENGTH).default(''),
+    /** Set by hand. */
+    chips: z.array(chip).max(MAX_CHIPS).default([]),
+    /** Words that are not to become chips. */
+    plain: z.array(userText(MAX_SENTENCE_LENGTH)).max(MAX_CHIPS).default([]),
+    /** By the user's calendar; the server's own by default. */
+    today: day.optional(),
+});
+export type Sentence = z.output<typeof sentence>;
+
+/** What a sentence was understood to mean. */
+export const reading = z.object({
+    /** What the picture should show, quoted words included. Empty for filters alone. */
+    subject: z.string(),
+    /** What it should not show: `people` of "beach without people". */
+    without: z.array(z.string()),
+    /** What stood in quotes. */
+    phrases: z.array(z.string()),
+    /** Those of the sentence in its order, then those set by hand. */
+    chips: z.array(chip),
+    /** All the chips together, over everything that the user may see. */
+    filter: assetFilter,
+});
+export type Reading = z.infer<typeof reading>;
+
+export const sentenceEndpoints = {
+    read: endpoint('POST /api/search/reading', {
+        summary: 'Tell how a sentence is understood, without searching',
+        input: sentence,
+        output: reading,
+    }),
+};

@@ -1,0 +1,61 @@
+import type { AssetFilter, DateRange } from '../assets/filter';
+import type { Chip } from './endpoints';
+
+const MOST = 100;
+
+/** The days that lie in both ranges. */
+function overlap(a: DateRange, b: DateRange, lastYear: number): DateRange[] {
+    if ('yearly' in a) return 'yearly' in b ? [] : overlap(b, a, lastYear);
+    if (!('yearly' in b)) {
+        const from = [a.from, b.from].filter(Boolean).sort().at(-1);
+        const to = [a.to, b.to].filter(Boolean).sort().at(0);
+        return from && to && from > to ? [] : [{ ...(from && { from }), ...(to && { to }) }];
+    }
+    const newest = a.to ? Number(a.to.slice(0, 4)) : lastYear;
+    return Array.from({ length: MOST }, (_, back) => newest - back).flatMap((year) => {
+        const endYear = b.to < b.from ? year + 1 : year;
+        return overlap(a, { from: dayIn(year, b.from), to: dayIn(endYear, b.to) }, lastYear);
+    });
+}
+
+const dayIn = (year: number, monthDay: string): string => {
+    const isMissing = monthDay === '02-29' && new Date(Date.UTC(year, 1, 29)).getUTCDate() !== 29;
+    return `${String(Math.max(year, 0)).padStart(4, '0')}-${isMissing ? '02-28' : monthDay}`;
+};
+
+/** Dates that overlap narrow each other ("summer", "before 2020"); those that do not, add up. */
+export function combineDates(a: DateRange[], b: DateRange[], today: string): DateRange[] {
+    const lastYear = Number(today.slice(0, 4));
+    const shared = a.flatMap((one) => b.flatMap((other) => overlap(one, other, lastYear)));
+    return (shared.length > 0 ? shared : [...a, ...b]).slice(0, MOST);
+}
+
+const plus = <Item>(list: Item[] = [], more: Item[]): Item[] => [...list, ...more].slice(0, MOST);
+
+function withChip(filter: AssetFilter, chip: Chip, today: string): AssetFilter {
+    switch (chip.type) {
+        case 'person':
+            return chip.negated
+                ? { withoutPeople: plus(filter.withoutPeople, chip.ids) }
+                : { people: plus(filter.people, [chip.ids]) };
+        case 'place':
+            return chip.negated
+                ? { withoutPlaces: plus(filter.withoutPlaces, chip.places) }
+                : { places: plus(filter.places, chip.places) };
+        case 'date':
+            return chip.negated
+                ? { withoutDates: plus(filter.withoutDates, chip.ranges) }
+                : { dates: combineDates(filter.dates ?? [], chip.ranges, today) };
+        case 'kind':
+            return chip.negated
+                ? { withoutKinds: plus(filter.withoutKinds, [chip.kind]) }
+                : { kinds: plus(filter.kinds, [chip.kind]) };
+    }
+}
+
+/** The list that these chips name together, over everything that the user may see. */
+export function filterOfChips(chips: Chip[], today: string): AssetFilter {
+    const filter: AssetFilter = { scope: 'all' };
+    for (const chip of chips) Object.assign(filter, withChip(filter, chip, today));
+    return filter;
+}
