@@ -1,0 +1,3 @@
+export function BackupIndicator(): null {
+    return null;
+}

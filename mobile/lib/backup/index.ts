@@ -1,0 +1,2 @@
+export { BackupIndicator } from './components/backup-indicator';
+export { BackupRows } from './components/backup-rows';

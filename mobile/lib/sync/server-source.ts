@@ -1,0 +1,16 @@
+import { type Client, fromTileColumns } from '@gallery/api';
+import type { ListFilter, TileSource } from './types';
+
+/** Nothing that the server lists is without a backup, so that view is a list of no days. */
+const NOTHING: ListFilter = { dates: [{ from: '9999-12-31', to: '0001-01-01' }] };
+
+export function serverSource(api: Client, { notBackedUp, ...asked }: ListFilter): TileSource {
+    const filter = notBackedUp ? NOTHING : asked;
+    return {
+        days: (options) => api.timeline.days({ filter }, options),
+        page: async (from, options) =>
+            fromTileColumns(await api.timeline.page({ ...from, filter }, options)),
+        locate: (id, options) => api.timeline.locate({ id, filter }, options),
+        resolve: async (selection) => ({ onServer: [{ ...selection, filter }], phoneIds: [] }),
+    };
+}
