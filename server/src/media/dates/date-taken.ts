@@ -1,0 +1,92 @@
+import { DAY_MS, type DateSource, dayNumber, type Sidecar, wallClockMs } from '@gallery/api';
+import { IANAZone } from 'luxon';
+import { dateInName } from './file-name';
+import {
+    isBelievable,
+    MINUTE_MS,
+    msOf,
+    offsetText,
+    parseClock,
+    type Stamp,
+    WIDEST_OFFSET_MS,
+} from './stamp';
+
+export interface DateEvidence {
+    sidecar: Sidecar;
+    /** The file's own capture dates, the most trusted first. */
+    captured: Stamp[];
+    /** When the file says that it was last edited. */
+    modified?: Stamp;
+    fileName: string;
+    /** ISO 8601 with the device's offset. */
+    fileCreatedAt: string;
+    /** The IANA zone of the position, if there is a position. */
+    zone?: string;
+    /** Nothing was taken after this moment. */
+    uploadedAt: number;
+}
+
+export interface DateTaken {
+    /** The local wall clock. */
+    takenAt: number;
+    /** The recorded offset, as `+01:00`, or else the zone of the position. */
+    timezone: string | null;
+    dateSource: Exclude<DateSource, 'edit'>;
+}
+
+/** The earliest date of zip files and memory cards, which they give to files that have none. */
+const DOS_EPOCH = Date.UTC(1980, 0, 1);
+
+function sidecarStamp(sidecar: Sidecar, capture: Stamp | undefined): Stamp | undefined {
+    if (sidecar.takenAt) {
+        const local = wallClockMs(sidecar.takenAt);
+        const offset = sidecar.utcOffsetMinutes;
+        // Editors copy the file's own date into the sidecar, and drop the fact that it is UTC.
+        const isCopy = capture && offset === undefined && Math.abs(local - msOf(capture)) < 1000;
+        return isCopy ? undefined : { local, offset };
+    }
+    if (!sidecar.takenAtUtc) return undefined;
+    const utc = Date.parse(sidecar.takenAtUtc);
+    return capture && Math.abs(utc - msOf(capture)) <= WIDEST_OFFSET_MS ? undefined : { utc };
+}
+
+/** The one rule for a date that the user has not edited. No machine's zone or clock enters it. */
+export function dateTaken(evidence: DateEvidence): DateTaken {
+    const { zone, uploadedAt } = evidence;
+    const fileTime = parseClock(evidence.fileCreatedAt);
+    const believed = (stamp: Stamp | undefined): Stamp | undefined =>
+        stamp && isBelievable(stamp, uploadedAt) ? stamp : undefined;
+
+    function settle(stamp: Stamp, dateSource: DateTaken['dateSource']): DateTaken {
+        if ('local' in stamp) {
+            const timezone = stamp.offset === undefined ? (zone ?? null) : offsetText(stamp.offset);
+            return { takenAt: stamp.local, timezone, dateSource };
+        }
+        const offset = zone ? IANAZone.create(zone).offset(stamp.utc) : (fileTime?.offset ?? 0);
+        const takenAt = stamp.utc + Math.round(offset) * MINUTE_MS;
+        return { takenAt, timezone: zone ?? null, dateSource };
+    }
+
+    const capture = evidence.captured.find(believed);
+    const sidecar = believed(sidecarStamp(evidence.sidecar, capture));
+    if (sidecar) return settle(sidecar, 'sidecar');
+    if (capture) return settle(capture, 'capture');
+
+    // Copying only ever makes the file system's date later, so an earlier date is the better one.
+    const isFileTimeSet = fileTime && Math.abs(fileTime.local - DOS_EPOCH) > DAY_MS;
+    const lastResort = settle(
+        (isFileTimeSet && believed(fileTime)) || { utc: uploadedAt },
+        'fileTime'
+    );
+    const named = dateInName(evidence.fileName);
+    if (named && believed(named.stamp)) {
+        const date = settle(named.stamp, 'fileName');
+        const isEarlier = named.isWholeDay
+            ? dayNumber(date.takenAt) < dayNumber(lastResort.takenAt)
+            : date.takenAt < lastResort.takenAt;
+        if (isEarlier) return date;
+    }
+    const modified = believed(evidence.modified);
+    const edited = modified && settle(modified, 'capture');
+    return edited && edited.takenAt < lastResort.takenAt ? edited : lastResort;
+}
