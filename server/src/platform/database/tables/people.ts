@@ -8,6 +8,8 @@ export interface PeopleTables {
         name: Generated<string>;
         coverFaceId: string | null;
         isHidden: Generated<Flag>;
+        /** Their listed photos, kept by triggers. A person at zero is not shown. */
+        photoCount: Generated<number>;
     };
     faces: {
         id: string;
@@ -17,7 +19,16 @@ export interface PeopleTables {
         boxY: number;
         boxW: number;
         boxH: number;
+        /** From 0 to 1: how large and plain the face is. */
+        clarity: Generated<number>;
+        /** Whose faces it is grouped with. Null until the grouping job has seen it. */
+        ownerId: string | null;
+        /** The library's version when it was last placed. Null as `ownerId` is. */
+        version: number | null;
         model: string;
+        /** 512 float32 numbers of unit length. */
         embedding: Uint8Array;
     };
+    /** The photos that have been searched for faces, also those that hold none. */
+    faceScans: { assetId: string; model: string };
 }

@@ -1,0 +1,39 @@
+import { notFound, type Person } from '@gallery/api';
+import { sql } from 'kysely';
+import { isListed } from '../access';
+import type { Queries } from '../platform/database';
+
+const listedFace = sql`select faces.id from faces
+    join assets on assets.id = faces."assetId" where ${isListed}`;
+
+/** While the chosen face's photo is in the trash, another face stands in. */
+const cover = sql<string>`coalesce(
+    (${listedFace} and faces.id = people."coverFaceId"),
+    (${listedFace} and faces."personId" = people.id limit 1))`;
+
+const peopleOf = (db: Queries, ownerId: string) =>
+    db
+        .selectFrom('people')
+        .select(['id', 'name', 'isHidden', 'photoCount', cover.as('coverFaceId')])
+        .where('ownerId', '=', ownerId)
+        .where('photoCount', '>', 0);
+
+export async function listPeople(
+    db: Queries,
+    ownerId: string,
+    withHidden: boolean
+): Promise<Person[]> {
+    const rows = await peopleOf(db, ownerId)
+        .$if(!withHidden, (query) => query.where('isHidden', '=', 0))
+        .orderBy(sql`name = ''`)
+        .orderBy('photoCount', 'desc')
+        .orderBy('id')
+        .execute();
+    return rows.map((row) => ({ ...row, isHidden: row.isHidden === 1 }));
+}
+
+export async function getPerson(db: Queries, ownerId: string, id: string): Promise<Person> {
+    const row = await peopleOf(db, ownerId).where('id', '=', id).executeTakeFirst();
+    if (!row) throw notFound('Person');
+    return { ...row, isHidden: row.isHidden === 1 };
+}

@@ -1,0 +1,23 @@
+import { randomUUID } from 'node:crypto';
+import type { Context } from '../server/src/platform/context';
+
+/** Adds a person whose face is in each of these assets, without the models. Gives their id. */
+export async function seedPerson(
+    { db }: Pick<Context, 'db'>,
+    ownerId: string,
+    name: string,
+    assetIds: string[]
+): Promise<string> {
+    const personId = randomUUID();
+    const face = { personId, boxX: 0.35, boxY: 0.15, boxW: 0.2, boxH: 0.25, model: 'seed' };
+    await db.write(async (tx) => {
+        await tx.insertInto('people').values({ id: personId, ownerId, name }).execute();
+        for (const assetId of assetIds) {
+            await tx
+                .insertInto('faces')
+                .values({ ...face, id: randomUUID(), assetId, embedding: Buffer.alloc(2048) })
+                .execute();
+        }
+    });
+    return personId;
+}
