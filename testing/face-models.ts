@@ -22,7 +22,7 @@ const run = promisify(execFile);
 function dropNeedlessBlocks({ node, initializer }: Graph): void {
     const isSingle = (name?: string): boolean =>
         (initializer ?? []).some(
-            (tensor) => tensor.name === name && ["", "1"].includes(String(tensor.dims))
+            (tensor) => tensor.name === name && ['', '1'].includes(String(tensor.dims))
         );
     for (const { opType, input, attribute } of node ?? []) {
         if (opType !== 'DequantizeLinear' || !isSingle(input?.[1])) continue;
