@@ -3,47 +3,69 @@ import { type Expression, type RawBuilder, type SqlBool, sql } from 'kysely';
 /*
  * The one rule of who may see which asset. A user sees their own assets, and the untrashed assets in
  * the albums and spaces that they belong to. Only the owner changes, deletes or shares an asset.
- * Being admin gives nothing here. Each condition is about the row `assets` of the query that uses it.
+ * Being admin gives nothing here. Each condition is about the row `assets` of the query that uses
+ * it, and each entry condition about the row `collectionAssets`.
  */
 
 type Condition = Expression<SqlBool>;
 
-export const albumsOf = (userId: string): RawBuilder<string> =>
-    sql`(select id from albums where "ownerId" = ${userId}
-        union all select "albumId" from "albumMembers" where "userId" = ${userId})`;
+/** The ids of the user's albums and spaces. */
+export const collectionsOf = (userId: string): RawBuilder<string> =>
+    sql`(select "collectionId" from "collectionMembers" where "userId" = ${userId})`;
 
-export const spacesOf = (userId: string): RawBuilder<string> =>
-    sql`(select "spaceId" from "spaceMembers" where "userId" = ${userId})`;
+export const isMember = (userId: string, collectionId: string): Condition =>
+    sql`exists (select 1 from "collectionMembers"
+        where "collectionId" = ${collectionId} and "userId" = ${userId})`;
+
+export const isListedEntry: Condition = sql`"collectionAssets"."isListed" = 1`;
+
+/** What a member sees of an album or a space. */
+export const isEntryFor = (userId: string, collectionId: string): Condition =>
+    sql`"collectionAssets"."collectionId" = ${collectionId} and ${isListedEntry}
+        and ${isMember(userId, collectionId)}`;
+
+/** What a link shows: never the photos that other members put in the album. */
+export const isLinkEntry = (link: { collectionId: string; ownerId: string }): Condition =>
+    sql`"collectionAssets"."collectionId" = ${link.collectionId} and ${isListedEntry}
+        and "collectionAssets"."ownerId" = ${link.ownerId}`;
+
+/** The ids of other people's assets that the user is shown. An id may come more than once. */
+export const sharedAssetIds = (userId: string): RawBuilder<string> =>
+    sql`(select "assetId" from "collectionAssets" where ${isListedEntry} and "ownerId" <> ${userId}
+        and "collectionId" in (select "collectionId" from "collectionMembers"
+            where "userId" <> ${userId} and "collectionId" in ${collectionsOf(userId)}))`;
 
 export const ownedBy = (userId: string): Condition => sql`assets."ownerId" = ${userId}`;
 
 /** In lists at all. Spelled with literals, as the partial index `assets_by_date` is. */
 export const isListed: Condition = sql`assets.status = 'ready' and assets."deletedAt" is null`;
 
-const isSharedWith = (userId: string): Condition =>
-    sql`(exists (select 1 from "albumAssets"
-            where "assetId" = assets.id and "albumId" in ${albumsOf(userId)})
-        or exists (select 1 from "spaceAssets"
-            where "assetId" = assets.id and "spaceId" in ${spacesOf(userId)}))`;
+/** For one asset, this is quicker than making the whole of `sharedAssetIds`. */
+const isShownTo = (userId: string): Condition =>
+    sql`exists (select 1 from "collectionAssets" join "collectionMembers" using ("collectionId")
+        where "assetId" = assets.id and "userId" = ${userId})`;
 
 /** May read the asset's details and files. Owners may also in the trash. */
 export const mayOpen = (userId: string): Condition =>
-    sql`(${ownedBy(userId)} or (${isListed} and ${isSharedWith(userId)}))`;
+    sql`(${ownedBy(userId)} or (${isListed} and ${isShownTo(userId)}))`;
+
+/** May put the asset in an album, a space or a link. One still being processed shows once ready. */
+export const mayShare = (userId: string): Condition =>
+    sql`${ownedBy(userId)} and assets."deletedAt" is null`;
 
 /** Appears in the user's lists and searches: their library, and what is shared with them. */
-export const isListedFor = (userId: string): Condition =>
-    sql`${isListed} and (${ownedBy(userId)} or ${isSharedWith(userId)})`;
+export const isListedFor = (userId: string): Condition => sql`${isListed} and ${mayOpen(userId)}`;
 
 export const isInOwnLibrary = (userId: string): Condition =>
     sql`${ownedBy(userId)} and ${isListed}`;
 
+/** The rest of `isListedFor`. */
+export const isSharedWith = (userId: string): Condition =>
+    sql`assets.id in ${sharedAssetIds(userId)}`;
+
 export const isInOwnTrash = (userId: string): Condition =>
     sql`${ownedBy(userId)} and assets."deletedAt" is not null and assets.status <> 'companion'`;
 
-export const isInAlbum = (userId: string, albumId: string): Condition =>
-    sql`${isListed} and assets.id in (select "assetId" from "albumAssets"
-        where "albumId" = ${albumId} and "albumId" in ${albumsOf(userId)})`;
-
-export const isInSpace = (userId: string, spaceId: string): Condition =>
-    sql`${isListed} and assets.id in (select "assetId" from "spaceAssets"
-        where "spaceId" = ${spaceId} and "spaceId" in ${spacesOf(userId)})`;
+export const isInCollection = (userId: string, collectionId: string): Condition =>
+    sql`assets.id in (select "assetId" from "collectionAssets"
+        where ${isEntryFor(userId, collectionId)})`;

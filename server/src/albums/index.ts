@@ -1,5 +1,43 @@
+import { endpoints } from '@gallery/api';
+import {
+    createCollection,
+    deleteCollection,
+    getCollection,
+    listCollections,
+    renameCollection,
+} from '../collections';
+import { addAssets, removeAssets } from '../collections/contents';
+import { removeMember, setMember, type Visit } from '../collections/members';
 import type { Context, Feature } from '../platform/context';
+import { type Call, type Handlers, implement } from '../platform/http/implement';
 
-export function albums(_context: Context): Feature {
-    return {};
+const kind = 'album';
+const visit = (id: string, { user }: Call): Visit => ({ kind, id, userId: user.id });
+
+const handlers = ({ db }: Context): Handlers<typeof endpoints.albums> => ({
+    list: async (_, { user }) => ({
+        albums: await listCollections(db.scan, { kind, userId: user.id }),
+    }),
+    create: ({ title }, { user }) =>
+        db.write((tx) => createCollection(tx, { kind, userId: user.id, title })),
+    get: ({ id }, call) => getCollection(db.read, visit(id, call)),
+    rename: ({ id, title }, call) => db.write((tx) => renameCollection(tx, visit(id, call), title)),
+    delete: ({ id }, call) => db.write((tx) => deleteCollection(tx, visit(id, call))),
+    async addAssets({ id, selection }, call) {
+        const { added, skipped } = await db.write((tx) =>
+            addAssets(tx, visit(id, call), selection)
+        );
+        return { added, skipped };
+    },
+    removeAssets: ({ id, selection }, call) =>
+        db.write((tx) => removeAssets(tx, visit(id, call), selection)),
+    async setMember({ id, ...member }, call) {
+        await db.write((tx) => setMember(tx, visit(id, call), member));
+    },
+    removeMember: ({ id, userId }, call) =>
+        db.write((tx) => removeMember(tx, visit(id, call), userId)),
+});
+
+export function albums(context: Context): Feature {
+    return { routes: (app) => implement(app, endpoints.albums, handlers(context)) };
 }

@@ -1,5 +1,70 @@
+import { endpoints, type Space } from '@gallery/api';
+import * as collections from '../collections';
+import { addAssets, removeAssets } from '../collections/contents';
+import { removeMember, setMember, type Visit } from '../collections/members';
 import type { Context, Feature } from '../platform/context';
+import { type Call, type Handlers, implement } from '../platform/http/implement';
+import {
+    countReactions,
+    deleteComment,
+    listActivity,
+    record,
+    requireShown,
+    setLike,
+} from './activity';
 
-export function spaces(_context: Context): Feature {
-    return {};
+const kind = 'space';
+const visit = (id: string, { user }: Call): Visit => ({ kind, id, userId: user.id });
+
+const toSpace = ({ title, ...rest }: collections.Titled): Space => ({ ...rest, name: title });
+
+const handlers = ({ db }: Context): Handlers<typeof endpoints.spaces> => ({
+    list: async (_, { user }) => ({
+        spaces: (await collections.listCollections(db.scan, { kind, userId: user.id })).map(
+            toSpace
+        ),
+    }),
+    create: ({ name: title }, { user }) =>
+        db
+            .write((tx) => collections.createCollection(tx, { kind, userId: user.id, title }))
+            .then(toSpace),
+    get: ({ id }, call) => collections.getCollection(db.read, visit(id, call)).then(toSpace),
+    rename: ({ id, name }, call) =>
+        db.write((tx) => collections.renameCollection(tx, visit(id, call), name)),
+    delete: ({ id }, call) => db.write((tx) => collections.deleteCollection(tx, visit(id, call))),
+    addAssets: ({ id, selection }, call) =>
+        db.write(async (tx) => {
+            const here = visit(id, call);
+            const { added, skipped, sampleAssetId } = await addAssets(tx, here, selection);
+            if (added > 0) await record(tx, here, { type: 'added', count: added, sampleAssetId });
+            return { added, skipped };
+        }),
+    removeAssets: ({ id, selection }, call) =>
+        db.write(async (tx) => {
+            const { removed, skipped } = await removeAssets(tx, visit(id, call), selection);
+            if (removed > 0) await record(tx, visit(id, call), { type: 'removed', count: removed });
+            return { removed, skipped };
+        }),
+    setMember: ({ id, ...member }, call) =>
+        db.write(async (tx) => {
+            const { isNew } = await setMember(tx, visit(id, call), member);
+            if (isNew)
+                await record(tx, { kind, id, userId: member.userId }, { type: 'memberJoined' });
+        }),
+    removeMember: ({ id, userId }, call) =>
+        db.write((tx) => removeMember(tx, visit(id, call), userId)),
+    activity: ({ id, ...page }, call) => listActivity(db.read, visit(id, call), page),
+    comment: ({ id, assetId, text }, call) =>
+        db.write(async (tx) => {
+            await requireShown(tx, visit(id, call), assetId);
+            return record(tx, visit(id, call), { type: 'comment', assetId, text });
+        }),
+    deleteComment: ({ id, commentId }, call) =>
+        db.write((tx) => deleteComment(tx, visit(id, call), commentId)),
+    reactions: ({ id, assetId }, call) => countReactions(db.read, visit(id, call), assetId),
+    like: ({ id, ...like }, call) => db.write((tx) => setLike(tx, visit(id, call), like)),
+});
+
+export function spaces(context: Context): Feature {
+    return { routes: (app) => implement(app, endpoints.spaces, handlers(context)) };
 }

@@ -7,7 +7,7 @@ import {
     type Place,
 } from '@gallery/api';
 import { type Expression, type SqlBool, sql } from 'kysely';
-import { isInAlbum, isInOwnLibrary, isInOwnTrash, isInSpace, isListedFor } from '../access';
+import { isInCollection, isInOwnLibrary, isInOwnTrash, isListedFor } from '../access';
 import { anyOf } from '../platform/database';
 
 type Condition = Expression<SqlBool>;
@@ -59,10 +59,7 @@ const isWithin = ({ west, south, east, north }: Bounds): Condition =>
         and ${inArc(sql`assets.longitude`, west, east)}`;
 
 function reach(userId: string, { scope, albumId, spaceId }: AssetFilter): Condition[] {
-    const within = [
-        ...(albumId ? [isInAlbum(userId, albumId)] : []),
-        ...(spaceId ? [isInSpace(userId, spaceId)] : []),
-    ];
+    const within = [albumId, spaceId].flatMap((id) => (id ? [isInCollection(userId, id)] : []));
     if (scope === 'trash') return [isInOwnTrash(userId), ...within];
     if (scope === 'own') return [isInOwnLibrary(userId), ...within];
     if (within.length > 0) return within;

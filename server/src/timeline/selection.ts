@@ -1,15 +1,14 @@
 import { dayTextToNumber, type ParsedSelection } from '@gallery/api';
-import type { Expression, SqlBool } from 'kysely';
+import { type Expression, type SqlBool, sql } from 'kysely';
 import { anyOf, type Queries } from '../platform/database';
 import { matchesFilter } from './filter';
 import { inDateOrder } from './queries';
 
-/** The ids in a selection that also meet `allowed`, a condition of the access rule. */
-export async function resolveSelection(
+/** Every id that a selection names. The caller may have no right to some of them. */
+export async function idsOfSelection(
     db: Queries,
     userId: string,
-    { ids, filter, spans, except }: ParsedSelection,
-    allowed: Expression<SqlBool>
+    { ids, filter, spans, except }: ParsedSelection
 ): Promise<string[]> {
     const chosen = new Set(ids);
     if (spans.length > 0) {
@@ -29,11 +28,28 @@ export async function resolveSelection(
         }
     }
     for (const id of except) chosen.delete(id);
+    return [...chosen];
+}
+
+/** The ids that meet `allowed`, a condition of the access rule. */
+export async function onlyAllowed(
+    db: Queries,
+    ids: string[],
+    allowed: Expression<SqlBool>
+): Promise<string[]> {
     const rows = await db
         .selectFrom('assets')
         .select('id')
-        .where('id', 'in', anyOf([...chosen]))
-        .where(allowed)
+        .where('id', 'in', anyOf(ids))
+        // Tested row by row: otherwise SQLite may walk the owner's whole library instead.
+        .where(sql<boolean>`(${allowed}) is true`)
         .execute();
     return rows.map((row) => row.id);
 }
+
+export const resolveSelection = async (
+    db: Queries,
+    userId: string,
+    selection: ParsedSelection,
+    allowed: Expression<SqlBool>
+): Promise<string[]> => onlyAllowed(db, await idsOfSelection(db, userId, selection), allowed);

@@ -1,43 +1,53 @@
-import type { Generated } from 'kysely';
+import type { Activity, Role } from '@gallery/api';
 import type { Flag } from '../portable';
 
 export interface SharingTables {
-    albums: {
+    /** An album, a space, or the selection behind a link, which has no title and no members. */
+    collections: {
         id: string;
-        ownerId: string;
+        kind: 'album' | 'space' | 'link';
         title: string;
-        coverAssetId: string | null;
+        createdById: string | null;
         createdAt: number;
     };
-    albumAssets: { albumId: string; assetId: string };
-    albumMembers: { albumId: string; userId: string; role: 'editor' | 'viewer' };
-    spaces: { id: string; name: string; createdById: string | null; createdAt: number };
-    spaceMembers: {
-        spaceId: string;
-        userId: string;
-        role: 'owner' | 'editor' | 'viewer';
-        joinedAt: number;
+    collectionMembers: { collectionId: string; userId: string; role: Role; joinedAt: number };
+    /** Triggers keep `isListed` and the date equal to the asset's, so that lists need no sort. */
+    collectionAssets: {
+        assetId: string;
+        collectionId: string;
+        /** Also who added it, since only its owner can. */
+        ownerId: string;
+        isListed: Flag;
+        day: number;
+        takenAt: number;
+        addedAt: number;
     };
-    spaceAssets: { spaceId: string; assetId: string; addedById: string; addedAt: number };
+    /** Listed assets by day, kept by triggers. A day that was emptied stays, at zero. */
+    collectionDays: { collectionId: string; day: number; total: number };
     activities: {
         id: string;
         spaceId: string;
+        /** Orders the feed, where times can tie. */
+        position: number;
         userId: string;
-        type: 'added' | 'removed' | 'comment' | 'like' | 'memberJoined';
+        type: Activity['type'];
+        /** What a like or a comment is about. It is hidden and purged with that asset. */
         assetId: string | null;
+        /** One of the assets that were added. */
+        sampleAssetId: string | null;
         text: string | null;
+        count: number | null;
         createdAt: number;
     };
     shareLinks: {
         id: string;
         key: string;
-        ownerId: string;
-        albumId: string | null;
+        ownerId: string | null;
+        /** Null once revoked, as also by deleting the album. The row stays, to say so. */
+        collectionId: string | null;
         expiresAt: number | null;
         allowDownload: Flag;
         passwordHash: string | null;
-        revoked: Generated<Flag>;
         createdAt: number;
     };
-    shareLinkAssets: { linkId: string; assetId: string };
 }

@@ -1,0 +1,67 @@
+import {
+    mayContribute,
+    mayManage,
+    onwardRefusal,
+    type ParsedSelection,
+    removalRefusal,
+} from '@gallery/api';
+import { sql } from 'kysely';
+import { isListed, isListedEntry, mayShare } from '../access';
+import { anyOf, type Transaction } from '../platform/database';
+import { idsOfSelection, onlyAllowed } from '../timeline/selection';
+import { requireRole, type Visit } from './members';
+
+/** The one way into an album, a space or a link. `skipped` are not the user's to share. */
+export async function shareInto(
+    tx: Transaction,
+    { id, userId }: Pick<Visit, 'id' | 'userId'>,
+    selection: ParsedSelection
+): Promise<{ added: number; skipped: number; sampleAssetId?: string }> {
+    const named = await idsOfSelection(tx, userId, selection);
+    const own = await onlyAllowed(tx, named, mayShare(userId));
+    if (own.length === 0 && named.length > 0) throw onwardRefusal();
+    const { rows } = await sql<{ assetId: string }>`
+        insert into "collectionAssets"
+            ("assetId", "collectionId", "ownerId", "isListed", day, "takenAt", "addedAt")
+        select id, ${id}, "ownerId", case when ${isListed} then 1 else 0 end, day, "takenAt",
+            ${sql.val(Date.now())}
+        from assets where id in ${anyOf(own)}
+        on conflict do nothing returning "assetId"`.execute(tx);
+    return {
+        added: rows.length,
+        skipped: named.length - own.length,
+        sampleAssetId: rows[0]?.assetId,
+    };
+}
+
+export async function addAssets(
+    tx: Transaction,
+    visit: Visit,
+    selection: ParsedSelection
+): ReturnType<typeof shareInto> {
+    await requireRole(tx, visit, mayContribute);
+    return shareInto(tx, visit, selection);
+}
+
+export async function removeAssets(
+    tx: Transaction,
+    visit: Visit,
+    selection: ParsedSelection
+): Promise<{ removed: number; skipped: number }> {
+    const role = await requireRole(tx, visit, mayContribute);
+    const inside = await tx
+        .selectFrom('collectionAssets')
+        .select(['assetId', 'ownerId'])
+        .where('collectionId', '=', visit.id)
+        .where('assetId', 'in', anyOf(await idsOfSelection(tx, visit.userId, selection)))
+        .where(isListedEntry)
+        .execute();
+    const gone = inside.filter((entry) => mayManage(role) || entry.ownerId === visit.userId);
+    if (gone.length === 0 && inside.length > 0) throw removalRefusal();
+    await tx
+        .deleteFrom('collectionAssets')
+        .where('collectionId', '=', visit.id)
+        .where('assetId', 'in', anyOf(gone.map((entry) => entry.assetId)))
+        .execute();
+    return { removed: gone.length, skipped: inside.length - gone.length };
+}
