@@ -1,0 +1,109 @@
+import { dayText } from '@gallery/api';
+import type { TileSource } from '@/lib/sync/types';
+import type { GridTile } from '../types';
+import { type DayIndex, indexDays, photosOf, positionOf, type Run } from './day-index';
+import { range } from './numbers';
+
+/** A list as it was at one moment. A change in the library makes a new one. */
+export interface TileList {
+    index: DayIndex;
+    isDated: boolean;
+    /** Only if it is loaded. */
+    at(photo: number): GridTile | undefined;
+    /** Among the loaded tiles. */
+    find(id: string): number | undefined;
+    /** Asks the source if it is not loaded, and fails if the list lacks it. */
+    locate(id: string): Promise<number>;
+    has(run: Run): boolean;
+    load(run: Run): Promise<void>;
+}
+
+/** Three screens of a phone, or one of a desktop with small tiles. */
+const PAGE = 120;
+
+/** Beyond this many, the tiles that were loaded first are let go. */
+const MOST_TILES = 6000;
+
+/** The pages that hold a run. Their edges are fixed, so that scrolling asks for each only once. */
+export const pagesOf = ({ from, to }: Run): Run[] =>
+    range(Math.floor(from / PAGE), Math.ceil(to / PAGE)).map((page) => ({
+        from: page * PAGE,
+        to: (page + 1) * PAGE,
+    }));
+
+export function datedList(source: TileSource, index: DayIndex): TileList {
+    const tiles = new Map<number, GridTile | undefined>();
+    const loading = new Map<string, Promise<void>>();
+
+    function find(id: string): number | undefined {
+        for (const [photo, tile] of tiles) if (tile?.id === id) return photo;
+        return undefined;
+    }
+
+    async function fetchRun({ from, to }: Run): Promise<void> {
+        const position = positionOf(index, from);
+        const page = await source.page({ ...position, limit: to - from });
+        for (const photo of range(from, to)) {
+            tiles.delete(photo);
+            tiles.set(photo, undefined);
+        }
+        // The library may have changed since it was counted. No tile goes under another day's heading.
+        let { day, offset } = position;
+        let ofDay = photosOf(index, day);
+        for (const tile of page) {
+            if (dayText(tile.takenAtMs) !== day) {
+                day = dayText(tile.takenAtMs);
+                ofDay = photosOf(index, day);
+                offset = 0;
+            }
+            const photo = ofDay.from + offset++;
+            if (photo < Math.min(ofDay.to, to)) tiles.set(photo, tile);
+        }
+        for (const photo of tiles.keys()) {
+            if (tiles.size <= MOST_TILES) break;
+            tiles.delete(photo);
+        }
+    }
+
+    const has = ({ from, to }: Run): boolean =>
+        from >= index.total || (tiles.has(from) && tiles.has(to - 1));
+
+    return {
+        index,
+        isDated: true,
+        at: (photo) => tiles.get(photo),
+        find,
+        async locate(id) {
+            const loaded = find(id);
+            if (loaded !== undefined) return loaded;
+            const { day, offset } = await source.locate(id);
+            return Math.min(photosOf(index, day).from + offset, index.total - 1);
+        },
+        has,
+        async load(run) {
+            if (has(run)) return;
+            const key = `${run.from}-${run.to}`;
+            const started = loading.get(key) ?? fetchRun(run).finally(() => loading.delete(key));
+            loading.set(key, started);
+            await started;
+        },
+    };
+}
+
+export function rankedList(tiles: readonly GridTile[]): TileList {
+    const photos = new Map(tiles.map(({ id }, photo) => [id, photo]));
+    const hasAny = tiles.length > 0;
+    return {
+        index: indexDays({ days: hasAny ? [''] : [], counts: hasAny ? [tiles.length] : [] }),
+        isDated: false,
+        at: (photo) => tiles[photo],
+        find: (id) => photos.get(id),
+        async locate(id) {
+            const photo = photos.get(id);
+            if (photo === undefined) throw new Error('This photo is not in the list');
+            return photo;
+        },
+        has: () => true,
+        load: async () => {},
+    };
+}
