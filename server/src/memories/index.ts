@@ -1,5 +1,40 @@
+import { dayNumberToText, dayTextToNumber, endpoints, type Memory } from '@gallery/api';
+import { sql } from 'kysely';
+import { isInOwnLibrary } from '../access';
 import type { Context, Feature } from '../platform/context';
+import type { Queries } from '../platform/database';
+import { implement } from '../platform/http/implement';
 
-export function memories(_context: Context): Feature {
-    return {};
+/** What a year adds to a day's number, such as 20240305. */
+const YEAR = 10_000;
+
+async function listMemories(db: Queries, userId: string, today: number): Promise<Memory[]> {
+    const cover = sql<string>`(select id from assets
+        where ${isInOwnLibrary(userId)} and assets.day = "dayCounts".day
+        order by color is null, "isFavorite" desc, "isScreenshot", "takenAt" desc limit 1)`;
+    const rows = await db
+        .selectFrom('dayCounts')
+        .select(['day', 'total as count', cover.as('coverId')])
+        .where('ownerId', '=', userId)
+        .where(sql`day % ${sql.lit(YEAR)}`, '=', today % YEAR)
+        .where('day', '<', today)
+        .where('total', '>', 0)
+        .orderBy('day', 'desc')
+        .execute();
+    return rows.map(({ day, ...row }) => ({
+        ...row,
+        day: dayNumberToText(day),
+        yearsAgo: (today - day) / YEAR,
+    }));
+}
+
+export function memories({ db }: Context): Feature {
+    return {
+        routes: (app) =>
+            implement(app, endpoints.memories, {
+                list: async ({ today }, { user }) => ({
+                    memories: await listMemories(db.read, user.id, dayTextToNumber(today)),
+                }),
+            }),
+    };
 }
