@@ -59,12 +59,10 @@ export async function listActivity(
         .limit(limit + 1);
     const rows = await (assetId ? feed.where('activities.assetId', '=', assetId) : feed).execute();
     return {
-        activities: rows
-            .slice(0, limit)
-            .map(({ position: _, ...row }) => ({
-                ...row,
-                createdAt: new Date(row.createdAt).toISOString(),
-            })),
+        activities: rows.slice(0, limit).map(({ position: _, ...row }) => ({
+            ...row,
+            createdAt: new Date(row.createdAt).toISOString(),
+        })),
         next: rows.length > limit ? (rows[limit - 1]?.position ?? null) : null,
     };
 }
