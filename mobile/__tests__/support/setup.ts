@@ -1,0 +1,39 @@
+import 'react-native-gesture-handler/jestSetup';
+import { configure } from '@testing-library/react-native';
+
+// Other native modules that cannot load here have their stand-ins in `mobile/__mocks__`.
+jest.mock('react-native-keyboard-controller', () =>
+    require('react-native-keyboard-controller/jest')
+);
+jest.mock(
+    'react-native-safe-area-context',
+    () => require('react-native-safe-area-context/jest/mock').default
+);
+jest.mock('@react-native-community/netinfo', () =>
+    require('@react-native-community/netinfo/jest/netinfo-mock.js')
+);
+
+jest.mock('@/services/key-value', () => {
+    const values = new Map();
+    return {
+        keyValue: {
+            getItem: (key) => values.get(key) ?? null,
+            setItem: (key, value) => values.set(key, value),
+            removeItem: (key) => values.delete(key),
+        },
+    };
+});
+
+jest.mock('@/services/transport', () => ({
+    createClient(options) {
+        const { createFakeServer } = require('@gallery/api/fake');
+        const { unreachable } = require('@gallery/api');
+        const { fake, SERVER_URL } = require('./fake-server');
+        if ([SERVER_URL, ''].includes(options.baseUrl())) return fake.client(options);
+        const nowhere = createFakeServer();
+        nowhere.failures.set('*', unreachable());
+        return nowhere.client(options);
+    },
+}));
+
+configure({ asyncUtilTimeout: 15_000 });

@@ -1,0 +1,55 @@
+import { existsSync } from 'node:fs';
+import type { ExpoConfig } from 'expo/config';
+import { version } from '../package.json';
+
+const APP_ID = process.env.GALLERY_APP_ID ?? 'org.selfhosted.gallery';
+const FIREBASE_FILES = { ios: './GoogleService-Info.plist', android: './google-services.json' };
+
+// Firebase's plugins fail without these files, so a build that lacks them has no crash reports.
+const hasFirebase = Object.values(FIREBASE_FILES).every((path) => existsSync(path));
+
+const config: ExpoConfig = {
+    name: 'Gallery',
+    slug: 'gallery',
+    scheme: 'gallery',
+    version,
+    icon: './assets/icon.png',
+    userInterfaceStyle: 'automatic',
+    ios: {
+        bundleIdentifier: APP_ID,
+        supportsTablet: true,
+        googleServicesFile: hasFirebase ? FIREBASE_FILES.ios : undefined,
+        infoPlist: {
+            NSLocalNetworkUsageDescription: 'Gallery connects to your own server on this network.',
+        },
+    },
+    android: {
+        package: APP_ID,
+        // Android's own backup would copy the library's index to Google.
+        allowBackup: false,
+        googleServicesFile: hasFirebase ? FIREBASE_FILES.android : undefined,
+        adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: '#000000' },
+    },
+    web: { output: 'single', favicon: './assets/icon.png' },
+    extra: { hasFirebase },
+    plugins: [
+        [
+            'expo-splash-screen',
+            { image: './assets/mark.png', imageWidth: 200, backgroundColor: '#000000' },
+        ],
+        ['expo-secure-store', { faceIDPermission: false }],
+        [
+            'expo-build-properties',
+            {
+                // The app itself allows plain http only on private addresses.
+                android: { usesCleartextTraffic: true },
+                ios: hasFirebase ? { useFrameworks: 'dynamic' } : {},
+            },
+        ],
+        ...(hasFirebase
+            ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
+            : []),
+    ],
+};
+
+export default config;

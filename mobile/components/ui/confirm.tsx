@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { Modal, Pressable, View } from 'react-native';
+import { create } from 'zustand';
+import { Button } from './button';
+import { Text } from './text';
+
+interface Question {
+    title: string;
+    /** The consequences, spelled out. */
+    message: string;
+    /** The verb on the red button. */
+    action: string;
+}
+
+const useAsked = create<{ question?: Question; answer?(isYes: boolean): void }>(() => ({}));
+
+/** Asks before something that cannot be undone. React Native's Alert does nothing in a browser. */
+export function confirm(question: Question): Promise<boolean> {
+    useAsked.getState().answer?.(false);
+    return new Promise((resolve) =>
+        useAsked.setState({
+            question,
+            answer(isYes) {
+                useAsked.setState({}, true);
+                resolve(isYes);
+            },
+        })
+    );
+}
+
+export function ConfirmDialog(): ReactElement | null {
+    const { question, answer } = useAsked();
+    if (!question || !answer) return null;
+    return (
+        <Modal
+            transparent
+            statusBarTranslucent
+            animationType="fade"
+            onRequestClose={() => answer(false)}
+        >
+            <View className="flex-1 items-center justify-center bg-black/50 p-6">
+                <Pressable
+                    accessible={false}
+                    tabIndex={-1}
+                    className="absolute inset-0"
+                    onPress={() => answer(false)}
+                />
+                <View
+                    role="alertdialog"
+                    aria-label={question.title}
+                    className="w-full max-w-sm gap-2 rounded-2xl border border-line bg-surface p-5"
+                >
+                    <Text variant="heading">{question.title}</Text>
+                    <Text variant="detail" tone="soft">
+                        {question.message}
+                    </Text>
+                    <View className="mt-3 flex-row gap-2.5">
+                        <Button
+                            label="Cancel"
+                            kind="quiet"
+                            className="flex-1"
+                            onPress={() => answer(false)}
+                        />
+                        <Button
+                            label={question.action}
+                            kind="danger"
+                            className="flex-1"
+                            onPress={() => answer(true)}
+                        />
+                    </View>
+                </View>
+            </View>
+        </Modal>
+    );
+}

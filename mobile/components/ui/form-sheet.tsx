@@ -1,0 +1,70 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { z } from 'zod';
+import { type Form, useForm } from '@/hooks/use-form';
+import { Button } from './button';
+import { Field } from './field';
+import { Sheet, type SheetProps } from './sheet';
+import { Text } from './text';
+
+/** Fields, the server's refusal if any, and the button that sends them. */
+export function FormBody({
+    form,
+    action,
+    children,
+}: {
+    form: Omit<Form<never>, 'field'>;
+    action: string;
+    children: ReactNode;
+}): ReactElement {
+    return (
+        <View className="gap-4">
+            {children}
+            {form.error && (
+                <Text variant="detail" tone="danger" role="alert">
+                    {form.error}
+                </Text>
+            )}
+            <Button label={action} size="large" isBusy={form.isBusy} onPress={form.submit} />
+        </View>
+    );
+}
+
+interface PromptProps extends Omit<SheetProps, 'children'> {
+    label: string;
+    action: string;
+    /** The rule for the text, from the API's contract. */
+    schema: z.ZodType<string, string>;
+    initial?: string;
+    input?: Partial<Parameters<typeof Field>[0]>;
+    /** The sheet closes when this resolves, and shows the reason when it rejects. */
+    onSubmit(text: string): Promise<unknown>;
+}
+
+function Prompt({
+    label,
+    action,
+    schema,
+    initial = '',
+    input,
+    onSubmit,
+    onClose,
+}: PromptProps): ReactElement {
+    const form = useForm(z.object({ text: schema }), { text: initial }, ({ text }) =>
+        onSubmit(text).then(onClose)
+    );
+    return (
+        <FormBody form={form} action={action}>
+            <Field label={label} autoFocus {...form.field('text')} {...input} />
+        </FormBody>
+    );
+}
+
+/** Asks for one piece of text, such as a name. */
+export function PromptSheet(props: PromptProps): ReactElement {
+    return (
+        <Sheet {...props}>
+            <Prompt {...props} />
+        </Sheet>
+    );
+}

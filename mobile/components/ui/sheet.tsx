@@ -1,0 +1,116 @@
+import {
+    BottomSheetBackdrop,
+    type BottomSheetBackdropProps,
+    BottomSheetModal,
+    BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, use, useEffect, useRef } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEscape } from '@/hooks/use-escape';
+import { motion, useColors } from '@/theme';
+import { Text } from './text';
+
+const MAX_WIDTH = 560;
+
+const Backdrop = (props: BottomSheetBackdropProps): ReactElement => (
+    <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        accessibilityLabel="Close"
+    />
+);
+
+export interface SheetProps {
+    isOpen: boolean;
+    /** The user has closed it: by dragging, on the backdrop, or with Back or Escape. */
+    onClose(): void;
+    title?: string;
+    explanation?: string;
+    /** Fixed heights, such as `['50%', '80%']`, for content that does its own scrolling. */
+    heights?: string[];
+    children: ReactNode;
+}
+
+/** A bottom sheet that fits its content. The content is mounted only while it shows. */
+export function Sheet({
+    isOpen,
+    onClose,
+    title,
+    explanation,
+    heights,
+    children,
+}: SheetProps): ReactElement {
+    const sheet = useRef<BottomSheetModal>(null);
+    const isPresented = useRef(false);
+    const colors = useColors();
+    const window = useWindowDimensions();
+    const { top, bottom } = useSafeAreaInsets();
+    const navigation = use(NavigationContext);
+    useEscape(isOpen, onClose);
+    useEffect(() => {
+        if (isOpen) sheet.current?.present();
+        else if (isPresented.current) sheet.current?.dismiss();
+        isPresented.current = isOpen;
+    }, [isOpen]);
+
+    const content = (
+        <View
+            role="dialog"
+            aria-label={title}
+            className={heights ? 'flex-1' : 'gap-2 px-4'}
+            style={{ paddingBottom: heights ? 0 : bottom + 16 }}
+        >
+            {title && (
+                <View className={heights ? 'px-4 pb-2' : 'gap-1 pb-2'}>
+                    <Text variant="heading" role="heading">
+                        {title}
+                    </Text>
+                    {explanation && (
+                        <Text variant="detail" tone="soft">
+                            {explanation}
+                        </Text>
+                    )}
+                </View>
+            )}
+            <NavigationContext value={navigation}>{children}</NavigationContext>
+        </View>
+    );
+    return (
+        <BottomSheetModal
+            ref={sheet}
+            onDismiss={() => {
+                if (!isPresented.current) return;
+                isPresented.current = false;
+                onClose();
+            }}
+            accessible={false}
+            stackBehavior="push"
+            snapPoints={heights}
+            enableDynamicSizing={!heights}
+            maxDynamicContentSize={window.height * 0.85}
+            topInset={top}
+            keyboardBlurBehavior="restore"
+            animationConfigs={motion.quick}
+            backdropComponent={Backdrop}
+            style={{ marginHorizontal: Math.max(0, (window.width - MAX_WIDTH) / 2) }}
+            backgroundStyle={{
+                backgroundColor: colors.surface,
+                borderRadius: 16,
+                borderBottomLeftRadius: 0,
+                borderBottomRightRadius: 0,
+            }}
+            handleIndicatorStyle={{ backgroundColor: colors.edge }}
+        >
+            {heights ? (
+                content
+            ) : (
+                <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                    {content}
+                </BottomSheetScrollView>
+            )}
+        </BottomSheetModal>
+    );
+}

@@ -1,0 +1,3 @@
+import type { FeatureRoutes } from '@/utils/screens';
+
+export const importRoutes: FeatureRoutes = {};

@@ -1,0 +1,51 @@
+import { focusManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { api } from '@/services/api';
+import { NetInfo } from '@/services/network';
+import { queryClient } from '@/services/query-client';
+import { useConnection } from '@/stores/connection';
+import { useSession } from '@/stores/session';
+
+const RETRY_MS = 3000;
+
+/** Any call tells the connection store whether the server answers. */
+async function checkIn(): Promise<void> {
+    const { server, user } = useSession.getState();
+    if (!server || !user) return;
+    try {
+        const [{ version }, current] = await Promise.all([api.accounts.ping(), api.accounts.me()]);
+        if (useSession.getState().user?.id !== user.id) return;
+        useSession.setState({ server: { ...server, version }, user: current });
+    } catch {
+        // The client has noted what went wrong.
+    }
+}
+
+/** Notices the server going and coming, and reloads what failed meanwhile. */
+export function useServerWatch(): void {
+    const isReachable = useConnection((connection) => connection.isReachable);
+
+    useEffect(() => {
+        const stopNetwork = NetInfo.addEventListener(() => void checkIn());
+        const appState = AppState.addEventListener('change', (state) => {
+            focusManager.setFocused(state === 'active');
+            if (state === 'active') void checkIn();
+        });
+        return () => {
+            stopNetwork();
+            appState?.remove();
+        };
+    }, []);
+
+    useEffect(() => {
+        if (isReachable) {
+            void queryClient.invalidateQueries({
+                predicate: (query) => query.state.error !== null,
+            });
+            return;
+        }
+        const timer = setInterval(checkIn, RETRY_MS);
+        return () => clearInterval(timer);
+    }, [isReachable]);
+}

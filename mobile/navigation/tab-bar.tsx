@@ -1,0 +1,102 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import Images from 'lucide-react-native/icons/images';
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import Search from 'lucide-react-native/icons/search';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import { Avatar } from '@/components/ui/avatar';
+import { Icon } from '@/components/ui/icon';
+import { TAB_BAR_HEIGHT, useBars } from '@/stores/bars';
+import { useUser } from '@/stores/session';
+import { motion, useIsWide } from '@/theme';
+import { classes } from '@/utils/classes';
+
+const ICONS: Record<string, LucideIcon> = {
+    Timeline: Images,
+    Search,
+    Library: LibraryBig,
+    Spaces: UsersRound,
+};
+
+function TabIcon({ name, isCurrent }: { name: string; isCurrent: boolean }): ReactElement {
+    const user = useUser();
+    const icon = ICONS[name];
+    if (icon) return <Icon icon={icon} strokeWidth={isCurrent ? 2.75 : 1.75} />;
+    return (
+        <View
+            className={classes(
+                'rounded-full border-2 p-px',
+                isCurrent ? 'border-ink' : 'border-transparent'
+            )}
+        >
+            <Avatar name={user.name} size={24} />
+        </View>
+    );
+}
+
+/** Icons alone: floating over the content on a phone, and as a rail at the left on a wide screen. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+    const isWide = useIsWide();
+    const isAway = useBars((bars) => bars.areAway || bars.isTabBarCovered);
+    const height = TAB_BAR_HEIGHT + insets.bottom;
+    const slide = useAnimatedStyle(
+        () => ({ transform: [{ translateY: withSpring(isAway ? height + 8 : 0, motion.bar) }] }),
+        [isAway, height]
+    );
+
+    const buttons = state.routes.map((route, index) => {
+        const isCurrent = index === state.index;
+        function open(): void {
+            useBars.setState({ areAway: false });
+            const { defaultPrevented } = navigation.emit({
+                type: 'tabPress',
+                target: route.key,
+                canPreventDefault: true,
+            });
+            if (!isCurrent && !defaultPrevented) navigation.navigate(route.name, route.params);
+        }
+        return (
+            <Pressable
+                key={route.key}
+                role="tab"
+                aria-label={route.name}
+                aria-selected={isCurrent}
+                onPress={open}
+                className={classes(
+                    'items-center justify-center active:opacity-60',
+                    isWide ? 'h-12 w-12 rounded-xl web:hover:bg-wash/20' : 'flex-1',
+                    isWide && isCurrent && 'bg-wash/20',
+                    isWide && route.name === 'Settings' && 'mt-auto'
+                )}
+            >
+                <TabIcon name={route.name} isCurrent={isCurrent} />
+            </Pressable>
+        );
+    });
+
+    if (isWide) {
+        return (
+            <View
+                role="tablist"
+                className="gap-2 border-r border-line bg-surface px-2"
+                style={{ paddingTop: insets.top + 8, paddingBottom: insets.bottom + 8 }}
+            >
+                {buttons}
+            </View>
+        );
+    }
+    return (
+        <Animated.View style={[{ position: 'absolute', left: 0, right: 0, bottom: 0 }, slide]}>
+            <View
+                role="tablist"
+                className="flex-row border-t border-line bg-surface"
+                style={{ height, paddingBottom: insets.bottom }}
+            >
+                {buttons}
+            </View>
+        </Animated.View>
+    );
+}

@@ -1,0 +1,42 @@
+import { type AssetFile, assetPath, type Client, type ServerInfo } from '@gallery/api';
+import { useConnection } from '@/stores/connection';
+import { endSession, sessionToken, useSession } from '@/stores/session';
+import { createClient } from './transport';
+
+const baseUrl = (): string => useSession.getState().server?.url ?? '';
+
+export const api: Client = createClient({
+    baseUrl,
+    token: sessionToken,
+    onSignedOut: () => endSession('expired'),
+    onReachability(isReachable) {
+        if (useConnection.getState().isReachable !== isReachable) {
+            useConnection.setState({ isReachable });
+        }
+    },
+});
+
+/** Asks an address that may not be our server, so it sends no token. */
+export const pingServer = (url: string): Promise<ServerInfo> =>
+    createClient({ baseUrl: () => url, token: () => null }).accounts.ping();
+
+export interface ServerSource {
+    uri: string;
+    /** Absent in browsers, which send their cookie. */
+    headers?: Record<string, string>;
+    /** Stays the same when the server's address changes. */
+    cacheKey: string;
+}
+
+/** A path on the server, as expo-image, expo-video and downloads take it. */
+export function serverSource(path: string): ServerSource {
+    const token = sessionToken();
+    return {
+        uri: baseUrl() + path,
+        cacheKey: path,
+        ...(token && { headers: { Authorization: `Bearer ${token}` } }),
+    };
+}
+
+export const assetSource = (assetId: string, file: AssetFile): ServerSource =>
+    serverSource(assetPath(assetId, file));

@@ -1,0 +1,2 @@
+// Tests put the in-memory fake here.
+export { createClient } from '@gallery/api';

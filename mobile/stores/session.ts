@@ -1,0 +1,58 @@
+import type { User } from '@gallery/api';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { credentials } from '@/services/credentials';
+import { keyValue } from '@/services/key-value';
+
+export interface Server {
+    url: string;
+    serverId: string;
+    version: string;
+}
+
+export interface SessionState {
+    server: Server | null;
+    /** Null when nobody is signed in. */
+    user: User | null;
+    /** Who was last signed in, when their session ran out without their asking. */
+    expiredEmail: string | null;
+}
+
+const EMPTY: SessionState = { server: null, user: null, expiredEmail: null };
+
+/** Filled as this module loads, so background tasks can use it too. */
+export const useSession = create<SessionState>()(
+    persist(() => EMPTY, {
+        name: 'session',
+        storage: createJSONStorage(() => keyValue),
+        // In a browser only the server knows whose cookie this is, so it is asked at each start.
+        partialize: (state) => (credentials.homeUrl ? EMPTY : state),
+    })
+);
+
+let token: string | null = null;
+
+/** Throws while the keychain is locked, which fails that one call and signs nobody out. */
+export function sessionToken(): string | null {
+    if (useSession.getState().user) token ??= credentials.read();
+    return token;
+}
+
+export async function beginSession(session: { token: string; user: User }): Promise<void> {
+    await credentials.save(session.token);
+    token = null;
+    useSession.setState({ user: session.user, expiredEmail: null });
+}
+
+export function endSession(why: 'expired' | 'signedOut'): void {
+    const { user } = useSession.getState();
+    if (!user) return;
+    token = null;
+    useSession.setState({ user: null, expiredEmail: why === 'expired' ? user.email : null });
+    void credentials.forget();
+}
+
+const NOBODY: User = { id: '', email: '', name: '', isAdmin: false, createdAt: '' };
+
+/** For the signed-in screens, which may draw once more as the session ends. */
+export const useUser = (): User => useSession((session) => session.user ?? NOBODY);
