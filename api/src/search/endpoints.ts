@@ -1,1 +1,92 @@
-export const searchEndpoints = {};
+import { z } from 'zod';
+import { tile } from '../assets/tile';
+import { endpoint } from '../endpoint';
+import { id } from '../fields';
+import { reading, sentence } from '../sentences/endpoints';
+
+/** The most results of a ranked search, and the size of a dated list's page. */
+export const SEARCH_LIMIT = 200;
+
+export const searchRequest = sentence.extend({
+    /** Lifts the relevance cut-off. */
+    closest: z.boolean().default(false),
+    /** Finds pictures like this asset's. The sentence's chips still apply. */
+    like: id.optional(),
+    /** `date` gives the same results, newest first. */
+    order: z.enum(['best', 'date']).default('best'),
+    /** Where a dated list's page starts. */
+    offset: z.int().min(0).default(0),
+});
+export type SearchRequest = z.output<typeof searchRequest>;
+
+/** Why an asset is a result. `text` is writing in the picture; `closest` is under the cut-off. */
+export const matchReason = z.enum([
+    'description',
+    'album',
+    'fileName',
+    'camera',
+    'text',
+    'picture',
+    'closest',
+    'filters',
+]);
+export type MatchReason = z.infer<typeof matchReason>;
+
+export const searchHit = tile.extend({
+    why: matchReason,
+    /** The words that matched, with a little of what surrounds them. */
+    snippet: z.string().optional(),
+    /** The moment of a video that matched. `momentPath` serves its picture. */
+    momentSec: z.number().optional(),
+});
+export type SearchHit = z.infer<typeof searchHit>;
+
+export const momentPath = (assetId: string, momentSec: number): string =>
+    `/api/assets/${assetId}/moments/${Math.round(momentSec * 1000)}`;
+
+export const searchResult = z.object({
+    assets: z.array(searchHit),
+    reading,
+    /** Filters alone: `assets` is one page of the dated list `reading.filter`. */
+    isDated: z.boolean(),
+    /** The length of the whole dated list, or else of `assets`. */
+    total: z.int(),
+    /** The `offset` of a dated list's next page. */
+    nextOffset: z.int().nullable(),
+    /** More assets match than the limit lets through. */
+    isLimited: z.boolean(),
+    /** The cut-off hid weaker matches, which `closest` shows. */
+    hasCloser: z.boolean(),
+    /** When nothing matches: the indexes in `reading.chips` of those whose removal gives results. */
+    droppable: z.array(z.int()),
+    /** The model is off or not there yet, so only words were searched. */
+    isWordsOnly: z.boolean(),
+});
+export type SearchResult = z.infer<typeof searchResult>;
+
+export const searchStatus = z.object({
+    /** `failed`: the model cannot be had or cannot be loaded. */
+    state: z.enum(['off', 'downloading', 'loading', 'ready', 'failed']),
+    model: z.string().nullable(),
+    /** Of the download, from 0 to 1. */
+    progress: z.number().nullable(),
+    /** The default model was refused, and a weaker one is in use. */
+    isSteppedDown: z.boolean(),
+    /** What Search waits for, or why it stepped down, as a sentence to show. */
+    notice: z.string().nullable(),
+    /** How many of the caller's assets are not yet found by what they show. */
+    indexingLeft: z.int(),
+});
+export type SearchStatus = z.infer<typeof searchStatus>;
+
+export const searchEndpoints = {
+    find: endpoint('POST /api/search', {
+        summary: 'Find assets by a sentence: best first, or by date for filters alone',
+        input: searchRequest,
+        output: searchResult,
+    }),
+    status: endpoint('GET /api/search/status', {
+        summary: 'Tell whether search is ready, and how much is left to index',
+        output: searchStatus,
+    }),
+};

@@ -1,0 +1,102 @@
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Logger } from 'pino';
+import { reasonOf } from '../platform/problem';
+import type { Model } from './catalogue';
+import { downloadModel, hubUrl, missingFiles, Refusal } from './download';
+
+const [FIRST_RETRY_MS, LONGEST_RETRY_MS] = [1000, 300_000];
+
+/** The getting of a model's files. Its fields change as that goes on. */
+export interface ModelSupply<Row extends Model> {
+    state: 'downloading' | 'ready' | 'refused';
+    /** The one that is being fetched, or is ready. */
+    model: Row;
+    folder: string;
+    /** From 0 to 1. */
+    progress: number;
+    /** What is awaited and what to do about it, or why an earlier choice was passed over. */
+    notice: string | null;
+    /** Resolves with whether the files are there: false after a refusal of all, or a stop. */
+    start(): Promise<boolean>;
+    stop(): void;
+}
+
+function byHand(model: Model, folder: string): string {
+    const files = missingFiles(model, folder).map((file) => `${file.path} (${hubUrl(file)})`);
+    return files.length > 0 ? ` To do it by hand, copy into ${folder}: ${files.join(', ')}.` : '';
+}
+
+async function progressBar(model: Model) {
+    const { SingleBar } = await import('cli-progress');
+    return new SingleBar({ format: `Downloading the model ${model.name} [{bar}] {percentage}%` });
+}
+
+/** Gets the first of `choices` that the hub does not refuse. Any other failure is retried. */
+export function supplyModel<Row extends Model>(
+    choices: [Row, ...Row[]],
+    modelsDir: string,
+    log: Pick<Logger, 'info' | 'warn'>
+): ModelSupply<Row> {
+    const stopping = new AbortController();
+    const { signal } = stopping;
+
+    async function attempt({ model, folder }: ModelSupply<Row>): Promise<void> {
+        const isMissing = missingFiles(model, folder).length > 0;
+        if (isMissing) log.info(`Downloading the model ${model.name} into ${folder}`);
+        const bar = isMissing ? await progressBar(model) : undefined;
+        const onProgress = (share: number): void => {
+            if (!bar?.isActive) bar?.start(1, share);
+            bar?.update(share);
+            supply.progress = share;
+            supply.notice = `Downloading the model ${model.name}: ${Math.floor(share * 100)}%`;
+        };
+        await downloadModel(model, folder, { signal, onProgress }).finally(() => bar?.stop());
+    }
+
+    async function obtain(model: Row): Promise<boolean> {
+        const folder = join(modelsDir, model.name);
+        Object.assign(supply, { model, folder, progress: 0 });
+        supply.notice = `Downloading the model ${model.name}`;
+        for (let wait = FIRST_RETRY_MS; ; wait = Math.min(wait * 2, LONGEST_RETRY_MS)) {
+            try {
+                await attempt(supply);
+                return true;
+            } catch (error) {
+                if (signal.aborted) return false;
+                const isRefused = error instanceof Refusal;
+                const reason = reasonOf((error as Error).cause ?? error);
+                const next = isRefused
+                    ? 'It is asked for again at the next start.'
+                    : 'Trying again.';
+                supply.notice = `Cannot download the model ${model.name}: ${reason}. ${next}${byHand(model, folder)}`;
+                log.warn(supply.notice);
+                if (isRefused) return false;
+                await sleep(wait, undefined, { signal }).catch(() => {});
+            }
+        }
+    }
+
+    const supply: ModelSupply<Row> = {
+        state: 'downloading',
+        model: choices[0],
+        folder: join(modelsDir, choices[0].name),
+        progress: 0,
+        notice: null,
+        async start() {
+            for (const model of choices) {
+                if (signal.aborted) return false;
+                if (!(await obtain(model))) continue;
+                const steppedDown = `The hub refused the model ${choices[0].name}, so the weaker ${model.name} is in use. The next start asks again.`;
+                supply.notice = model === choices[0] ? null : steppedDown;
+                if (supply.notice) log.warn(supply.notice);
+                supply.state = 'ready';
+                return !signal.aborted;
+            }
+            supply.state = 'refused';
+            return false;
+        },
+        stop: () => stopping.abort(),
+    };
+    return supply;
+}
