@@ -28,6 +28,19 @@ program
     )
     .action(async (flags) => (await import('./serve')).serve(flags));
 
+const serverOption = new Option('--server <url>', "the server's address").default(
+    `http://127.0.0.1:${DEFAULT_PORT}`
+);
+
+program
+    .command('import')
+    .description('add photos and videos from files, folders and Google Takeout zips')
+    .argument('<path...>')
+    .addOption(serverOption)
+    .option('--restore-deleted', 'also bring back photos that you deleted from the library')
+    .addHelpText('after', '\nSigns in with GALLERY_EMAIL and GALLERY_PASSWORD, or asks.')
+    .action(async (paths, flags) => (await import('./import')).importPaths(paths, flags));
+
 await program.parseAsync().catch((error) => {
     console.error(error instanceof Problem ? error.message : error);
     process.exit(1);

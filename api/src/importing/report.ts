@@ -1,0 +1,57 @@
+import type { UploadBody } from '../client';
+import type { FileName } from '../sidecars';
+
+/** A file on disk, inside a zip, or handed over by the browser. */
+export interface ImportFile extends FileName {
+    byteSize: number;
+    createdAt: Date;
+    /** For small files only. */
+    bytes(): Promise<Uint8Array>;
+    /** The SHA-1 in hex, read in parts. */
+    checksum(signal?: AbortSignal): Promise<string>;
+    body(): Promise<UploadBody>;
+}
+
+export const pathOf = ({ folder, name }: FileName): string => (folder ? `${folder}/${name}` : name);
+
+export interface Note {
+    path: string;
+    reason: string;
+}
+
+/** How an import stands. It is updated in place, and its caller draws it as often as it likes. */
+export interface ImportReport {
+    totalFiles: number;
+    doneFiles: number;
+    totalBytes: number;
+    doneBytes: number;
+    added: number;
+    held: number;
+    /** In Google's trash. */
+    trashed: number;
+    albums: number;
+    /** Passed over because the user has deleted them from the library. */
+    deleted: ImportFile[];
+    /** Files that are no photos or videos, and do not claim to be. */
+    foreign: Note[];
+    failed: Note[];
+    /** Why the import ended early. */
+    stoppedBy?: string;
+}
+
+export const newReport = (): ImportReport => ({
+    totalFiles: 0,
+    doneFiles: 0,
+    totalBytes: 0,
+    doneBytes: 0,
+    added: 0,
+    held: 0,
+    trashed: 0,
+    albums: 0,
+    deleted: [],
+    foreign: [],
+    failed: [],
+});
+
+export const reasonOf = (error: unknown): string =>
+    error instanceof Error ? error.message : String(error);

@@ -1,0 +1,138 @@
+import type { Client } from '../client';
+import { ApiError } from '../errors';
+import { sidecarKind } from '../sidecars';
+import { withDeviceOffset } from '../wall-clock';
+import { fillAlbums } from './albums';
+import { describer } from './describe';
+import { inLanes } from './lanes';
+import { isArchive, isNamedAsMedia } from './names';
+import { type ImportFile, type ImportReport, pathOf, reasonOf } from './report';
+
+/** Up to this size, a file with an unknown ending is sent for the server to judge by its content. */
+const MAX_UNKNOWN_BYTES = 200e6;
+const RETRY_AFTER_MS = [500, 2000, 8000];
+
+export interface ImportOptions {
+    /** Also send what the user has deleted from the library, which brings it back. */
+    restoreDeleted?: boolean;
+    signal?: AbortSignal;
+    retryAfterMs?: number[];
+}
+
+const isUnanswered = (error: unknown): boolean => error instanceof ApiError && error.status === 0;
+
+/** No later file would fare better: the session has ended, or there is no room. */
+const isFinal = (error: unknown): boolean =>
+    error instanceof ApiError &&
+    (error.code === 'quota_reached' || error.status === 401 || error.status === 507);
+
+function reasonNotToSend({ name, byteSize }: ImportFile): string | undefined {
+    if (byteSize === 0) return 'The file is empty';
+    if (isArchive(name)) return 'The file is an archive. Unpack it first';
+    if (byteSize > MAX_UNKNOWN_BYTES && !isNamedAsMedia(name)) {
+        return 'The file is not named as a photo or a video';
+    }
+    return undefined;
+}
+
+function explain(error: unknown): string {
+    if (isUnanswered(error)) return 'The connection broke each time that the file was sent';
+    const isProxy = error instanceof ApiError && error.code === 'proxy_limit';
+    return isProxy ? 'A proxy in front of the server refuses files this large' : reasonOf(error);
+}
+
+/**
+ * Sends photos and videos with what their sidecars say, and keeps `report` up to date. Every step can
+ * be repeated, so running it again after a cut finishes the job.
+ */
+export async function importFiles(
+    client: Client,
+    files: ImportFile[],
+    report: ImportReport,
+    { restoreDeleted, signal: cancelled, retryAfterMs = RETRY_AFTER_MS }: ImportOptions = {}
+): Promise<void> {
+    const stop = new AbortController();
+    const { signal } = stop;
+    cancelled?.addEventListener('abort', () => stop.abort());
+    const photos = files.filter((file) => !sidecarKind(file.name));
+    report.totalFiles += photos.length;
+    report.totalBytes += photos.reduce((sum, photo) => sum + photo.byteSize, 0);
+    const describe = await describer(
+        files.filter((file) => sidecarKind(file.name)),
+        signal
+    );
+    const albums = new Map<string, Set<string>>();
+
+    async function patiently<Result>(call: () => Promise<Result>): Promise<Result> {
+        for (const delay of retryAfterMs) {
+            try {
+                return await call();
+            } catch (error) {
+                if (!isUnanswered(error) || signal.aborted) throw error;
+                await new Promise((resolve) => setTimeout(resolve, delay));
+            }
+        }
+        return call();
+    }
+
+    async function take(photo: ImportFile, onProgress: (bytes: number) => void): Promise<void> {
+        const { sidecar, albums: titles, isTrashed, broken } = await describe(photo);
+        if (isTrashed) return void report.trashed++;
+        const checksum = await photo.checksum(signal);
+        const known = await patiently(() =>
+            client.assets.check({ checksums: [checksum] }, { signal })
+        );
+        if (known.deleted.length > 0 && !restoreDeleted) return void report.deleted.push(photo);
+        let id = known.assets[checksum];
+        let isAdded = false;
+        if (!id) {
+            const fileCreatedAt = withDeviceOffset(photo.createdAt);
+            const details = { fileName: photo.name, fileCreatedAt, checksum };
+            const sent = await patiently(async () =>
+                client.upload(await photo.body(), details, { signal, onProgress })
+            );
+            id = sent.id;
+            isAdded = sent.isNew || known.deleted.length > 0;
+        }
+        report[isAdded ? 'added' : 'held']++;
+        report.failed.push(...broken);
+        for (const title of titles) albums.set(title, (albums.get(title) ?? new Set()).add(id));
+        if (Object.keys(sidecar).length === 0) return;
+        const input = { ...sidecar, id };
+        await patiently(() => client.assets.attachSidecar(input, { signal }));
+    }
+
+    function refuse(photo: ImportFile, reason: string, mayBeForeign: boolean): void {
+        const list = mayBeForeign && !isNamedAsMedia(photo.name) ? report.foreign : report.failed;
+        list.push({ path: pathOf(photo), reason });
+    }
+
+    const isServerGone = (): Promise<boolean> =>
+        client.accounts.ping().then(
+            () => false,
+            () => true
+        );
+
+    await inLanes(photos, signal, async (photo) => {
+        let counted = 0;
+        const countBytes = (bytes: number): void => {
+            report.doneBytes += bytes - counted;
+            counted = bytes;
+        };
+        try {
+            const reason = reasonNotToSend(photo);
+            if (reason) refuse(photo, reason, true);
+            else await take(photo, countBytes);
+        } catch (error) {
+            if (signal.aborted) return;
+            if (isFinal(error) || (isUnanswered(error) && (await isServerGone()))) {
+                report.stoppedBy = reasonOf(error);
+                return stop.abort();
+            }
+            refuse(photo, explain(error), error instanceof ApiError && error.status === 415);
+        }
+        countBytes(photo.byteSize);
+        report.doneFiles++;
+    });
+    if (!signal.aborted) await fillAlbums(client, albums, report);
+}

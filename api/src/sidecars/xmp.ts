@@ -1,0 +1,116 @@
+import { DOMParser, type Element } from '@xmldom/xmldom';
+import type { Sidecar } from '../assets/endpoints';
+import {
+    compact,
+    decodeText,
+    position,
+    type SidecarFacts,
+    tidyDescription,
+    tidyTitle,
+} from './facts';
+import { bestDate, readCoordinate, writeCoordinate, writeDate } from './xmp-values';
+
+/** Tags are known by these addresses, as each program picks its own prefixes. */
+const NAMESPACES = {
+    rdf: 'http://www.w3.org/1999/02/22-rdf-syntax-ns#',
+    dc: 'http://purl.org/dc/elements/1.1/',
+    xmp: 'http://ns.adobe.com/xap/1.0/',
+    exif: 'http://ns.adobe.com/exif/1.0/',
+    photoshop: 'http://ns.adobe.com/photoshop/1.0/',
+    'mwg-coll': 'http://www.metadataworkinggroup.com/schemas/collections/',
+};
+type Prefix = keyof typeof NAMESPACES;
+
+/** What cameras put in the description by themselves. */
+const BOILERPLATE = /^([A-Z ]+ DIGITAL CAMERA|SONY DSC|default)$/;
+
+const within = (parent: Element, prefix: Prefix, name: string): Element[] => [
+    ...parent.getElementsByTagNameNS(NAMESPACES[prefix], name),
+];
+
+/** A simple value may be written as an attribute or as an element, and text in several languages. */
+function valueIn(owner: Element, prefix: Prefix, name: string): string | undefined {
+    const element = within(owner, prefix, name).find(({ parentNode }) => parentNode === owner);
+    if (!element) return owner.getAttributeNS(NAMESPACES[prefix], name)?.trim() || undefined;
+    const languages = within(element, 'rdf', 'li');
+    const preferred = languages.find((each) => each.getAttribute('xml:lang') === 'x-default');
+    return (preferred ?? languages[0] ?? element).textContent?.trim() || undefined;
+}
+
+function readRdf(source: string): Element {
+    let rdf: Element | undefined;
+    try {
+        const parser = new DOMParser({ onError: () => {} });
+        [rdf] = parser
+            .parseFromString(source, 'text/xml')
+            .getElementsByTagNameNS(NAMESPACES.rdf, 'RDF');
+    } catch {
+        throw new Error('It is not valid XML');
+    }
+    if (!rdf) throw new Error('It holds no XMP');
+    return rdf;
+}
+
+/** Throws, with the reason, if the file is not XMP. */
+export function parseXmp(bytes: Uint8Array): SidecarFacts {
+    const rdf = readRdf(decodeText(bytes));
+    // Deeper ones describe something else, such as a source file or an earlier version.
+    const subjects = within(rdf, 'rdf', 'Description').filter((each) => each.parentNode === rdf);
+    const tag = (prefix: Prefix, name: string): string | undefined =>
+        subjects.map((subject) => valueIn(subject, prefix, name)).find(Boolean);
+    const coordinate = (name: string): number | undefined =>
+        readCoordinate(tag('exif', name), tag('exif', `${name}Ref`));
+
+    const sidecar = compact({
+        ...bestDate([
+            tag('exif', 'DateTimeOriginal'),
+            tag('photoshop', 'DateCreated'),
+            tag('xmp', 'CreateDate'),
+        ]),
+        ...position(coordinate('GPSLatitude'), coordinate('GPSLongitude')),
+        description: tidyDescription(tag('dc', 'description')?.replace(BOILERPLATE, '')),
+        isFavorite: Number(tag('xmp', 'Rating')) === 5 || undefined,
+    });
+    const albums = within(rdf, 'mwg-coll', 'Collections')
+        .flatMap((list) => [...within(list, 'rdf', 'li'), ...within(list, 'rdf', 'Description')])
+        .flatMap((item) => tidyTitle(valueIn(item, 'mwg-coll', 'CollectionName')) ?? []);
+    return { sidecar, albums, isTrashed: false };
+}
+
+const escaped = (text: string): string =>
+    text
+        // XML cannot hold these at all.
+        .replace(/[^\t\n\r\x20-\ufffd]/g, '')
+        .replace(/[&<>\u0085\u2028\u2029]/g, (character) => `&#${character.charCodeAt(0)};`);
+
+/** A sidecar that `parseXmp` and other photo programs read back. */
+export function writeXmp(sidecar: Sidecar, albums: string[]): string {
+    const { latitude, longitude, description, isFavorite } = sidecar;
+    const isPlaced = latitude !== undefined && longitude !== undefined;
+    const collections = albums.map(
+        (title) =>
+            `<rdf:li rdf:parseType="Resource"><mwg-coll:CollectionName>${escaped(title)}</mwg-coll:CollectionName></rdf:li>`
+    );
+    const tags = {
+        'exif:DateTimeOriginal': writeDate(sidecar),
+        'exif:GPSLatitude': isPlaced && writeCoordinate(latitude, 'NS'),
+        'exif:GPSLongitude': isPlaced && writeCoordinate(longitude, 'EW'),
+        'xmp:Rating': isFavorite && '5',
+        'dc:description':
+            description &&
+            `<rdf:Alt><rdf:li xml:lang="x-default">${escaped(description)}</rdf:li></rdf:Alt>`,
+        'mwg-coll:Collections': albums.length > 0 && `<rdf:Bag>${collections.join('')}</rdf:Bag>`,
+    };
+    const declared = Object.entries(NAMESPACES).map(([prefix, uri]) => `xmlns:${prefix}="${uri}"`);
+    return [
+        '<x:xmpmeta xmlns:x="adobe:ns:meta/">',
+        ` <rdf:RDF ${declared.join('\n   ')}>`,
+        '  <rdf:Description rdf:about="">',
+        ...Object.entries(tags).flatMap(([name, value]) =>
+            value ? `   <${name}>${value}</${name}>` : []
+        ),
+        '  </rdf:Description>',
+        ' </rdf:RDF>',
+        '</x:xmpmeta>\n',
+    ].join('\n');
+}

@@ -1,0 +1,162 @@
+import { mkdir, mkdtemp, symlink, utimes, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { buffer } from 'node:stream/consumers';
+import { writeXmp } from '@gallery/api/sidecars';
+import { expect, test } from 'vitest';
+import { ZipFile } from 'yazl';
+import type { Account } from '../../../../../testing/accounts';
+import { makeJpeg } from '../../../../../testing/pictures';
+import { gallery } from '../../../../../testing/process';
+import { serverForTests } from '../../../../../testing/server';
+
+type Files = Record<string, Buffer | string>;
+
+const server = serverForTests();
+
+async function folderOf(files: Files): Promise<string> {
+    const root = await mkdtemp(join(server.sandbox.dataDir, 'incoming-'));
+    for (const [path, content] of Object.entries(files)) {
+        await mkdir(dirname(join(root, path)), { recursive: true });
+        await writeFile(join(root, path), content);
+    }
+    return root;
+}
+
+function zipOf(files: Files): Promise<Buffer> {
+    const zip = new ZipFile();
+    for (const [path, content] of Object.entries(files)) {
+        zip.addBuffer(Buffer.from(content), `Takeout/Google Fotos/${path}`, {
+            compress: path.endsWith('json'),
+        });
+    }
+    zip.end();
+    return buffer(zip.outputStream);
+}
+
+const run = ({ email, password }: Pick<Account, 'email' | 'password'>, ...args: string[]) =>
+    gallery(['import', '--server', server.url, ...args], {
+        GALLERY_EMAIL: email,
+        GALLERY_PASSWORD: password,
+        TZ: 'Europe/Lisbon',
+    });
+
+async function libraryOf({ api }: Account) {
+    await server.jobsDone();
+    const { id: ids } = await api.timeline.page();
+    const assets = await Promise.all(ids.map((id) => api.assets.get({ id })));
+    return Object.fromEntries(assets.map((asset) => [asset.originalFileName, asset]));
+}
+
+test('a messy folder goes in, each refusal is named, and a second run undoes no deletion', async () => {
+    const anna = await server.addAccount();
+    const facts = { takenAt: '1962-06-01T12:00:00', description: 'Großmutter', isFavorite: true };
+    const root = await folderOf({
+        'Фото/SCAN.JPG': await makeJpeg(),
+        'Фото/scan.XMP': writeXmp(facts, ['Family']),
+        'no ending': await makeJpeg(),
+        'b.jpg': await makeJpeg(),
+        'b.jpg.xmp': '<cut',
+        'text.jpg': 'hello',
+        'empty.jpg': '',
+        'notes.txt': 'hello',
+        '._b.jpg': 'litter',
+        '@eaDir/b.jpg/thumb.jpg': await makeJpeg(),
+    });
+    await utimes(join(root, 'no ending'), 0, new Date('2011-07-01T23:30:00Z'));
+    await symlink(root, join(root, 'Фото/loop'));
+    await symlink(join(root, 'gone'), join(root, 'dangling.jpg'));
+
+    const first = await run(anna, root);
+    expect(first.code).toBe(1);
+    expect(first.output).toContain('Added 3 files.');
+    expect(first.output).toContain('b.jpg.xmp: It is not valid XML');
+    expect(first.output).toContain('dangling.jpg: It cannot be read: no such file');
+    expect(first.output).toContain('empty.jpg: The file is empty');
+    expect(first.output).toMatch(
+        /Passed over:\n.*notes\.txt: .*Could not be taken:.*text\.jpg: .*not a photo/s
+    );
+    expect(first.output).not.toMatch(/_b\.jpg|eaDir/);
+    const library = await libraryOf(anna);
+    expect(library).toMatchObject({
+        'SCAN.JPG': facts,
+        'no ending': { takenAt: '2011-07-02T00:30:00' },
+    });
+    expect((await anna.api.albums.list()).albums).toMatchObject([{ title: 'Family', count: 1 }]);
+
+    await anna.api.assets.trash({ id: library['SCAN.JPG']?.id ?? '' });
+    const scan = join(root, 'Фото/SCAN.JPG');
+    const second = await run(anna, scan, join(root, 'no ending'));
+    expect(second.output).toMatch(/1 was already.*1 file that you had deleted.*--restore-deleted/s);
+    expect(await libraryOf(anna)).not.toHaveProperty(['SCAN.JPG']);
+    expect(await run(anna, scan, '--restore-deleted')).toMatchObject({ code: 0 });
+    expect(await libraryOf(anna)).toHaveProperty(['SCAN.JPG']);
+    expect((await anna.api.albums.list()).albums).toHaveLength(1);
+});
+
+test("Takeout's parts are read in place, with sidecars across parts, albums, and no trash", async () => {
+    const anna = await server.addAccount();
+    const json = (timestamp: number, more = {}) =>
+        JSON.stringify({ photoTakenTime: { timestamp: String(timestamp) }, ...more });
+    const [rome, damaged] = [await makeJpeg(), await makeJpeg({ color: 'red' })];
+    const second = await zipOf({
+        'Fotos von 2019/a(1).jpg': await makeJpeg(),
+        'Fotos von 2019/damaged.jpg': damaged,
+        'Fotos von 2019/a.jpg.supplemental-metadata.json': json(1_560_000_000, {
+            description: 'Forum',
+        }),
+        'Rom/a.jpg': rome,
+        'Rom/Metadaten.json': JSON.stringify({ title: 'Rom & Ostia' }),
+        'Papierkorb/c.jpg': await makeJpeg(),
+    });
+    second.fill(0, second.indexOf(damaged) + 100, second.indexOf(damaged) + 120);
+    const root = await folderOf({
+        'takeout-001.zip': await zipOf({
+            'Fotos von 2019/a.jpg': rome,
+            'Fotos von 2019/a.jpg.supplemental-metadata(1).json': json(1_550_000_000, {
+                favorited: true,
+            }),
+            'Rom/a.jpg.json': json(1_560_000_000),
+            'Papierkorb/c.jpg.json': json(1_560_000_000, { trashed: true }),
+        }),
+        'takeout-002.zip': second,
+        'takeout-003.zip': second.subarray(0, 500),
+    });
+
+    const { output } = await run(anna, root);
+    expect(output).toContain("Left out 1 file from Google's trash.");
+    expect(output).toContain('damaged.jpg: It cannot be read: the zip is damaged here');
+    expect(output).toContain('takeout-003.zip: The zip is cut off or damaged');
+    expect(await libraryOf(anna)).toEqual({
+        'a.jpg': expect.objectContaining({
+            takenAt: expect.stringMatching(/^2019-06-08/),
+            description: 'Forum',
+            isFavorite: false,
+        }),
+        'a(1).jpg': expect.objectContaining({
+            takenAt: expect.stringMatching(/^2019-02-12/),
+            isFavorite: true,
+        }),
+    });
+    expect((await anna.api.albums.list()).albums).toMatchObject([
+        { title: 'Rom & Ostia', count: 1 },
+    ]);
+});
+
+test('a wrong path, address or password gets one line', async () => {
+    const root = await folderOf({});
+    const wrong = { email: server.admin.email, password: 'wrong' };
+    const results = await Promise.all([
+        run(server.admin, join(root, 'missing')),
+        run(server.admin, root, '--server', 'photos.local'),
+        run(wrong, root),
+        run({ email: '', password: '' }, root),
+    ]);
+    expect(results).toEqual(
+        [
+            /^There is no file or folder/,
+            /Begin it with http/,
+            /^Wrong e-mail or password\n$/,
+            /^Set GALLERY_EMAIL/,
+        ].map((line) => ({ code: 1, output: expect.stringMatching(line) }))
+    );
+});

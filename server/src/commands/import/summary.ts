@@ -1,0 +1,39 @@
+import { type ImportReport, type Note, pathOf } from '@gallery/api/importing';
+
+const counted = (count: number, one: string, many: string): string =>
+    `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
+
+/** A file's name must not be able to steer the terminal. */
+const printable = (text: string): string => text.replace(/\p{Cc}/gu, '?');
+
+const listed = (heading: string, notes: Note[]): string[] =>
+    notes.length === 0
+        ? []
+        : [heading, ...notes.map((note) => printable(`  ${note.path}: ${note.reason}`)).sort(), ''];
+
+export function summary(report: ImportReport, processing: number): string {
+    const { added, held, trashed, albums, deleted, foreign, failed, stoppedBy } = report;
+    const left = report.totalFiles - report.doneFiles;
+    const wereDeleted = deleted.map((file) => ({ path: pathOf(file), reason: 'You deleted it' }));
+    return [
+        ...listed('Passed over:', [...foreign, ...wereDeleted]),
+        ...listed('Could not be taken:', failed),
+        `Added ${counted(added, 'file', 'files')}.`,
+        held > 0 && `${counted(held, 'was', 'were')} already in your library.`,
+        albums > 0 && `Filled ${counted(albums, 'album', 'albums')}.`,
+        trashed > 0 && `Left out ${counted(trashed, 'file', 'files')} from Google's trash.`,
+        deleted.length > 0 &&
+            `Passed over ${counted(deleted.length, 'file', 'files')} that you had deleted. ` +
+                'Add --restore-deleted to bring them back.',
+        foreign.length > 0 &&
+            `Passed over ${counted(foreign.length, 'file that is no photo or video', 'files that are no photos or videos')}.`,
+        failed.length > 0 && `${counted(failed.length, 'file', 'files')} could not be taken.`,
+        stoppedBy &&
+            `Stopped with ${counted(left, 'file', 'files')} to go: ${stoppedBy}. ` +
+                'Run the same command again to go on.',
+        processing > 0 &&
+            `The server is still preparing ${counted(processing, 'photo', 'photos')} for Timeline.`,
+    ]
+        .filter((line) => typeof line === 'string')
+        .join('\n');
+}

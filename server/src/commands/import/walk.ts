@@ -1,0 +1,85 @@
+import { type BigIntStats, createReadStream } from 'node:fs';
+import { readdir, stat } from 'node:fs/promises';
+import { basename, dirname, resolve, sep } from 'node:path';
+import { type ImportFile, isLitter, type Note } from '@gallery/api/importing';
+import { sidecarKind } from '@gallery/api/sidecars';
+import { reasonOf } from '../../platform/problem';
+import { streamedFile, unreadable } from './streamed-file';
+import { filesInZip } from './zip';
+
+/** Paths are bytes, as an old disk's names may be in any encoding. */
+const childOf = (folder: Buffer, name: Buffer): Buffer =>
+    Buffer.concat([folder, Buffer.from(sep), name]);
+
+const withSlashes = (path: string): string => path.replaceAll(sep, '/');
+
+function fileOnDisk(path: Buffer, stats: BigIntStats): ImportFile {
+    // Copying resets one of the two, and a file system that keeps no birth time gives 0.
+    const { birthtime, mtime } = stats;
+    const details = {
+        folder: withSlashes(dirname(String(path))),
+        name: basename(String(path)),
+        byteSize: Number(stats.size),
+        createdAt: birthtime.getTime() > 0 && birthtime < mtime ? birthtime : mtime,
+    };
+    return streamedFile(details, async () => createReadStream(path, { highWaterMark: 2 ** 20 }));
+}
+
+/** Every file under `paths`, through links and into Takeout's zips. What cannot be read goes to `failed`. */
+export async function findFiles(paths: string[], failed: Note[]): Promise<ImportFile[]> {
+    const files: ImportFile[] = [];
+    const seenFolders = new Set<string>();
+    const foldersOfLooseFiles = new Set<string>();
+
+    async function visitZip(path: string): Promise<void> {
+        try {
+            for (const file of await filesInZip(withSlashes(path))) files.push(file);
+        } catch (error) {
+            const cause = reasonOf(error);
+            const isCutOff = cause.startsWith('End of central directory');
+            failed.push({
+                path,
+                reason: isCutOff ? 'The zip is cut off or damaged' : unreadable(error),
+            });
+        }
+    }
+
+    async function visitFolder(path: Buffer, isWanted: (name: string) => unknown): Promise<void> {
+        const names = await readdir(path, { encoding: 'buffer' });
+        for (const name of names.sort(Buffer.compare)) {
+            if (!isLitter(String(name)) && isWanted(String(name))) await visit(childOf(path, name));
+        }
+    }
+
+    async function visit(path: Buffer, isNamedByUser = false): Promise<void> {
+        try {
+            const stats = await stat(path, { bigint: true });
+            const text = String(path);
+            if (stats.isDirectory()) {
+                // Some network drives number every folder 0.
+                const identity = stats.ino ? `${stats.dev}:${stats.ino}` : text;
+                if (seenFolders.has(identity)) return;
+                seenFolders.add(identity);
+                await visitFolder(path, () => true);
+            } else if (!stats.isFile()) {
+                // A pipe or a device, whose reading might never end.
+            } else if ((isNamedByUser ? /\.zip$/i : /^takeout.*\.zip$/i).test(basename(text))) {
+                await visitZip(text);
+            } else {
+                files.push(fileOnDisk(path, stats));
+                if (isNamedByUser) foldersOfLooseFiles.add(dirname(text));
+            }
+        } catch (error) {
+            failed.push({ path: String(path), reason: unreadable(error) });
+        }
+    }
+
+    for (const path of new Set(paths.map((each) => resolve(each))))
+        await visit(Buffer.from(path), true);
+    for (const folder of foldersOfLooseFiles) {
+        await visitFolder(Buffer.from(folder), sidecarKind).catch((error) =>
+            failed.push({ path: folder, reason: unreadable(error) })
+        );
+    }
+    return files;
+}
