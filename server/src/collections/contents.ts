@@ -8,6 +8,7 @@ import {
 import { sql } from 'kysely';
 import { isListed, isListedEntry, mayShare } from '../access';
 import { anyOf, type Transaction } from '../platform/database';
+import { nextVersion } from '../platform/database/version';
 import { idsOfSelection, onlyAllowed } from '../timeline/selection';
 import { requireRole, type Visit } from './members';
 
@@ -20,6 +21,7 @@ export async function shareInto(
     const named = await idsOfSelection(tx, userId, selection);
     const own = await onlyAllowed(tx, named, mayShare(userId));
     if (own.length === 0 && named.length > 0) throw onwardRefusal();
+    await nextVersion(tx);
     const { rows } = await sql<{ assetId: string }>`
         insert into "collectionAssets"
             ("assetId", "collectionId", "ownerId", "isListed", day, "takenAt", "addedAt")
@@ -58,6 +60,7 @@ export async function removeAssets(
         .execute();
     const gone = inside.filter((entry) => mayManage(role) || entry.ownerId === visit.userId);
     if (gone.length === 0 && inside.length > 0) throw removalRefusal();
+    await nextVersion(tx);
     await tx
         .deleteFrom('collectionAssets')
         .where('collectionId', '=', visit.id)

@@ -3,9 +3,11 @@ import { type Collection, type Member, mayManage } from '@gallery/api';
 import { type Expression, type RawBuilder, type SqlBool, sql } from 'kysely';
 import { isListedEntry } from '../access';
 import { anyOf, type Queries, type Tables, type Transaction } from '../platform/database';
+import { nextVersion } from '../platform/database/version';
 import { type Kind, notFoundOf, putMember, requireRole, type Visit } from './members';
 
-// What albums, spaces and links have in common.
+// What albums, spaces and links have in common. A change to what someone is shown moves the
+// library's version, which search follows.
 
 export type Titled = Collection & { title: string };
 
@@ -92,10 +94,12 @@ export async function renameCollection(
     title: string
 ): Promise<void> {
     await requireRole(tx, visit, mayManage);
+    await nextVersion(tx);
     await tx.updateTable('collections').set({ title }).where('id', '=', visit.id).execute();
 }
 
 export async function deleteCollection(tx: Transaction, visit: Visit): Promise<void> {
     await requireRole(tx, visit, mayManage);
+    await nextVersion(tx);
     await tx.deleteFrom('collections').where('id', '=', visit.id).execute();
 }

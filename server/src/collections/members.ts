@@ -9,6 +9,7 @@ import {
 import { sql } from 'kysely';
 import { collectionsOf } from '../access';
 import type { Queries, Transaction } from '../platform/database';
+import { nextVersion } from '../platform/database/version';
 
 export type Kind = 'album' | 'space';
 
@@ -70,6 +71,7 @@ export async function setMember(
     if (!user) throw notFound('User');
     const members = await membersOf(tx, visit.id).execute();
     if (role !== 'owner' && isLastOwner(members, userId)) throw lastOwnerRefusal();
+    await nextVersion(tx);
     await putMember(tx, { collectionId: visit.id, userId, role });
     return { isNew: !members.some((member) => member.userId === userId) };
 }
@@ -78,6 +80,7 @@ export async function setMember(
 export async function removeMember(tx: Transaction, visit: Visit, userId: string): Promise<void> {
     await requireRole(tx, visit, (role) => mayManage(role) || userId === visit.userId);
     if (isLastOwner(await membersOf(tx, visit.id).execute(), userId)) throw lastOwnerRefusal();
+    await nextVersion(tx);
     await tx
         .deleteFrom('collectionMembers')
         .where('collectionId', '=', visit.id)

@@ -1,5 +1,27 @@
+import { endpoints } from '@gallery/api';
 import type { Context, Feature } from '../platform/context';
+import { type Call, implement } from '../platform/http/implement';
+import { createLink, listLinks, revokeLink, type Sharer } from './manage';
+import { recipientRoutes } from './recipient';
 
-export function links(_context: Context): Feature {
-    return {};
+export function links(context: Context): Feature {
+    const { db, config } = context;
+
+    // The headers need no trust: they shape only the answer to the caller who sent them.
+    function sharer({ user, request }: Call): Sharer {
+        const isSecure = request.headers['x-forwarded-proto'] === 'https';
+        const asked = `${isSecure ? 'https' : request.protocol}://${request.host}`;
+        return { userId: user.id, origin: config.publicUrl ?? asked };
+    }
+
+    return {
+        routes(app) {
+            implement(app, endpoints.links, {
+                list: async (_, call) => ({ links: await listLinks(db.scan, sharer(call)) }),
+                create: (link, call) => createLink(db, sharer(call), link),
+                revoke: ({ id }, { user }) => db.write((tx) => revokeLink(tx, user.id, id)),
+            });
+            app.register(async (scope) => recipientRoutes(scope, context));
+        },
+    };
 }

@@ -66,10 +66,9 @@ function reach(userId: string, { scope, albumId, spaceId }: AssetFilter): Condit
     return [scope === 'all' ? isListedFor(userId) : isInOwnLibrary(userId)];
 }
 
-/** The assets of the list that `filter` names, as far as this user may see them. */
-export function matchesFilter(userId: string, filter: AssetFilter): Condition {
+/** What `filter` asks of the photo itself. It is no check of access. */
+export function matchesFacts(filter: AssetFilter): Condition {
     const conditions = [
-        ...reach(userId, filter),
         ...(filter.people ?? []).map(showsAnyOf),
         ...(filter.kinds ?? []).map((kind) => KINDS[kind]),
         ...(filter.withoutKinds ?? []).map((kind) => unless(KINDS[kind])),
@@ -82,3 +81,7 @@ export function matchesFilter(userId: string, filter: AssetFilter): Condition {
     if (filter.bounds) conditions.push(isWithin(filter.bounds));
     return joined(conditions, 'and');
 }
+
+/** The assets of the list that `filter` names, as far as this user may see them. */
+export const matchesFilter = (userId: string, filter: AssetFilter): Condition =>
+    joined([...reach(userId, filter), matchesFacts(filter)], 'and');

@@ -6,9 +6,10 @@ import {
     notFound,
     type Tile,
 } from '@gallery/api';
-import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database, Queries, Tables } from '../platform/database';
 import { matchesFilter } from './filter';
+import { type DatedList, datedList } from './lists';
 import { tileFields } from './tiles';
 
 export const inDateOrder = <Row>(query: SelectQueryBuilder<Tables, 'assets', Row>) =>
@@ -17,38 +18,14 @@ export const inDateOrder = <Row>(query: SelectQueryBuilder<Tables, 'assets', Row
         .orderBy('assets.takenAt', 'desc')
         .orderBy('assets.id', 'desc');
 
-/** The views of the user's own library whose counts the table `dayCounts` keeps ready. */
-const READY_COUNTS: Record<string, Expression<number>> = {
-    '{}': sql`total`,
-    '{"kinds":["video"]}': sql`videos`,
-    '{"kinds":["favorite"]}': sql`favorites`,
-    '{"withoutKinds":["screenshot"]}': sql`total - screenshots`,
-};
-
-const readyCount = ({ scope = 'own', ...rest }: AssetFilter): Expression<number> | undefined =>
-    scope === 'own' ? READY_COUNTS[JSON.stringify(rest)] : undefined;
-
-export async function countDays(
-    db: Database,
-    userId: string,
-    filter: AssetFilter
-): Promise<DayCounts> {
-    const ready = readyCount(filter);
-    const perDay = ready
-        ? db.read
-              .selectFrom('dayCounts')
-              .select(['day', sql`${ready}`.as('count')])
-              .where('ownerId', '=', userId)
-              .where(ready, '>', 0)
-        : db.read
-              .selectFrom('assets')
-              .select(['day', sql`count(*)`.as('count')])
-              .where(matchesFilter(userId, filter))
-              .groupBy('day');
+export async function countDays(db: Database, userId: string, filter: AssetFilter): Promise<DayCounts> {
+    const list = datedList(userId, filter);
+    const perDay =
+        list.readyCounts ?? sql`select day, count(*) as count from (${list.rows}) as list group by day`;
     // As one string, since making an object of each of thousands of rows costs more than the query.
     const { rows } = await sql<{ pairs: string | null }>`
         select string_agg(cast(day as text) || ',' || cast(count as text), ',' order by day desc)
-        as pairs from ${perDay.as('per_day')}`.execute(ready ? db.read : db.scan);
+        as pairs from (${perDay}) as per_day`.execute(list.readyCounts ? db.read : db.scan);
     const pairs: number[] = JSON.parse(`[${rows[0]?.pairs ?? ''}]`);
     return {
         days: pairs.filter((_, at) => at % 2 === 0).map(dayNumberToText),
@@ -56,16 +33,37 @@ export async function countDays(
     };
 }
 
-export function listTiles(
-    db: Database,
-    userId: string,
-    page: { filter: AssetFilter; day?: string; offset: number; limit: number }
-): Promise<Tile[]> {
-    const query = (readyCount(page.filter) ? db.read : db.scan)
+/** From `offset` within `day`, and on into earlier days. */
+interface Stretch {
+    day?: string;
+    offset: number;
+    limit: number;
+}
+
+const lastDay = ({ day }: Stretch): number => dayTextToNumber(day ?? '9999-12-31');
+
+/** The stretch is cut out first, so that only its own assets are read from the table. */
+export const assetsOfStretch = (db: Queries, rows: DatedList['rows'], stretch: Stretch) =>
+    inDateOrder(
+        db.selectFrom('assets').where(
+            sql<boolean>`assets.id in (select id from (
+                select * from (${rows}) as list where day <= ${lastDay(stretch)}
+                order by day desc, "takenAt" desc, id desc
+                limit ${stretch.limit} offset ${stretch.offset}) as stretch)`
+        )
+    );
+
+export function listTiles(db: Database, userId: string, page: Stretch & { filter: AssetFilter }): Promise<Tile[]> {
+    const { rows, readyCounts } = datedList(userId, page.filter);
+    if (!readyCounts || page.filter.albumId || page.filter.spaceId) {
+        return assetsOfStretch(readyCounts ? db.read : db.scan, rows, page).select(tileFields(userId)).execute();
+    }
+    // Timeline itself, whose index holds all of a tile.
+    const query = db.read
         .selectFrom('assets')
         .select(tileFields(userId))
         .where(matchesFilter(userId, page.filter))
-        .where('assets.day', '<=', dayTextToNumber(page.day ?? '9999-12-31'));
+        .where('assets.day', '<=', lastDay(page));
     return inDateOrder(query).limit(page.limit).offset(page.offset).execute();
 }
 
@@ -75,15 +73,14 @@ export async function locateAsset(
     filter: AssetFilter,
     id: string
 ): Promise<{ day: string; offset: number }> {
-    const list = db.selectFrom('assets').where(matchesFilter(userId, filter));
-    const asset = await list.select(['day', 'takenAt']).where('id', '=', id).executeTakeFirst();
+    const asset = await db.selectFrom('assets').select(['day', 'takenAt']).where('id', '=', id).executeTakeFirst();
     if (!asset) throw notFound('Photo');
-    const { offset } = await list
-        .select((eb) => eb.fn.countAll<number>().as('offset'))
-        .where('day', '=', asset.day)
-        .where(sql<boolean>`("takenAt", id) > (${asset.takenAt}, ${id})`)
-        .executeTakeFirstOrThrow();
-    return { day: dayNumberToText(asset.day), offset };
+    const { rows } = await sql<{ upToIt: number; itself: number }>`
+        select count(*) as "upToIt", count(case when id = ${id} then 1 end) as itself
+        from (${datedList(userId, filter).rows}) as list
+        where day = ${asset.day} and ("takenAt", id) >= (${asset.takenAt}, ${id})`.execute(db);
+    if (!rows[0]?.itself) throw notFound('Photo');
+    return { day: dayNumberToText(asset.day), offset: rows[0].upToIt - 1 };
 }
 
 export async function libraryVersionOf(db: Queries, userId: string): Promise<number> {

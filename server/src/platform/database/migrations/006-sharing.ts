@@ -1,5 +1,6 @@
 import type { Engine } from '../database';
 import type { Migration } from './migration';
+import { trigger } from './trigger';
 
 type Row = 'old' | 'new';
 
@@ -16,33 +17,61 @@ function tally(engine: Engine, row: Row): string {
         do update set total = "collectionDays".total + excluded.total;`;
 }
 
-/** `firing` is what PostgreSQL needs to know besides: SQLite's triggers are always per row. */
-const trigger = (
-    engine: Engine,
-    name: string,
-    on: string,
-    firing: string,
-    body: string
-): string[] =>
-    engine === 'sqlite'
-        ? [`create trigger ${name} after ${on} begin ${body} end`]
-        : [
-              `create function ${name}() returns trigger language plpgsql
-                  as $$ begin ${body} return null; end $$`,
-              `create trigger ${name} after ${on} ${firing} execute function ${name}()`,
-          ];
-
 /** Once a statement on PostgreSQL, which slows with each update of one row in a transaction. */
-const keepTotals = (engine: Engine, event: string, rows: Row[]): string[] =>
-    trigger(
-        engine,
-        `collection_${event}`,
-        `${event} on "collectionAssets"`,
-        `referencing ${rows.map((row) => `${row} table as ${row}_rows`).join(' ')}`,
-        rows.map((row) => tally(engine, row)).join('')
-    );
+function keepTotals(engine: Engine, event: string, rows: Row[]): string[] {
+    const [name, when] = [`collection_${event}`, `after ${event} on "collectionAssets"`];
+    const body = rows.map((row) => tally(engine, row)).join('');
+    if (engine === 'sqlite') return trigger(engine, name, when, body);
+    const changed = rows.map((row) => `${row} table as ${row}_rows`).join(' ');
+    return [
+        `create function ${name}() returns trigger language plpgsql
+            as $$ begin ${body} return null; end $$`,
+        `create trigger ${name} ${when} referencing ${changed} execute function ${name}()`,
+    ];
+}
 
-export const sharing: Migration = ({ id, keyed }, engine) => {
+const REDATED = 'after update of status, "deletedAt", day, "takenAt" on assets';
+
+const isListed = (asset: string): string => `${asset}.status = 'ready' and ${asset}."deletedAt" is null`;
+
+/** Each person's listed photos in date order, so that their list opens like a collection's. */
+function personAssets({ id, keyed }: Parameters<Migration>[0], engine: Engine): string[] {
+    const enter = (faces: string): string => `insert into "personAssets"
+        select "personId", assets."ownerId", day, "takenAt", "assetId"
+        from faces join assets on assets.id = "assetId"
+        where ${faces} and "personId" is not null and ${isListed('assets')} on conflict do nothing;`;
+    const leave = `delete from "personAssets" where "personId" = old."personId"
+        and ("ownerId", day, "takenAt", "assetId") =
+            (select "ownerId", day, "takenAt", id from assets where id = old."assetId")
+        and not exists (select 1 from faces
+            where "assetId" = old."assetId" and "personId" = old."personId");`;
+    return [
+        `create table "personAssets" (
+            "personId" ${id} not null references people on delete cascade,
+            "ownerId" ${id} not null,
+            day integer not null,
+            "takenAt" bigint not null,
+            "assetId" ${id} not null,
+            primary key ("personId", "ownerId", day, "takenAt", "assetId")
+        ) ${keyed}`,
+        ...trigger(engine, 'person_seen', 'after insert on faces', enter('faces.id = new.id')),
+        ...trigger(engine, 'person_unseen', 'after delete on faces', leave),
+        ...trigger(engine, 'person_changed', 'after update of "personId" on faces', leave + enter('faces.id = new.id')),
+        ...trigger(
+            engine,
+            'person_asset_changed',
+            REDATED,
+            `delete from "personAssets"
+                where "personId" in (select "personId" from faces where "assetId" = old.id)
+                and "ownerId" = old."ownerId" and day = old.day and "takenAt" = old."takenAt"
+                and "assetId" = old.id;
+            ${enter('assets.id = new.id')}`
+        ),
+    ];
+}
+
+export const sharing: Migration = (types, engine) => {
+    const { id, keyed } = types;
     const of = (table: string): string => `${id} not null references ${table} on delete cascade`;
     return [
         `create table collections (
@@ -84,10 +113,9 @@ export const sharing: Migration = ({ id, keyed }, engine) => {
         ...trigger(
             engine,
             'collected_asset_changed',
-            'update of status, "deletedAt", day, "takenAt" on assets',
-            'for each row',
+            REDATED,
             `update "collectionAssets" set day = new.day, "takenAt" = new."takenAt", "isListed" =
-                case when new.status = 'ready' and new."deletedAt" is null then 1 else 0 end
+                case when ${isListed('new')} then 1 else 0 end
             where "assetId" = new.id;`
         ),
         `create table activities (
@@ -115,5 +143,6 @@ export const sharing: Migration = ({ id, keyed }, engine) => {
             "createdAt" bigint not null
         )`,
         `create index links_by_owner on "shareLinks" ("ownerId")`,
+        ...personAssets(types, engine),
     ];
 };
