@@ -25,7 +25,10 @@ export const isEntryFor = (userId: string, collectionId: string): Condition =>
         and ${isMember(userId, collectionId)}`;
 
 /** What a link shows: never the photos that other members put in the album. */
-export const isLinkEntry = (link: { collectionId: string | Expression<string>; ownerId: string }): Condition =>
+export const isLinkEntry = (link: {
+    collectionId: string | Expression<string>;
+    ownerId: string;
+}): Condition =>
     sql`"collectionAssets"."collectionId" = ${link.collectionId} and ${isListedEntry}
         and "collectionAssets"."ownerId" = ${link.ownerId}`;
 

@@ -54,7 +54,9 @@ async function findLink(db: Queries, key: string): Promise<LiveLink> {
 export async function admit(db: Queries, key: string, request: FastifyRequest): Promise<LiveLink> {
     const link = await findLink(db, key);
     if (!link.passwordHash) return link;
-    const given = Buffer.from(request.server.parseCookie(request.headers.cookie ?? '')[COOKIE] ?? '');
+    const given = Buffer.from(
+        request.server.parseCookie(request.headers.cookie ?? '')[COOKIE] ?? ''
+    );
     const wanted = Buffer.from(passOf(key, link.passwordHash));
     if (given.length !== wanted.length || !timingSafeEqual(given, wanted)) throw locked('');
     return link;

@@ -24,7 +24,11 @@ export interface Sharer {
 
 export const linkPath = (key: string): string => `/s/${key}`;
 
-export async function listLinks(db: Queries, { userId, origin }: Sharer, id?: string): Promise<ShareLink[]> {
+export async function listLinks(
+    db: Queries,
+    { userId, origin }: Sharer,
+    id?: string
+): Promise<ShareLink[]> {
     const entries = isLinkEntry({ collectionId: sql.ref('collections.id'), ownerId: userId });
     const all = db
         .selectFrom('shareLinks')

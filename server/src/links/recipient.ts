@@ -3,7 +3,7 @@ import { ApiError, forbidden, notFound } from '@gallery/api';
 import contentDisposition from 'content-disposition';
 import type { FastifyError, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
-import { findOriginals, zipOriginals } from '../assets/downloads';
+import { zipOriginals } from '../assets/downloads';
 import { keyColumnOf, storedFile } from '../assets/files';
 import type { Context } from '../platform/context';
 import type { App } from '../platform/http/app';
@@ -13,7 +13,7 @@ import { admit, type LiveLink, unlock } from './gate';
 import { linkPath } from './manage';
 import { sendPage } from './page/document';
 import { gridPage, itemPage, noticePage, passwordPage } from './page/pages';
-import { findShown, itemOf, pageOf, shownIds } from './shown';
+import { findShown, itemOf, originalsOf, pageOf } from './shown';
 
 const linkParams = z.object({ key: z.string().regex(/^[\w-]{32}$/) });
 const assetParams = linkParams.extend({ id: z.uuid() });
@@ -37,7 +37,10 @@ function answerRefusal(error: FastifyError, request: FastifyRequest, reply: Fast
     if (!(refusal instanceof ApiError)) return answerError(error, request, reply);
     const isAtForm = refusal.code === 'link_locked' || refusal.code === 'too_many_tries';
     const { key } = (request as Request).params;
-    return sendPage(reply.code(refusal.status), isAtForm ? passwordPage(key, refusal.message) : noticePage(refusal));
+    return sendPage(
+        reply.code(refusal.status),
+        isAtForm ? passwordPage(key, refusal.message) : noticePage(refusal)
+    );
 }
 
 /** The pages and files that the holder of a link may get, with no account. */
@@ -51,44 +54,75 @@ export async function recipientRoutes(app: App, { db, storage }: Context): Promi
         answer: (link: LiveLink, request: Request, reply: FastifyReply) => Promise<unknown>
     ): void {
         const params = path.includes(':id') ? assetParams : linkParams;
-        app.get(linkPath(':key') + path, { schema: { params, security: [], ...schema } }, async (request: Request, reply) =>
-            answer(await admit(db.read, request.params.key, request), request, reply)
+        app.get(
+            linkPath(':key') + path,
+            { schema: { params, security: [], ...schema } },
+            async (request: Request, reply) =>
+                answer(await admit(db.read, request.params.key, request), request, reply)
         );
     }
 
-    get('', { summary: "Show a page of a link's photos", querystring: pageQuery }, async (link, { query }, reply) =>
-        sendPage(reply, gridPage(link, await pageOf(db.scan, link, query.page)))
+    get(
+        '',
+        { summary: "Show a page of a link's photos", querystring: pageQuery },
+        async (link, { query }, reply) =>
+            sendPage(reply, gridPage(link, await pageOf(db.scan, link, query.page)))
     );
 
-    get('/photos/:id', { summary: "Show one of a link's photos" }, async (link, { params }, reply) =>
-        sendPage(reply, itemPage(link, await itemOf(db.scan, link, params.id)))
+    get(
+        '/photos/:id',
+        { summary: "Show one of a link's photos" },
+        async (link, { params }, reply) =>
+            sendPage(reply, itemPage(link, await itemOf(db.scan, link, params.id)))
     );
 
     for (const file of ['thumbnail', 'preview', 'playback'] as const) {
-        get(`/photos/:id/${file}`, { summary: `Get the ${file}, which holds no metadata` }, async (link, { params }, reply) => {
-            const asset = await findShown(db.read, link, params.id);
-            const key = asset[keyColumnOf(file)];
-            if (!key || key.startsWith('originals/')) throw notFound(`The ${file}`);
-            return sendStored(reply, storage, { ...storedFile(file, key), headers: FILE_CACHING });
-        });
+        get(
+            `/photos/:id/${file}`,
+            { summary: `Get the ${file}, which holds no metadata` },
+            async (link, { params }, reply) => {
+                const asset = await findShown(db.read, link, params.id);
+                const key = asset[keyColumnOf(file)];
+                if (!key || key.startsWith('originals/')) throw notFound(`The ${file}`);
+                return sendStored(reply, storage, {
+                    ...storedFile(file, key),
+                    headers: FILE_CACHING,
+                });
+            }
+        );
     }
 
-    get('/photos/:id/original', { summary: 'Download an original, if the link allows' }, async (link, { params }, reply) => {
-        const { storageKey: key, mimeType, originalFileName } = await findShown(db.read, link, params.id);
-        requireDownload(link);
-        const headers = { ...FILE_CACHING, 'content-disposition': contentDisposition(originalFileName) };
-        return sendStored(reply, storage, { key, mimeType, headers });
-    });
+    get(
+        '/photos/:id/original',
+        { summary: 'Download an original, if the link allows' },
+        async (link, { params }, reply) => {
+            const {
+                storageKey: key,
+                mimeType,
+                originalFileName,
+            } = await findShown(db.read, link, params.id);
+            requireDownload(link);
+            const headers = {
+                ...FILE_CACHING,
+                'content-disposition': contentDisposition(originalFileName),
+            };
+            return sendStored(reply, storage, { key, mimeType, headers });
+        }
+    );
 
-    get('/photos.zip', { summary: 'Download all originals, if the link allows' }, async (link, _, reply) => {
-        requireDownload(link);
-        const originals = await findOriginals(db.scan, link.ownerId, await shownIds(db.scan, link));
-        return reply
-            .type('application/zip')
-            .header('cache-control', 'no-store')
-            .header('content-disposition', contentDisposition(`${link.title || 'Photos'}.zip`))
-            .send(zipOriginals(storage, originals));
-    });
+    get(
+        '/photos.zip',
+        { summary: 'Download all originals, if the link allows' },
+        async (link, _, reply) => {
+            requireDownload(link);
+            const originals = await originalsOf(db.scan, link);
+            return reply
+                .type('application/zip')
+                .header('cache-control', 'no-store')
+                .header('content-disposition', contentDisposition(`${link.title || 'Photos'}.zip`))
+                .send(zipOriginals(storage, originals));
+        }
+    );
 
     app.post<{ Params: { key: string }; Body: { password: string } }>(
         linkPath(':key'),

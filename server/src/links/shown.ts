@@ -1,6 +1,7 @@
 import { notFound } from '@gallery/api';
 import { type Expression, type SqlBool, sql } from 'kysely';
 import { isLinkEntry } from '../access';
+import type { zipOriginals } from '../assets/downloads';
 import type { Queries } from '../platform/database';
 import type { AssetRow } from '../platform/database/tables/assets';
 import { entryRows } from '../timeline/lists';
@@ -32,9 +33,14 @@ export interface ShownItem {
 /** Fills whole rows at three, four, five and six across. */
 export const PAGE_SIZE = 120;
 
-const entries = (db: Queries, link: LiveLink) => db.selectFrom('collectionAssets').where(isLinkEntry(link));
+const entries = (db: Queries, link: LiveLink) =>
+    db.selectFrom('collectionAssets').where(isLinkEntry(link));
 
-async function countEntries(db: Queries, link: LiveLink, only: Expression<SqlBool> = sql`true`): Promise<number> {
+async function countEntries(
+    db: Queries,
+    link: LiveLink,
+    only: Expression<SqlBool> = sql`true`
+): Promise<number> {
     const { count } = await entries(db, link)
         .select((eb) => eb.fn.countAll<number>().as('count'))
         .where(only)
@@ -42,7 +48,12 @@ async function countEntries(db: Queries, link: LiveLink, only: Expression<SqlBoo
     return count;
 }
 
-const listAssets = (db: Queries, link: LiveLink, offset: number, limit: number): Promise<ShownAsset[]> =>
+const listAssets = (
+    db: Queries,
+    link: LiveLink,
+    offset: number,
+    limit: number
+): Promise<ShownAsset[]> =>
     assetsOfStretch(db, entryRows(isLinkEntry(link)), { offset, limit })
         .select(['id', 'type', 'color', 'durationSec'])
         .execute();
@@ -51,7 +62,12 @@ export async function pageOf(db: Queries, link: LiveLink, asked: number): Promis
     const total = await countEntries(db, link);
     const pages = Math.max(1, Math.ceil(total / PAGE_SIZE));
     const page = Math.min(asked, pages);
-    return { total, page, pages, assets: await listAssets(db, link, (page - 1) * PAGE_SIZE, PAGE_SIZE) };
+    return {
+        total,
+        page,
+        pages,
+        assets: await listAssets(db, link, (page - 1) * PAGE_SIZE, PAGE_SIZE),
+    };
 }
 
 export async function findShown(db: Queries, link: LiveLink, id: string): Promise<AssetRow> {
@@ -66,7 +82,11 @@ export async function findShown(db: Queries, link: LiveLink, id: string): Promis
 
 export async function itemOf(db: Queries, link: LiveLink, id: string): Promise<ShownItem> {
     const { type, color, durationSec, day, takenAt, playbackKey } = await findShown(db, link, id);
-    const newer = await countEntries(db, link, sql`(day, "takenAt", "assetId") > (${day}, ${takenAt}, ${id})`);
+    const newer = await countEntries(
+        db,
+        link,
+        sql`(day, "takenAt", "assetId") > (${day}, ${takenAt}, ${id})`
+    );
     const near = (await listAssets(db, link, Math.max(0, newer - 1), 3)).map((asset) => asset.id);
     return {
         asset: { id, type, color, durationSec },
@@ -79,6 +99,17 @@ export async function itemOf(db: Queries, link: LiveLink, id: string): Promise<S
     };
 }
 
-export async function shownIds(db: Queries, link: LiveLink): Promise<string[]> {
-    return (await entries(db, link).select('assetId').execute()).map((entry) => entry.assetId);
+/** With the video halves of Live Photos. */
+export function originalsOf(
+    db: Queries,
+    link: LiveLink
+): Promise<Parameters<typeof zipOriginals>[1]> {
+    const shown = entries(db, link).select('assetId');
+    const files = db
+        .selectFrom('assets')
+        .select(['storageKey', 'originalFileName', 'byteSize', 'takenAt']);
+    return files
+        .where('id', 'in', shown)
+        .unionAll(files.where('companionOf', 'in', shown))
+        .execute();
 }

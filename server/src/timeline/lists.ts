@@ -1,7 +1,7 @@
 import type { AssetFilter } from '@gallery/api';
 import { type Expression, type RawBuilder, type SqlBool, sql } from 'kysely';
 import { isEntryFor, isMember, isSharedWith } from '../access';
-import { matchesFilter, matchesFacts } from './filter';
+import { matchesFacts, matchesFilter } from './filter';
 
 /** Where a dated list is read from. Both members are `select` statements. */
 export interface DatedList {
@@ -56,7 +56,9 @@ const collectionList = (userId: string, id: string): DatedList => ({
 export function datedList(userId: string, filter: AssetFilter): DatedList {
     const { scope, albumId, spaceId, ...given } = filter;
     const facts: AssetFilter = Object.fromEntries(
-        Object.entries(given).filter(([, value]) => value && !(Array.isArray(value) && value.length === 0))
+        Object.entries(given).filter(
+            ([, value]) => value && !(Array.isArray(value) && value.length === 0)
+        )
     );
     const [within, alsoWithin] = [albumId, spaceId].filter((id) => id !== undefined);
     if (within && !alsoWithin && (scope ?? 'all') === 'all' && isEmpty(facts)) {

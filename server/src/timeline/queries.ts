@@ -18,10 +18,15 @@ export const inDateOrder = <Row>(query: SelectQueryBuilder<Tables, 'assets', Row
         .orderBy('assets.takenAt', 'desc')
         .orderBy('assets.id', 'desc');
 
-export async function countDays(db: Database, userId: string, filter: AssetFilter): Promise<DayCounts> {
+export async function countDays(
+    db: Database,
+    userId: string,
+    filter: AssetFilter
+): Promise<DayCounts> {
     const list = datedList(userId, filter);
     const perDay =
-        list.readyCounts ?? sql`select day, count(*) as count from (${list.rows}) as list group by day`;
+        list.readyCounts ??
+        sql`select day, count(*) as count from (${list.rows}) as list group by day`;
     // As one string, since making an object of each of thousands of rows costs more than the query.
     const { rows } = await sql<{ pairs: string | null }>`
         select string_agg(cast(day as text) || ',' || cast(count as text), ',' order by day desc)
@@ -53,10 +58,16 @@ export const assetsOfStretch = (db: Queries, rows: DatedList['rows'], stretch: S
         )
     );
 
-export function listTiles(db: Database, userId: string, page: Stretch & { filter: AssetFilter }): Promise<Tile[]> {
+export function listTiles(
+    db: Database,
+    userId: string,
+    page: Stretch & { filter: AssetFilter }
+): Promise<Tile[]> {
     const { rows, readyCounts } = datedList(userId, page.filter);
     if (!readyCounts || page.filter.albumId || page.filter.spaceId) {
-        return assetsOfStretch(readyCounts ? db.read : db.scan, rows, page).select(tileFields(userId)).execute();
+        return assetsOfStretch(readyCounts ? db.read : db.scan, rows, page)
+            .select(tileFields(userId))
+            .execute();
     }
     // Timeline itself, whose index holds all of a tile.
     const query = db.read
@@ -73,7 +84,11 @@ export async function locateAsset(
     filter: AssetFilter,
     id: string
 ): Promise<{ day: string; offset: number }> {
-    const asset = await db.selectFrom('assets').select(['day', 'takenAt']).where('id', '=', id).executeTakeFirst();
+    const asset = await db
+        .selectFrom('assets')
+        .select(['day', 'takenAt'])
+        .where('id', '=', id)
+        .executeTakeFirst();
     if (!asset) throw notFound('Photo');
     const { rows } = await sql<{ upToIt: number; itself: number }>`
         select count(*) as "upToIt", count(case when id = ${id} then 1 end) as itself

@@ -1,10 +1,12 @@
 import { expect, test } from 'vitest';
 import { describeContract } from '../../../../testing/contract';
 
-const refused = (call: Promise<unknown>, status: number) => expect(call).rejects.toMatchObject({ status });
+const refused = (call: Promise<unknown>, status: number) =>
+    expect(call).rejects.toMatchObject({ status });
 
 describeContract('albums, spaces and links', (backend) => {
-    const people = () => Promise.all(['Anna', 'Ben', 'Cleo'].map((name) => backend.addAccount(name)));
+    const people = () =>
+        Promise.all(['Anna', 'Ben', 'Cleo'].map((name) => backend.addAccount(name)));
 
     test('an album counts, covers and lists its photos, and its end deletes none', async () => {
         const anna = await backend.addAccount();
@@ -28,14 +30,20 @@ describeContract('albums, spaces and links', (backend) => {
         const filter = { albumId: id };
         await assets.edit({ id: older, takenAt: '2024-03-05T11:00:00' });
         expect(await timeline.days({ filter })).toEqual({ days: ['2024-03-05'], counts: [2] });
-        expect(await timeline.locate({ id: newer, filter })).toEqual({ day: '2024-03-05', offset: 1 });
+        expect(await timeline.locate({ id: newer, filter })).toEqual({
+            day: '2024-03-05',
+            offset: 1,
+        });
         await refused(timeline.locate({ id: outside, filter }), 404);
         await assets.trash({ id: older });
         expect(await albums.get({ id })).toMatchObject({ count: 1, coverAssetId: newer });
         await assets.restoreMany({ selection: { ids: [older] } });
         expect((await timeline.page({ filter })).id).toEqual([older, newer]);
 
-        await albums.removeAssets({ id, selection: { filter, spans: [{ day: '2024-03-05', count: 1 }] } });
+        await albums.removeAssets({
+            id,
+            selection: { filter, spans: [{ day: '2024-03-05', count: 1 }] },
+        });
         expect((await timeline.page({ filter })).id).toEqual([newer]);
         await albums.delete({ id });
         expect(await albums.list()).toEqual({ albums: [] });
@@ -57,11 +65,20 @@ describeContract('albums, spaces and links', (backend) => {
 
         await refused(cleo.api[group].addAssets(these(cleos)), 403);
         await refused(ben.api[group].addAssets(these(annas)), 403);
-        expect(await ben.api[group].addAssets(these(bens, bensOther, cleos))).toEqual({ added: 2, skipped: 1 });
+        expect(await ben.api[group].addAssets(these(bens, bensOther, cleos))).toEqual({
+            added: 2,
+            skipped: 1,
+        });
         await refused(ben.api[group].removeAssets(these(annas)), 403);
-        expect(await ben.api[group].removeAssets(these(annas, bensOther))).toEqual({ removed: 1, skipped: 1 });
+        expect(await ben.api[group].removeAssets(these(annas, bensOther))).toEqual({
+            removed: 1,
+            skipped: 1,
+        });
         await ben.api[group].addAssets(these(bensOther));
-        expect(await anna.api[group].removeAssets(these(bensOther))).toEqual({ removed: 1, skipped: 0 });
+        expect(await anna.api[group].removeAssets(these(bensOther))).toEqual({
+            removed: 1,
+            skipped: 0,
+        });
         const all = await cleo.api.timeline.page({ filter: { scope: 'all' } });
         expect(all.id.toSorted()).toEqual([annas, bens, cleos].toSorted());
 
@@ -92,13 +109,18 @@ describeContract('albums, spaces and links', (backend) => {
         const [assetId, outside] = await backend.seed(anna, [{}, {}]);
         const { id } = await anna.api.spaces.create({ name: 'Family' });
         await anna.api.spaces.addAssets({ id, selection: { ids: [assetId] } });
-        for (const { id: userId } of [ben, cleo]) await anna.api.spaces.setMember({ id, userId, role: 'viewer' });
+        for (const { id: userId } of [ben, cleo])
+            await anna.api.spaces.setMember({ id, userId, role: 'viewer' });
         const { spaces } = ben.api;
         await Promise.all([1, 2].map(() => spaces.like({ id, assetId, isLiked: true })));
         await spaces.comment({ id, assetId, text: 'Lovely' });
         const { id: commentId } = await spaces.comment({ id, text: 'Hello' });
         await refused(spaces.comment({ id, assetId: outside, text: 'Peek' }), 404);
-        expect(await spaces.reactions({ id, assetId })).toEqual({ likes: 1, comments: 1, isLiked: true });
+        expect(await spaces.reactions({ id, assetId })).toEqual({
+            likes: 1,
+            comments: 1,
+            isLiked: true,
+        });
 
         const first = await spaces.activity({ id, limit: 3 });
         expect(first.activities).toMatchObject([
@@ -107,21 +129,32 @@ describeContract('albums, spaces and links', (backend) => {
             { type: 'like', assetId },
         ]);
         expect(await spaces.activity({ id, limit: 3, before: first.next ?? 0 })).toMatchObject({
-            activities: [{ userName: 'Cleo' }, { type: 'memberJoined' }, { type: 'added', count: 1 }],
+            activities: [
+                { userName: 'Cleo' },
+                { type: 'memberJoined' },
+                { type: 'added', count: 1 },
+            ],
             next: null,
         });
         await spaces.like({ id, assetId, isLiked: false });
-        expect((await spaces.activity({ id, assetId })).activities).toMatchObject([{ text: 'Lovely' }]);
+        expect((await spaces.activity({ id, assetId })).activities).toMatchObject([
+            { text: 'Lovely' },
+        ]);
 
         await refused(cleo.api.spaces.deleteComment({ id, commentId }), 403);
         await anna.api.spaces.deleteComment({ id, commentId });
         await anna.api.assets.trash({ id: assetId });
-        expect(JSON.stringify(await spaces.activity({ id }))).not.toMatch(new RegExp(`${assetId}|Lovely|Hello`));
+        expect(JSON.stringify(await spaces.activity({ id }))).not.toMatch(
+            new RegExp(`${assetId}|Lovely|Hello`)
+        );
     });
 
     test("links are listed and revoked, and hold only their maker's photos", async () => {
         const [anna, ben] = await people();
-        const [[annas], [bens]] = await Promise.all([backend.seed(anna, [{}]), backend.seed(ben, [{}])]);
+        const [[annas], [bens]] = await Promise.all([
+            backend.seed(anna, [{}]),
+            backend.seed(ben, [{}]),
+        ]);
         const { albums, links } = anna.api;
         const { id: albumId } = await albums.create({ title: 'Trip' });
         await albums.setMember({ id: albumId, userId: ben.id, role: 'editor' });
@@ -134,9 +167,18 @@ describeContract('albums, spaces and links', (backend) => {
         await refused(links.create({ assetIds: [annas], albumId }), 400);
         await refused(links.create({ selection: {} }), 400);
         const plain = await links.create({ assetIds: [annas] });
-        expect(plain).toMatchObject({ count: 1, expiresAt: null, allowDownload: false, hasPassword: false });
+        expect(plain).toMatchObject({
+            count: 1,
+            expiresAt: null,
+            allowDownload: false,
+            hasPassword: false,
+        });
         expect(plain.url).toMatch(/\/s\/[\w-]{32}$/);
-        const ofAlbum = await links.create({ albumId, password: '123456', expiresAt: '2999-01-01T01:00:00+01:00' });
+        const ofAlbum = await links.create({
+            albumId,
+            password: '123456',
+            expiresAt: '2999-01-01T01:00:00+01:00',
+        });
         expect(ofAlbum).toMatchObject({
             title: 'Trip',
             count: 1,

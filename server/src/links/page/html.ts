@@ -15,5 +15,8 @@ function render(part: Part): string {
 
 /** Whatever is put into the template stays text, unless it is `Html` itself. */
 export const html = (template: TemplateStringsArray, ...parts: Part[]): Html => ({
-    markup: String.raw({ raw: template.map((text) => text.replace(/\n\s*/g, '\n')) }, ...parts.map(render)),
+    markup: String.raw(
+        { raw: template.map((text) => text.replace(/\n\s*/g, '\n')) },
+        ...parts.map(render)
+    ),
 });

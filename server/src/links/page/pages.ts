@@ -65,7 +65,8 @@ export function gridPage(link: LiveLink, { total, page, pages, assets }: ShownPa
 
 function media(link: LiveLink, { asset, isPlayable, position }: ShownItem): Html {
     const path = pathOf(link, asset.id);
-    if (asset.color === null) return notice('file', 'No preview', 'This file cannot be shown here.');
+    if (asset.color === null)
+        return notice('file', 'No preview', 'This file cannot be shown here.');
     if (isPlayable) {
         return html`<video src="${path}/playback" poster="${path}/preview" controls playsinline
             preload="metadata" ${!link.allowDownload && html`controlslist="nodownload"`}></video>`;
@@ -102,7 +103,10 @@ export function passwordPage(key: string, problem: string): Page {
         ${problem && html`<p role="alert">${problem}</p>`}
         <button class="button">Open</button>
     </form>`;
-    return { title, body: html`<main>${notice('lock', title, 'The person who sent it can tell you.', form)}</main>` };
+    return {
+        title,
+        body: html`<main>${notice('lock', title, 'The person who sent it can tell you.', form)}</main>`,
+    };
 }
 
 export const noticePage = ({ message }: ApiError): Page => ({

@@ -13,15 +13,31 @@ test('after any changes, the lists that triggers keep equal the plain query', as
     const { context } = server;
     const [anna, ben] = [await server.addAccount(), await server.addAccount('Ben')];
     const seeds = [1, 1, 2, 3].map((day) => ({ takenAt: `2024-03-0${day}T10:00:00` }));
-    const [annas, bens] = [await seedAssets(context, anna.id, seeds), await seedAssets(context, ben.id, seeds)];
+    const [annas, bens] = [
+        await seedAssets(context, anna.id, seeds),
+        await seedAssets(context, ben.id, seeds),
+    ];
     const { id } = await anna.api.spaces.create({ name: 'Family' });
     await anna.api.spaces.setMember({ id, userId: ben.id, role: 'editor' });
     const mia = await seedPerson(context, anna.id, 'Mia', [...annas, ...annas.slice(0, 2)]);
     const tom = await seedPerson(context, ben.id, 'Tom', bens);
-    const faces = await context.db.read.selectFrom('faces').select('id').where('personId', '=', mia).execute();
+    const faces = await context.db.read
+        .selectFrom('faces')
+        .select('id')
+        .where('personId', '=', mia)
+        .execute();
 
     const steps = fc.record({
-        kind: fc.constantFrom('add', 'add', 'remove', 'trash', 'restore', 'redate', 'unname', 'name'),
+        kind: fc.constantFrom(
+            'add',
+            'add',
+            'remove',
+            'trash',
+            'restore',
+            'redate',
+            'unname',
+            'name'
+        ),
         isAnna: fc.boolean(),
         picks: fc.subarray([0, 1, 2, 3], { minLength: 1 }),
     });
@@ -37,10 +53,21 @@ test('after any changes, the lists that triggers keep equal the plain query', as
         const selection = { ids: picks.map((at) => own[at]) };
         const moveFaces = (personId: string | null) =>
             context.db.write((tx) =>
-                tx.updateTable('faces').set({ personId }).where('id', 'in', picks.map((at) => faces[at].id)).execute()
+                tx
+                    .updateTable('faces')
+                    .set({ personId })
+                    .where(
+                        'id',
+                        'in',
+                        picks.map((at) => faces[at].id)
+                    )
+                    .execute()
             );
         const run = {
-            add: () => api.spaces.addAssets({ id, selection }).catch((error) => expect(error.status).toBe(403)),
+            add: () =>
+                api.spaces
+                    .addAssets({ id, selection })
+                    .catch((error) => expect(error.status).toBe(403)),
             remove: () => api.spaces.removeAssets({ id, selection }),
             trash: () => api.assets.trashMany({ selection }),
             restore: () => api.assets.restoreMany({ selection }),
@@ -52,7 +79,10 @@ test('after any changes, the lists that triggers keep equal the plain query', as
 
         for (const filter of filters) {
             const plain = await inDateOrder(
-                context.db.read.selectFrom('assets').select(['id', 'day']).where(matchesFilter(anna.id, filter))
+                context.db.read
+                    .selectFrom('assets')
+                    .select(['id', 'day'])
+                    .where(matchesFilter(anna.id, filter))
             ).execute();
             const [page, { days, counts }] = await Promise.all([
                 anna.api.timeline.page({ filter }),

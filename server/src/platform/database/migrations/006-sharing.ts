@@ -32,7 +32,8 @@ function keepTotals(engine: Engine, event: string, rows: Row[]): string[] {
 
 const REDATED = 'after update of status, "deletedAt", day, "takenAt" on assets';
 
-const isListed = (asset: string): string => `${asset}.status = 'ready' and ${asset}."deletedAt" is null`;
+const isListed = (asset: string): string =>
+    `${asset}.status = 'ready' and ${asset}."deletedAt" is null`;
 
 /** Each person's listed photos in date order, so that their list opens like a collection's. */
 function personAssets({ id, keyed }: Parameters<Migration>[0], engine: Engine): string[] {
@@ -56,7 +57,12 @@ function personAssets({ id, keyed }: Parameters<Migration>[0], engine: Engine): 
         ) ${keyed}`,
         ...trigger(engine, 'person_seen', 'after insert on faces', enter('faces.id = new.id')),
         ...trigger(engine, 'person_unseen', 'after delete on faces', leave),
-        ...trigger(engine, 'person_changed', 'after update of "personId" on faces', leave + enter('faces.id = new.id')),
+        ...trigger(
+            engine,
+            'person_changed',
+            'after update of "personId" on faces',
+            leave + enter('faces.id = new.id')
+        ),
         ...trigger(
             engine,
             'person_asset_changed',
