@@ -7,7 +7,7 @@ import { flag } from '../server/src/platform/database';
 import { nextVersion } from '../server/src/platform/database/version';
 import { makeJpeg } from './pictures';
 
-export type Seed = Partial<Omit<Asset, 'ownerId' | 'faces' | 'deletedAt'>>;
+export type Seed = Partial<Omit<Asset, 'ownerId' | 'faces' | 'deletedAt' | 'liveVideoId'>>;
 
 export interface SeedPicture {
     storageKey: string;

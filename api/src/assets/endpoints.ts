@@ -45,6 +45,8 @@ export const asset = z.object({
     isScreenshot: z.boolean(),
     /** A Live Photo or motion photo: its `playback` file is the moving part. */
     isLive: z.boolean(),
+    /** For the owner of a Live Photo that came as two files: the asset that holds its video. */
+    liveVideoId: id.nullable(),
     /** Why the file cannot be drawn, when it cannot. */
     problem: z.string().nullable(),
     deletedAt: instant.nullable(),

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { conflict, type User } from '@gallery/api';
+import { conflict, notFound, type User } from '@gallery/api';
 import { hash, verify } from '@node-rs/argon2';
 import type { Selectable } from 'kysely';
 import { flag, type Queries, type Tables, type Transaction } from '../platform/database';
@@ -21,7 +21,11 @@ export const toUser = ({ id, email, name, isAdmin, createdAt }: UserRow): User =
 });
 
 export const getUser = (db: Queries, id: string): Promise<UserRow> =>
-    db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+    db
+        .selectFrom('users')
+        .selectAll()
+        .where('id', '=', id)
+        .executeTakeFirstOrThrow(() => notFound('User'));
 
 export async function hasUsers(db: Queries): Promise<boolean> {
     return (await db.selectFrom('users').select('id').limit(1).execute()).length > 0;

@@ -1,18 +1,74 @@
-import { endpoints } from '@gallery/api';
-import { hashPassword, insertUser } from '../accounts/users';
+import { endpoints, notFound } from '@gallery/api';
+import { sql } from 'kysely';
+import { getUser, hashPassword, insertUser, setPassword, toUser } from '../accounts/users';
 import type { Context, Feature } from '../platform/context';
-import { implement } from '../platform/http/implement';
+import { type Handlers, implement } from '../platform/http/implement';
+import { JOB_NAMES } from '../platform/jobs/kind';
+import { diskSpace } from '../platform/storage/room';
+import { deleteUser } from './delete-user';
 
-export function admin({ db, jobs }: Context): Feature {
+const MOST_REASONS = 50;
+
+function handlers(context: Context): Handlers<typeof endpoints.admin> {
+    const { db, jobs, config, scratchDir } = context;
     return {
-        routes: (app) =>
-            implement(app, endpoints.admin, {
-                async createUser({ email, name, password }) {
-                    const passwordHash = await hashPassword(password);
-                    const user = { email, name, passwordHash, isAdmin: false };
-                    return { id: (await db.write((tx) => insertUser(tx, user))).id };
-                },
-                jobs: async () => ({ queues: await jobs.counts() }),
-            }),
+        async users() {
+            const rows = await db.read
+                .selectFrom('users')
+                .selectAll()
+                .orderBy('createdAt')
+                .execute();
+            return {
+                users: rows.map((row) => ({
+                    ...toUser(row),
+                    usedBytes: row.usedBytes,
+                    quotaBytes: row.quotaBytes,
+                })),
+                freeBytes: config.s3 ? null : (await diskSpace(scratchDir)).freeBytes,
+            };
+        },
+        async createUser({ password, ...details }) {
+            const user = { ...details, passwordHash: await hashPassword(password) };
+            return { id: (await db.write((tx) => insertUser(tx, user))).id };
+        },
+        async editUser({ id, password, quotaBytes }, { user }) {
+            const passwordHash = password && (await hashPassword(password));
+            await db.write(async (tx) => {
+                await getUser(tx, id);
+                if (passwordHash) await setPassword(tx, id, passwordHash, user.tokenHash);
+                if (quotaBytes === undefined) return;
+                await tx.updateTable('users').set({ quotaBytes }).where('id', '=', id).execute();
+            });
+        },
+        async deleteUser({ id }) {
+            await getUser(db.read, id);
+            await deleteUser(context, id);
+        },
+        jobs: async () => ({ queues: await jobs.counts() }),
+        // Reasons and counts alone: being admin shows nobody's photos or their names.
+        failures: async () => ({
+            failures: await db.scan
+                .selectFrom('jobs')
+                .select([
+                    'name',
+                    sql<string>`error`.as('reason'),
+                    sql<number>`count(*)`.as('count'),
+                ])
+                .where('name', 'in', JOB_NAMES)
+                .where('state', '=', 'failed')
+                .groupBy(['name', 'error'])
+                .orderBy('count', 'desc')
+                .limit(MOST_REASONS)
+                .execute(),
+        }),
+        async runJobs({ name, which }) {
+            const known = JOB_NAMES.find((each) => each === name);
+            if (!known) throw notFound('Queue');
+            await jobs.queueLibrary(known, which);
+        },
     };
 }
+
+export const admin = (context: Context): Feature => ({
+    routes: (app) => implement(app, endpoints.admin, handlers(context)),
+});

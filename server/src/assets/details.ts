@@ -14,6 +14,12 @@ export async function describeAsset(db: Queries, userId: string, id: string): Pr
         .where(mayOpen(userId))
         .executeTakeFirst();
     if (!row) throw notFound('Photo');
+    const isOwn = row.ownerId === userId;
+    const companion = await db
+        .selectFrom('assets')
+        .select('id')
+        .where('companionOf', '=', id)
+        .executeTakeFirst();
     const faces = await db
         .selectFrom('faces')
         .leftJoin('people', 'people.id', 'faces.personId')
@@ -29,6 +35,9 @@ export async function describeAsset(db: Queries, userId: string, id: string): Pr
         isScreenshot: row.isScreenshot === 1,
         isLive: row.isLive === 1,
         deletedAt: row.deletedAt === null ? null : new Date(row.deletedAt).toISOString(),
-        faces,
+        // The owner's phone, and who they have named, are their own business.
+        deviceAssetId: isOwn ? row.deviceAssetId : null,
+        liveVideoId: (isOwn && companion?.id) || null,
+        faces: isOwn ? faces : faces.map((face) => ({ ...face, personId: null, personName: null })),
     };
 }

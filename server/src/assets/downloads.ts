@@ -22,7 +22,7 @@ interface Original {
 }
 
 /** Of the assets that the user may still open, with the video halves of their Live Photos. */
-function findOriginals(db: Queries, userId: string, ids: string[]): Promise<Original[]> {
+export function findOriginals(db: Queries, userId: string, ids: string[]): Promise<Original[]> {
     const allowed = db.selectFrom('assets').where('id', 'in', anyOf(ids)).where(mayOpen(userId));
     const columns = ['storageKey', 'originalFileName', 'byteSize', 'takenAt'] as const;
     return allowed

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@gallery/api';
-import { sql } from 'kysely';
+import { type Expression, type SqlBool, sql } from 'kysely';
 import type { Context } from '../platform/context';
-import { anyOf, type Transaction } from '../platform/database';
+import { anyOf, type Database, type Transaction } from '../platform/database';
 import { nextVersion } from '../platform/database/version';
 import { changeAssets } from './changes';
 
@@ -53,21 +53,23 @@ export async function removeDoomedFiles({ db, storage }: Context): Promise<void>
     }
 }
 
-export async function emptyOldTrash(context: Context): Promise<void> {
-    const purgeBatch = async (tx: Transaction): Promise<number> => {
+/** In batches, so that other writes get their turn. */
+export async function purgeWhere(db: Database, condition: Expression<SqlBool>): Promise<void> {
+    async function purgeBatch(tx: Transaction): Promise<number> {
         const rows = await tx
             .selectFrom('assets')
             .select('id')
-            .where('deletedAt', '<', Date.now() - TRASH_DAYS * DAY_MS)
+            .where(condition)
             .limit(BATCH)
             .execute();
-        if (rows.length > 0)
-            await purgeAssets(
-                tx,
-                rows.map((row) => row.id)
-            );
-        return rows.length;
-    };
-    while ((await context.db.write(purgeBatch)) === BATCH);
+        const ids = rows.map((row) => row.id);
+        if (ids.length > 0) await purgeAssets(tx, ids);
+        return ids.length;
+    }
+    while ((await db.write(purgeBatch)) === BATCH);
+}
+
+export async function emptyOldTrash(context: Context): Promise<void> {
+    await purgeWhere(context.db, sql`"deletedAt" < ${Date.now() - TRASH_DAYS * DAY_MS}`);
     await removeDoomedFiles(context);
 }

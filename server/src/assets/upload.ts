@@ -1,12 +1,13 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
 import { rm } from 'node:fs/promises';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { ApiError, errorBody, type UploadDetails, uploadDetails, uploaded } from '@gallery/api';
 import type { Context } from '../platform/context';
 import type { App } from '../platform/http/app';
+import { assertRoomFor } from '../platform/storage/room';
 import { type ReceivedFile, takeIn } from './intake';
 
 export const MAX_FILE_BYTES = 100e9;
@@ -16,7 +17,11 @@ export function assertAllowedSize(byteSize: number): void {
     throw new ApiError(400, 'too_large', `The file is larger than ${MAX_FILE_BYTES / 1e9} GB`);
 }
 
-async function receive(body: Readable, path: string): Promise<ReceivedFile> {
+/** How often a long upload looks at the free space, which other uploads are using too. */
+const ROOM_CHECK_BYTES = 16 * 2 ** 20;
+
+export async function receive(body: Readable, path: string): Promise<ReceivedFile> {
+    let nextRoomCheck = ROOM_CHECK_BYTES;
     const hash = createHash('sha1');
     let byteSize = 0;
     async function* measured(): AsyncIterable<Buffer> {
@@ -24,6 +29,10 @@ async function receive(body: Readable, path: string): Promise<ReceivedFile> {
         for await (const chunk of body.iterator({ destroyOnReturn: false })) {
             byteSize += chunk.length;
             assertAllowedSize(byteSize);
+            if (byteSize > nextRoomCheck) {
+                nextRoomCheck += ROOM_CHECK_BYTES;
+                await assertRoomFor(dirname(path), 0);
+            }
             hash.update(chunk);
             yield chunk;
         }
@@ -47,7 +56,9 @@ export function uploadRoute(app: App, context: Context): void {
                 },
             },
             async (request, reply) => {
-                assertAllowedSize(Number(request.headers['content-length'] ?? 0));
+                const byteSize = Number(request.headers['content-length'] ?? 0);
+                assertAllowedSize(byteSize);
+                await assertRoomFor(context.scratchDir, byteSize);
                 const path = join(context.scratchDir, randomUUID());
                 try {
                     const file = await receive(request.raw, path);

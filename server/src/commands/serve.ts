@@ -15,7 +15,9 @@ function hostsOf({ host }: Config): string[] {
 
 function greeting(config: Config, { port, setUpKey }: RunningServer): string {
     if (port === undefined) return `Gallery ${VERSION} is running jobs.`;
-    const urls = hostsOf(config).map((host) => `http://${host}:${port}`);
+    const urls = hostsOf(config).map(
+        (host) => `${config.https ? 'https' : 'http'}://${host}:${port}`
+    );
     const lines = [
         `Gallery ${VERSION} is running at ${urls.join(' and ')}`,
         `Your library is in ${config.dataDir}`,

@@ -16,6 +16,7 @@ import { serveWebApp } from '../platform/http/web-app';
 import { runChores } from '../platform/jobs/chores';
 import { runJobs } from '../platform/jobs/runner';
 import { errorCode, Problem, reasonOf } from '../platform/problem';
+import { sweepScratch } from '../platform/storage/scratch';
 import { processing } from '../processing';
 import { search } from '../search';
 import { sentences } from '../sentences';
@@ -93,6 +94,7 @@ export async function startServer(config: Config): Promise<RunningServer> {
             const chores = features.flatMap((feature) => feature.chores ?? []);
             stops.push(runJobs(context), runChores(chores, context.log));
         }
+        stops.push(runChores([sweepScratch(context.scratchDir)], context.log));
         return { context, port, setUpKey, stop };
     } catch (error) {
         await stop();

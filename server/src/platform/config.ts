@@ -1,10 +1,19 @@
 import { join, resolve } from 'node:path';
 import envPaths from 'env-paths';
+import { Problem } from './problem';
 
 export const DEFAULT_PORT = 2380;
 
 /** `api` answers requests, `worker` runs jobs, and `all` does both. */
 export type Role = 'all' | 'api' | 'worker';
+
+export interface S3Settings {
+    bucket: string;
+    endpoint?: string;
+    region: string;
+    /** Unset, the AWS SDK looks in its usual places. */
+    credentials?: { accessKeyId: string; secretAccessKey: string };
+}
 
 export interface Config {
     dataDir: string;
@@ -14,6 +23,11 @@ export interface Config {
     logLevel: string;
     publicUrl?: string;
     databaseUrl?: string;
+    s3?: S3Settings;
+    /** Paths of PEM files. */
+    https?: { cert: string; key: string };
+    /** The proxies whose `X-Forwarded-For` is believed: addresses or ranges, with commas. */
+    trustedProxies: string;
     firstAdmin?: { email: string; password: string };
     modelsDir: string;
     /** Unset means the default, which may step down to a smaller model. */
@@ -26,12 +40,40 @@ export interface Flags {
     port?: number;
     host?: string;
     role?: Role;
+    cert?: string;
+    key?: string;
+}
+
+type Setting = (name: string) => string | undefined;
+
+function readS3(setting: Setting): S3Settings | undefined {
+    const [bucket, endpoint] = [setting('S3_BUCKET'), setting('S3_ENDPOINT')];
+    const [accessKeyId, secretAccessKey] = [
+        setting('S3_ACCESS_KEY_ID'),
+        setting('S3_SECRET_ACCESS_KEY'),
+    ];
+    if (!bucket && (endpoint || accessKeyId)) throw new Problem('GALLERY_S3_BUCKET is not set.');
+    if (!accessKeyId !== !secretAccessKey) {
+        throw new Problem('Set both GALLERY_S3_ACCESS_KEY_ID and GALLERY_S3_SECRET_ACCESS_KEY.');
+    }
+    if (!bucket) return undefined;
+    const credentials =
+        accessKeyId && secretAccessKey ? { accessKeyId, secretAccessKey } : undefined;
+    return { bucket, endpoint, region: setting('S3_REGION') ?? 'us-east-1', credentials };
 }
 
 const userFolders = envPaths('gallery', { suffix: '' });
 
 export function readConfig(flags: Flags, env: NodeJS.ProcessEnv = process.env): Config {
-    const setting = (name: string): string | undefined => env[`GALLERY_${name}`] || undefined;
+    const setting: Setting = (name) => env[`GALLERY_${name}`] || undefined;
+    const { cert, key } = flags;
+    if (!cert !== !key) throw new Problem('HTTPS needs both --cert and --key.');
+    const publicUrl = setting('PUBLIC_URL')?.replace(/\/+$/, '');
+    if (publicUrl && !/^https?:\/\/[^/\s]+$/.test(publicUrl)) {
+        throw new Problem(
+            'GALLERY_PUBLIC_URL is an address with no path, such as https://photos.example.com'
+        );
+    }
     const email = setting('ADMIN_EMAIL');
     const password = setting('ADMIN_PASSWORD');
     return {
@@ -40,7 +82,10 @@ export function readConfig(flags: Flags, env: NodeJS.ProcessEnv = process.env): 
         host: flags.host ?? '127.0.0.1',
         role: flags.role ?? 'all',
         logLevel: setting('LOG_LEVEL') ?? 'info',
-        publicUrl: setting('PUBLIC_URL')?.replace(/\/+$/, ''),
+        publicUrl,
+        s3: readS3(setting),
+        https: cert && key ? { cert, key } : undefined,
+        trustedProxies: setting('TRUSTED_PROXIES') ?? 'loopback',
         databaseUrl: setting('DATABASE_URL'),
         firstAdmin:
             email || password ? { email: email ?? '', password: password ?? '' } : undefined,

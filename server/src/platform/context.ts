@@ -1,5 +1,3 @@
-import { mkdir } from 'node:fs/promises';
-import { join } from 'node:path';
 import pino, { type Logger } from 'pino';
 import type { Config } from './config';
 import { type Database, openDatabase } from './database';
@@ -7,8 +5,8 @@ import type { App } from './http/app';
 import type { Chore } from './jobs/chores';
 import type { JobKind } from './jobs/kind';
 import { createJobQueue, type JobQueue } from './jobs/queue';
-import { Problem, reasonOf } from './problem';
-import { openStorage, type Storage } from './storage';
+import { openStorage, prepareFolders, type Storage } from './storage';
+import { claimStorage } from './storage/marker';
 
 /** What every feature is given. */
 export interface Context {
@@ -18,7 +16,7 @@ export interface Context {
     storage: Storage;
     jobs: JobQueue;
     serverId: string;
-    /** For files in passing. It is on the data volume, so that a finished upload moves by rename. */
+    /** For files in passing. It is on the media volume, so that a finished upload moves by rename. */
     scratchDir: string;
 }
 
@@ -33,18 +31,12 @@ export interface Feature {
 }
 
 export async function openContext(config: Config): Promise<Context> {
-    const scratchDir = join(config.dataDir, 'scratch');
-    await mkdir(scratchDir, { recursive: true, mode: 0o700 }).catch((error) => {
-        throw new Problem(`Cannot write to the data folder ${config.dataDir}: ${reasonOf(error)}`);
-    });
+    const scratchDir = await prepareFolders(config);
     const log = pino({ level: config.logLevel, base: undefined }, process.stderr);
     const db = await openDatabase(config);
     try {
-        const { serverId } = await db.read
-            .selectFrom('library')
-            .select('serverId')
-            .executeTakeFirstOrThrow();
         const storage = await openStorage(config, scratchDir);
+        const serverId = await claimStorage(db, storage);
         return { config, log, db, storage, jobs: createJobQueue(db), serverId, scratchDir };
     } catch (error) {
         await db.close();

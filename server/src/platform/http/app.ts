@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import swagger from '@fastify/swagger';
@@ -5,7 +6,9 @@ import type { Caller } from '@gallery/api';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Context } from '../context';
+import { currentVersion } from '../database/version';
 import { VERSION } from '../package';
+import { Problem, reasonOf } from '../problem';
 import { answerError } from './errors';
 
 export type App = FastifyInstance;
@@ -29,8 +32,20 @@ declare module 'fastify' {
 
 const MAX_JSON_BYTES = 4 * 2 ** 20;
 
-export async function createApp({ log }: Context): Promise<App> {
+/** Frees the sockets of clients that vanished without a word, as phones do. */
+const SILENCE_MS = 10 * 60_000;
+
+const readPem = (path: string): Promise<Buffer> =>
+    readFile(path).catch((error) => {
+        throw new Problem(`Cannot read ${path}: ${reasonOf(error)}`);
+    });
+
+export async function createApp({ log, config, db }: Context): Promise<App> {
+    const { https } = config;
     const app = Fastify({
+        ...(https && { https: { cert: await readPem(https.cert), key: await readPem(https.key) } }),
+        trustProxy: config.trustedProxies,
+        connectionTimeout: SILENCE_MS,
         loggerInstance: log as FastifyBaseLogger,
         // Paths hold link keys, which are secrets.
         logController: new LogController({ disableRequestLogging: true }),
@@ -61,6 +76,14 @@ export async function createApp({ log }: Context): Promise<App> {
         '/api/openapi.json',
         { config: { caller: 'anyone' }, schema: { summary: 'Describe the API', security: [] } },
         async () => app.swagger()
+    );
+    app.get(
+        '/api/health',
+        {
+            config: { caller: 'anyone' },
+            schema: { summary: 'Answer 200 while the database does', security: [] },
+        },
+        async () => currentVersion(db.read).then(() => ({ isHealthy: true }))
     );
     return app;
 }

@@ -1,5 +1,6 @@
 import { ApiError, invalid } from '@gallery/api';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { diskFull, isDiskFull, isOutage } from '../outage';
 
 function toApiError(error: FastifyError): ApiError {
     if (error instanceof ApiError) return error;
@@ -8,8 +9,9 @@ function toApiError(error: FastifyError): ApiError {
         const field = issue?.instancePath.slice(1).replaceAll('/', '.') || error.validationContext;
         return invalid(`${field}: ${issue?.message}`);
     }
-    if (error.code === 'ENOSPC' || error.code === 'SQLITE_FULL') {
-        return new ApiError(507, 'disk_full', "The server's disk is full");
+    if (isDiskFull(error)) return diskFull();
+    if (isOutage(error)) {
+        return new ApiError(503, 'unavailable', 'The server cannot reach its storage just now');
     }
     if (error.statusCode && error.statusCode < 500) {
         return new ApiError(error.statusCode, 'invalid', error.message);

@@ -55,11 +55,16 @@ export async function renewLease(tx: Transaction, job: Claim): Promise<void> {
         .execute();
 }
 
-/** Hands a job back untried, at shutdown. */
-export async function releaseJob(tx: Transaction, job: Claim): Promise<void> {
+/** Hands a job back with no attempt used: at shutdown, or when its file was not at fault. */
+export async function releaseJob(tx: Transaction, job: Claim, pauseMs = 0): Promise<void> {
     await tx
         .updateTable('jobs')
-        .set({ state: 'queued', attempts: job.attempts - 1, notBefore: 0, lease: null })
+        .set({
+            state: 'queued',
+            attempts: job.attempts - 1,
+            notBefore: Date.now() + pauseMs,
+            lease: null,
+        })
         .where(isHeld(job))
         .execute();
 }

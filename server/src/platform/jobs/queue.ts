@@ -93,6 +93,8 @@ export function createJobQueue(db: Database): JobQueue {
             const types = (['image', 'video'] as const).filter((type) => kind.isForUpload(type));
             const isPending = sql<SqlBool>`exists (select 1 from jobs where "assetId" = assets.id
                 and name = ${name} and state <> 'failed')`;
+            const hasFailed = sql<SqlBool>`assets.id in (select "assetId" from jobs
+                where name = ${name} and state = 'failed')`;
             const rows = await db.scan
                 .selectFrom('assets')
                 .select('assets.id')
@@ -100,7 +102,7 @@ export function createJobQueue(db: Database): JobQueue {
                 .where((eb) =>
                     which === 'all' && types.length > 0
                         ? eb('assets.type', 'in', types)
-                        : kind.isMissing(eb)
+                        : eb.or([kind.isMissing(eb), hasFailed])
                 )
                 .execute();
             for (let start = 0; start < rows.length; start += ASSETS_PER_WRITE) {

@@ -1,6 +1,7 @@
 import { availableParallelism } from 'node:os';
 import type { Context } from '../context';
 import type { Transaction } from '../database';
+import { isOutage } from '../outage';
 import { reasonOf } from '../problem';
 import { JOB_NAMES, type JobKind } from './kind';
 import {
@@ -19,6 +20,8 @@ const SLOTS = availableParallelism() + 1;
 
 /** How soon a retry, a finished download or another process's work is noticed. */
 const POLL_MS = 500;
+
+const OUTAGE_PAUSE_MS = 3000;
 
 /** Runs queued jobs until the returned function is called. */
 export function runJobs({ db, jobs, log }: Context): () => Promise<void> {
@@ -43,6 +46,7 @@ export function runJobs({ db, jobs, log }: Context): () => Promise<void> {
             if (stopping.signal.aborted) return db.write((tx) => releaseJob(tx, job));
             const reason = reasonOf(error);
             log.warn({ job: job.name, assetId: job.assetId, reason }, 'A job failed');
+            if (isOutage(error)) return db.write((tx) => releaseJob(tx, job, OUTAGE_PAUSE_MS));
             await db.write((tx) => failJob(tx, job, kinds, reason));
         }
     }

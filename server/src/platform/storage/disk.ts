@@ -5,6 +5,9 @@ import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import type { Storage } from './storage';
 
+/** Inside the storage's own folder, since a rename cannot leave its volume. */
+export const SCRATCH_FOLDER = 'scratch';
+
 // A third quicker on small files than the readFile of fs/promises.
 const readWhole = promisify(readFile);
 
@@ -16,12 +19,14 @@ async function sync(path: string): Promise<void> {
 async function* filesBelow(folder: string, prefix: string): AsyncIterable<string> {
     for await (const entry of await opendir(folder)) {
         const key = prefix + entry.name;
+        if (key === SCRATCH_FOLDER) continue;
         if (entry.isDirectory()) yield* filesBelow(join(folder, entry.name), `${key}/`);
         else yield key;
     }
 }
 
-export async function openDiskStorage(root: string, scratchDir: string): Promise<Storage> {
+export async function openDiskStorage(root: string): Promise<Storage> {
+    const scratchDir = join(root, SCRATCH_FOLDER);
     const durableFolders = new Set([dirname(root)]);
     const pathOf = (key: string): string => join(root, key);
 
@@ -41,8 +46,9 @@ export async function openDiskStorage(root: string, scratchDir: string): Promise
         await sync(dirname(target));
     }
 
-    await ensureFolder(root);
+    await ensureFolder(scratchDir);
     return {
+        location: root,
         putFile,
         async put(key, bytes) {
             const path = join(scratchDir, randomUUID());

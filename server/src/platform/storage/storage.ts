@@ -11,6 +11,8 @@ export interface ByteRange {
  * Reading a key that holds nothing fails with the code `ENOENT`.
  */
 export interface Storage {
+    /** The folder or the bucket, for messages. */
+    location: string;
     /** Takes over a file in the scratch folder, which is gone afterwards. */
     putFile(key: string, path: string): Promise<void>;
     put(key: string, bytes: Uint8Array): Promise<void>;

@@ -7,8 +7,12 @@ const jsonEach = `create function json_each(list text) returns table (value text
 
 export const accounts: Migration = ({ id, keyed }, engine) => [
     ...(engine === 'postgres' ? [jsonEach] : []),
-    `create table library ("serverId" ${id} primary key, version bigint not null)`,
-    `insert into library values ('${randomUUID()}', 0)`,
+    `create table library (
+        "serverId" ${id} primary key,
+        version bigint not null,
+        "hasStorage" integer not null
+    )`,
+    `insert into library values ('${randomUUID()}', 0, 0)`,
     `create table users (
         id ${id} primary key,
         email text not null unique,

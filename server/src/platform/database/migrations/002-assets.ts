@@ -1,5 +1,5 @@
-import type { Engine } from '../database';
 import type { Migration } from './migration';
+import { trigger } from './trigger';
 
 const SHOWN = `status = 'ready' and "deletedAt" is null`;
 
@@ -19,16 +19,6 @@ const tally = (row: 'old' | 'new', sign: 1 | -1): string => `
 const charge = (row: 'old' | 'new', sign: 1 | -1): string =>
     `update users set "usedBytes" = "usedBytes" + ${sign} * ${row}."byteSize"
     where id = ${row}."ownerId";`;
-
-const trigger = (engine: Engine, name: string, event: string, body: string): string[] =>
-    engine === 'sqlite'
-        ? [`create trigger ${name} after ${event} on assets begin ${body} end`]
-        : [
-              `create function ${name}() returns trigger language plpgsql
-                  as $$ begin ${body} return null; end $$`,
-              `create trigger ${name} after ${event} on assets
-                  for each row execute function ${name}()`,
-          ];
 
 export const assets: Migration = ({ id, keyed }, engine) => [
     `create table assets (
@@ -77,7 +67,8 @@ export const assets: Migration = ({ id, keyed }, engine) => [
     `create index assets_by_version on assets ("ownerId", version, id)`,
     // Holds all of a tile, so that a page of the timeline never reads the table.
     `create index assets_by_date on assets ("ownerId", day, "takenAt", id, type, "isFavorite",
-        "isScreenshot", "isLive", color, width, height, "durationSec", city, status, "deletedAt")
+        "isScreenshot", "isLive", color, width, height, "durationSec", city, region, country,
+        status, "deletedAt")
         where ${SHOWN}`,
     `create index assets_trashed on assets ("ownerId", "deletedAt") where "deletedAt" is not null`,
     `create index assets_processing on assets ("ownerId") where status = 'processing'`,
@@ -93,12 +84,17 @@ export const assets: Migration = ({ id, keyed }, engine) => [
         screenshots integer not null,
         primary key ("ownerId", day)
     ) ${keyed}`,
-    ...trigger(engine, 'asset_added', 'insert', tally('new', 1) + charge('new', 1)),
-    ...trigger(engine, 'asset_removed', 'delete', tally('old', -1) + charge('old', -1)),
+    ...trigger(engine, 'asset_added', 'after insert on assets', tally('new', 1) + charge('new', 1)),
+    ...trigger(
+        engine,
+        'asset_removed',
+        'after delete on assets',
+        tally('old', -1) + charge('old', -1)
+    ),
     ...trigger(
         engine,
         'asset_changed',
-        'update of status, "deletedAt", day, type, "isFavorite", "isScreenshot"',
+        'after update of status, "deletedAt", day, type, "isFavorite", "isScreenshot" on assets',
         tally('old', -1) + tally('new', 1)
     ),
     `create table "purgedAssets" (

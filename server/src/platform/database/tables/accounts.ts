@@ -3,7 +3,12 @@ import type { Flag } from '../portable';
 
 export interface AccountTables {
     /** One row. `version` counts changes, in commit order. */
-    library: { serverId: string; version: number };
+    library: {
+        serverId: string;
+        version: number;
+        /** A storage has been marked as this library's, so an unmarked one is the wrong one. */
+        hasStorage: Flag;
+    };
     users: {
         id: string;
         email: string;

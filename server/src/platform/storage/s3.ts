@@ -1,0 +1,127 @@
+import { hash, randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { open, readFile, rm, stat } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+import type { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
+import { paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
+import pLimit from 'p-limit';
+import type { S3Settings } from '../config';
+import { reasonOf } from '../problem';
+import type { Storage } from './storage';
+
+/** 10,000 parts of this size hold more than the largest file that is taken in. */
+const PART_BYTES = 16 * 2 ** 20;
+const PARTS_AT_ONCE = 2;
+const KEYS_PER_DELETE = 1000;
+
+/** Gives the SDK's failures the codes that `Storage` promises. */
+function translate(error: Error): never {
+    const code = ['NoSuchKey', 'NotFound'].includes(error.name) ? 'ENOENT' : 'STORAGE_OUTAGE';
+    throw Object.assign(new Error(`S3: ${reasonOf(error) || error.name}`, { cause: error }), {
+        code,
+    });
+}
+
+/** With its MD5, which the bucket checks before it acknowledges the write. */
+const checked = (Body: Uint8Array) => ({ Body, ContentMD5: hash('md5', Body, 'base64') });
+
+export function openS3Storage(
+    { bucket: Bucket, ...connection }: S3Settings,
+    scratchDir: string
+): Storage {
+    // The version is pinned for Node 20, so the SDK's notice about later ones does not apply.
+    process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
+    const s3 = new S3({
+        ...connection,
+        forcePathStyle: connection.endpoint !== undefined,
+        // By default the SDK uses a chunked encoding that other servers store as it is.
+        requestChecksumCalculation: 'WHEN_REQUIRED',
+        responseChecksumValidation: 'WHEN_REQUIRED',
+        requestHandler: {
+            connectionTimeout: 10_000,
+            socketTimeout: 120_000,
+            // A paused video holds its socket, and must not keep thumbnails waiting for one.
+            httpAgent: { maxSockets: 1000 },
+            httpsAgent: { maxSockets: 1000 },
+        },
+    });
+
+    const put: Storage['put'] = async (Key, bytes) => {
+        await s3.putObject({ Bucket, Key, ...checked(bytes) }).catch(translate);
+    };
+
+    async function putInParts(Key: string, path: string, size: number): Promise<void> {
+        const { UploadId } = await s3.createMultipartUpload({ Bucket, Key });
+        const upload = { Bucket, Key, UploadId };
+        const file = await open(path);
+        const limit = pLimit(PARTS_AT_ONCE);
+        async function putPart(index: number) {
+            const position = index * PART_BYTES;
+            const part = Buffer.allocUnsafe(Math.min(PART_BYTES, size - position));
+            const { bytesRead } = await file.read({ buffer: part, position });
+            if (bytesRead < part.length) throw new Error(`${path} was cut short`);
+            const { ETag } = await s3.uploadPart({
+                ...upload,
+                PartNumber: index + 1,
+                ...checked(part),
+            });
+            return { ETag, PartNumber: index + 1 };
+        }
+        try {
+            const Parts = await limit.map(Array(Math.ceil(size / PART_BYTES)).keys(), putPart);
+            await s3.completeMultipartUpload({ ...upload, MultipartUpload: { Parts } });
+        } catch (error) {
+            limit.clearQueue();
+            await s3.abortMultipartUpload(upload).catch(() => {});
+            throw error;
+        } finally {
+            await file.close();
+        }
+    }
+
+    const stream: Storage['stream'] = async (Key, range) => {
+        const Range = range && `bytes=${range.start}-${range.end}`;
+        return (await s3.getObject({ Bucket, Key, Range }).catch(translate)).Body as Readable;
+    };
+
+    return {
+        location: `the bucket ${Bucket}`,
+        put,
+        stream,
+        async putFile(key, path) {
+            const { size } = await stat(path);
+            if (size > PART_BYTES) await putInParts(key, path, size).catch(translate);
+            else await put(key, await readFile(path));
+            await rm(path);
+        },
+        read: async (key) => buffer(await stream(key)).catch(translate),
+        size: async (Key) =>
+            (await s3.headObject({ Bucket, Key }).catch(translate)).ContentLength ?? 0,
+        async withFile(key, use) {
+            const path = join(scratchDir, `${randomUUID()}-${basename(key)}`);
+            try {
+                await pipeline(await stream(key), createWriteStream(path));
+                return await use(path);
+            } finally {
+                await rm(path, { force: true });
+            }
+        },
+        async remove(keys) {
+            for (let start = 0; start < keys.length; start += KEYS_PER_DELETE) {
+                const Objects = keys.slice(start, start + KEYS_PER_DELETE).map((Key) => ({ Key }));
+                const { Errors } = await s3
+                    .deleteObjects({ Bucket, Delete: { Objects, Quiet: true } })
+                    .catch(translate);
+                const refused = Errors?.find((each) => each.Code !== 'NoSuchKey');
+                if (refused) translate(new Error(`${refused.Key}: ${refused.Message}`));
+            }
+        },
+        async *keys() {
+            for await (const page of paginateListObjectsV2({ client: s3 }, { Bucket })) {
+                yield* page.Contents?.flatMap((object) => object.Key ?? []) ?? [];
+            }
+        },
+    };
+}

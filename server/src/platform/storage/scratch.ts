@@ -1,0 +1,21 @@
+import { readdir, rm, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Chore } from '../jobs/chores';
+
+const HOUR_MS = 3_600_000;
+
+/** Longer than any job holds a file, since other processes may be using the same folder. */
+export const SCRATCH_LIFETIME_MS = 12 * HOUR_MS;
+
+/** Removes what a killed process left behind. */
+export const sweepScratch = (scratchDir: string): Chore => ({
+    everyMs: HOUR_MS,
+    async run() {
+        for (const name of await readdir(scratchDir)) {
+            const path = join(scratchDir, name);
+            const changedAt = (await stat(path).catch(() => undefined))?.mtimeMs ?? Date.now();
+            if (changedAt < Date.now() - SCRATCH_LIFETIME_MS)
+                await rm(path, { recursive: true, force: true });
+        }
+    },
+});
