@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { extname } from 'node:path';
 import type { Readable } from 'node:stream';
 import { notFound, type ParsedSelection, wallClockText } from '@gallery/api';
-import sanitize from 'sanitize-filename';
 import { ZipFile } from 'yazl';
 import { z } from 'zod';
 import { mayOpen } from '../access';
@@ -11,6 +9,7 @@ import { anyOf, type Queries } from '../platform/database';
 import type { App } from '../platform/http/app';
 import type { Storage } from '../platform/storage';
 import { resolveSelection } from '../timeline/selection';
+import { distinctNames } from './file-names';
 
 const LIFETIME_MS = 3_600_000;
 
@@ -22,7 +21,7 @@ interface Original {
 }
 
 /** Of the assets that the user may still open, with the video halves of their Live Photos. */
-export function findOriginals(db: Queries, userId: string, ids: string[]): Promise<Original[]> {
+function findOriginals(db: Queries, userId: string, ids: string[]): Promise<Original[]> {
     const allowed = db.selectFrom('assets').where('id', 'in', anyOf(ids)).where(mayOpen(userId));
     const columns = ['storageKey', 'originalFileName', 'byteSize', 'takenAt'] as const;
     return allowed
@@ -32,21 +31,6 @@ export function findOriginals(db: Queries, userId: string, ids: string[]): Promi
         )
         .orderBy('takenAt')
         .execute();
-}
-
-/** Gives each file a safe name that no earlier one has, even where letter case is ignored. */
-export function distinctNames(): (wanted: string) => string {
-    const uses = new Map<string, number>();
-    return function name(wanted): string {
-        const safe = sanitize(wanted, { replacement: '_' }) || 'photo';
-        const count = uses.get(safe.toLowerCase()) ?? 0;
-        uses.set(safe.toLowerCase(), count + 1);
-        if (count === 0) return safe;
-        const extension = extname(safe).slice(0, 10);
-        // Short enough that the cut to 255 bytes can never take the number off again.
-        const stem = [...safe.slice(0, safe.length - extension.length)].slice(0, 50).join('');
-        return name(`${stem} (${count + 1})${extension}`);
-    };
 }
 
 /** Opens one original at a time, as the zip is read. */

@@ -1,6 +1,8 @@
 import { networkInterfaces } from 'node:os';
 import { type Config, type Flags, readConfig } from '../platform/config';
 import { VERSION } from '../platform/package';
+import { Problem } from '../platform/problem';
+import { isBackup } from '../upkeep/folders';
 import { type RunningServer, startServer } from './server';
 
 const isLoopback = (host: string): boolean => /^(127\.|localhost$|::1$)/.test(host);
@@ -34,6 +36,11 @@ function greeting(config: Config, { port, setUpKey }: RunningServer): string {
 
 export async function serve(flags: Flags): Promise<void> {
     const config = readConfig(flags);
+    if (isBackup(config.dataDir)) {
+        throw new Problem(
+            `${config.dataDir} is a backup. Make a library from it with "gallery restore".`
+        );
+    }
     const server = await startServer(config);
     for (const signal of ['SIGINT', 'SIGTERM']) {
         process.once(signal, () => server.stop().then(() => process.exit(0)));

@@ -1,17 +1,30 @@
 import { sql } from 'kysely';
 import { Problem } from '../problem';
-import type { Database } from './database';
-import { migrations } from './migrations';
-import { columnTypes } from './migrations/migration';
+import type { Database, Queries } from './database';
+import { columnTypes, type Migration } from './migrations/migration';
 
-/** Brings the database to this release's format in one transaction. */
-export function migrate(db: Database): Promise<void> {
-    return db.write(async (tx) => {
+export async function appliedCount(db: Queries): Promise<number> {
+    return (await db.selectFrom('migrations').select('number').execute()).length;
+}
+
+/** Applies the migrations that the database lacks, in one transaction. */
+export async function migrate(
+    db: Database,
+    migrations: Migration[],
+    beforeUpgrade?: (applied: number) => Promise<void>
+): Promise<void> {
+    const found = await db.write(async (tx) => {
         await sql`create table if not exists migrations (number integer primary key)`.execute(tx);
-        const applied = (await tx.selectFrom('migrations').select('number').execute()).length;
-        if (applied > migrations.length) {
-            throw new Problem('This library was written by a newer Gallery. Upgrade to open it.');
-        }
+        return appliedCount(tx);
+    });
+    if (found === migrations.length) return;
+    if (found > migrations.length) {
+        throw new Problem('This library was written by a newer Gallery. Upgrade to open it.');
+    }
+    if (found > 0) await beforeUpgrade?.(found);
+    await db.write(async (tx) => {
+        // Counted again, since another process may have been quicker.
+        const applied = await appliedCount(tx);
         for (const [index, migration] of migrations.entries()) {
             if (index < applied) continue;
             for (const statement of migration(columnTypes[db.engine], db.engine)) {

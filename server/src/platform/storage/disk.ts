@@ -11,7 +11,7 @@ export const SCRATCH_FOLDER = 'scratch';
 // A third quicker on small files than the readFile of fs/promises.
 const readWhole = promisify(readFile);
 
-async function sync(path: string): Promise<void> {
+export async function syncToDisk(path: string): Promise<void> {
     const handle = await open(path, 'r');
     await handle.sync().finally(() => handle.close());
 }
@@ -35,18 +35,17 @@ export async function openDiskStorage(root: string): Promise<Storage> {
         if (durableFolders.has(folder)) return;
         await ensureFolder(dirname(folder));
         await mkdir(folder, { recursive: true });
-        await sync(dirname(folder));
+        await syncToDisk(dirname(folder));
         durableFolders.add(folder);
     }
 
     async function putFile(key: string, path: string): Promise<void> {
         const target = pathOf(key);
-        await Promise.all([sync(path), ensureFolder(dirname(target))]);
+        await Promise.all([syncToDisk(path), ensureFolder(dirname(target))]);
         await rename(path, target);
-        await sync(dirname(target));
+        await syncToDisk(dirname(target));
     }
 
-    await ensureFolder(scratchDir);
     return {
         location: root,
         putFile,

@@ -1,0 +1,129 @@
+import { createHash } from 'node:crypto';
+import { createReadStream, createWriteStream } from 'node:fs';
+import { mkdir, rename, rm, utimes, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { type Asset, type AssetFilter, assetPath, type Client } from '@gallery/api';
+import { writeXmp } from '@gallery/api/sidecars';
+import pLimit from 'p-limit';
+import { distinctNames } from '../assets/file-names';
+import { Problem, reasonOf } from '../platform/problem';
+import { printable, withProgress } from './progress';
+import { whileSignedIn } from './sign-in';
+
+const PAGE = 2000;
+const FILES_AT_ONCE = 4;
+
+type Session = { baseUrl: string; token: string };
+
+/** Oldest first, so that a later export gives each file the name that it had before. */
+async function idsOf(client: Client, filter: AssetFilter): Promise<string[]> {
+    const ids = new Set<string>();
+    let from: { day?: string; offset: number } = { offset: 0 };
+    for (;;) {
+        const page = await client.timeline.page({ filter, ...from, limit: PAGE });
+        for (const id of page.id) ids.add(id);
+        if (page.id.length < PAGE) return [...ids].reverse();
+        from = await client.timeline.locate({ filter, id: page.id.at(-1) ?? '' });
+    }
+}
+
+async function albumTitlesByAsset(client: Client): Promise<Map<string, string[]>> {
+    const titles = new Map<string, string[]>();
+    for (const { id: albumId, title } of (await client.albums.list()).albums) {
+        for (const id of await idsOf(client, { albumId, scope: 'own' })) {
+            titles.set(id, [...(titles.get(id) ?? []), title]);
+        }
+    }
+    return titles;
+}
+
+async function checksumAt(path: string): Promise<string | undefined> {
+    const hash = createHash('sha1');
+    return pipeline(createReadStream(path), hash).then(
+        () => hash.digest('hex'),
+        () => undefined
+    );
+}
+
+async function download({ baseUrl, token }: Session, asset: Asset, path: string): Promise<void> {
+    const response = await fetch(baseUrl + assetPath(asset.id, 'original'), {
+        headers: { authorization: `Bearer ${token}` },
+    });
+    if (!response.ok || !response.body) throw new Error(`The server answered ${response.status}`);
+    const draft = `${path}.${asset.id.slice(0, 4)}`;
+    try {
+        await pipeline(response.body, createWriteStream(draft));
+        if ((await checksumAt(draft)) !== asset.checksum) throw new Error('It arrived damaged');
+        const takenAt = new Date(asset.takenAt);
+        await utimes(draft, takenAt, takenAt);
+        await rename(draft, path);
+    } finally {
+        await rm(draft, { force: true });
+    }
+}
+
+function sidecarOf(
+    { takenAt, latitude, longitude, description, isFavorite }: Asset,
+    albums: string[]
+): string {
+    return writeXmp(
+        {
+            takenAt,
+            latitude: latitude ?? undefined,
+            longitude: longitude ?? undefined,
+            description,
+            isFavorite,
+        },
+        albums
+    );
+}
+
+export function exportLibrary(destination: string, { server }: { server: string }): Promise<void> {
+    return whileSignedIn(server, async (client, session) => {
+        await mkdir(destination, { recursive: true }).catch((error) => {
+            throw new Problem(`Cannot write to ${destination}: ${reasonOf(error)}`);
+        });
+        const [ids, albums] = [await idsOf(client, {}), await albumTitlesByAsset(client)];
+        const namers = new Map<string, (wanted: string) => string>();
+        const failures: string[] = [];
+
+        /** Takes the first name that is free or already holds this file: nothing is overwritten. */
+        async function save(asset: Asset, folder: string): Promise<string> {
+            const nameOf = namers.get(folder) ?? distinctNames();
+            namers.set(folder, nameOf);
+            await mkdir(folder, { recursive: true });
+            for (;;) {
+                const path = join(folder, nameOf(asset.originalFileName));
+                const found = await checksumAt(path);
+                if (found === undefined) await download(session, asset, path);
+                if (found === undefined || found === asset.checksum) return path;
+            }
+        }
+
+        async function exportOne(id: string): Promise<void> {
+            const asset = await client.assets.get({ id });
+            const folder = join(destination, asset.takenAt.slice(0, 4), asset.takenAt.slice(0, 10));
+            try {
+                await writeFile(
+                    `${await save(asset, folder)}.xmp`,
+                    sidecarOf(asset, albums.get(id) ?? [])
+                );
+                if (asset.liveVideoId)
+                    await save(await client.assets.get({ id: asset.liveVideoId }), folder);
+            } catch (error) {
+                failures.push(`${printable(asset.originalFileName)}: ${reasonOf(error)}`);
+            }
+        }
+
+        let done = 0;
+        await withProgress((onProgress) =>
+            pLimit(FILES_AT_ONCE).map(ids, (id) =>
+                exportOne(id).then(() => onProgress(++done, ids.length))
+            )
+        );
+        console.log(`Exported ${ids.length - failures.length} of ${ids.length} to ${destination}`);
+        for (const failure of failures) console.log(`Failed: ${failure}`);
+        if (failures.length > 0) process.exitCode = 1;
+    });
+}

@@ -1,0 +1,54 @@
+import { resolve } from 'node:path';
+import { type Flags, readConfig } from '../platform/config';
+import { backUp } from '../upkeep/backup';
+import { checkLibrary } from '../upkeep/check';
+import { asBackup, isBackup, withLibrary } from '../upkeep/folders';
+import type { Faulty } from '../upkeep/originals';
+import { restore } from '../upkeep/restore';
+import { printable, withProgress } from './progress';
+
+function reportFaults(faulty: Faulty[], advice: string): void {
+    if (faulty.length === 0) return;
+    for (const { fault, storageKey, originalFileName } of faulty) {
+        console.log(`${fault}: ${storageKey} (${printable(originalFileName)})`);
+    }
+    console.log(`Missing or damaged originals: ${faulty.length}. ${advice}`);
+    process.exitCode = 1;
+}
+
+export async function check(flags: Flags): Promise<void> {
+    const config = readConfig(flags);
+    const library = isBackup(config.dataDir) ? asBackup(config, config.dataDir) : config;
+    const { total, faulty, strays } = await withLibrary(library, (context) =>
+        withProgress((onProgress) => checkLibrary(context, onProgress))
+    );
+    for (const key of strays) console.log(`stray: ${printable(key)}`);
+    console.log(`${total - faulty.length} of ${total} originals are whole.`);
+    reportFaults(
+        faulty,
+        library === config
+            ? 'Uploading the same file again repairs it.'
+            : 'Delete them from this folder and back up again.'
+    );
+}
+
+export async function backUpTo(folder: string, flags: Flags): Promise<void> {
+    const { total, copied, faulty } = await withLibrary(readConfig(flags), (context) =>
+        withProgress((onProgress) => backUp(context, resolve(folder), onProgress))
+    );
+    console.log(
+        `${folder} holds the database and ${total - faulty.length} originals, ${copied} of them new.`
+    );
+    reportFaults(faulty, 'They are not in the backup.');
+}
+
+export async function restoreFrom(folder: string, flags: Flags): Promise<void> {
+    const { total, faulty } = await withProgress((onProgress) =>
+        restore(resolve(folder), readConfig(flags), onProgress)
+    );
+    console.log(
+        `Restored the database and ${total - faulty.length} originals. ` +
+            'Start the server, which makes their thumbnails again, newest first.'
+    );
+    reportFaults(faulty, 'The backup does not hold them whole.');
+}

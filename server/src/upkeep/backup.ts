@@ -1,0 +1,97 @@
+import { mkdir, mkdtemp, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { join, parse } from 'node:path';
+import { purgeAssets } from '../assets/trash';
+import type { Context } from '../platform/context';
+import { type Database, openDatabase, sqlitePath } from '../platform/database';
+import { saveSnapshot } from '../platform/database/snapshot';
+import { Problem, reasonOf } from '../platform/problem';
+import type { Storage } from '../platform/storage';
+import { syncToDisk } from '../platform/storage/disk';
+import { readMarker, writeMarker } from '../platform/storage/marker';
+import { sweepScratch } from '../platform/storage/scratch';
+import { asBackup, backupNotePath, isBackup, openFiles } from './folders';
+import { copyOriginal, type Faulty, findFaults, lessPurged, type OnProgress } from './originals';
+
+const NOTE = `This folder is a backup of a Gallery library: its database and every original.
+
+    gallery check --data THIS_FOLDER           hashes every original in it
+    gallery restore THIS_FOLDER --data NEW     makes a library from it
+`;
+
+async function claimFolder(folder: string): Promise<void> {
+    if (isBackup(folder)) return;
+    const names = await mkdir(folder, { recursive: true, mode: 0o700 })
+        .then(() => readdir(folder))
+        .catch((error) => {
+            throw new Problem(`Cannot write to ${folder}: ${reasonOf(error)}`);
+        });
+    if (names.some((name) => !name.startsWith('.') && name !== 'lost+found')) {
+        throw new Problem(
+            `${folder} holds other files. Name an empty folder, or an earlier backup.`
+        );
+    }
+    await writeFile(backupNotePath(folder), NOTE);
+}
+
+/** Only what a user deleted for good. A file that is merely unknown may be the last copy of something. */
+async function removePurged(storage: Storage, purgedIds: Set<string>): Promise<void> {
+    for await (const key of storage.keys()) {
+        if (purgedIds.has(parse(key).name)) await storage.remove([key]);
+    }
+}
+
+async function purgedIdsOf(db: Database): Promise<Set<string>> {
+    const rows = await db.read.selectFrom('purgedAssets').select('id').execute();
+    return new Set(rows.map((row) => row.id));
+}
+
+/**
+ * Brings `folder` up to date with the library, which may be in use. The database is put in place
+ * last, so a backup that is cut short leaves the one before it whole.
+ */
+export async function backUp(
+    { config, db, storage, serverId }: Context,
+    folder: string,
+    onProgress: OnProgress
+): Promise<{ total: number; copied: number; faulty: Faulty[] }> {
+    await claimFolder(folder);
+    const backup = await openFiles(asBackup(config, folder));
+    if (((await readMarker(backup.storage)) ?? serverId) !== serverId) {
+        throw new Problem(`${folder} is the backup of another library.`);
+    }
+    await writeMarker(backup.storage, serverId);
+    await sweepScratch(backup.scratchDir).run();
+
+    const draftDir = await mkdtemp(join(backup.scratchDir, 'database-'));
+    let copied = 0;
+    async function copyOriginals(snapshot: Database) {
+        const found = await findFaults(snapshot.read, onProgress, async (original) => {
+            const size = await backup.storage.size(original.storageKey).catch(() => undefined);
+            if (size === original.byteSize) return undefined;
+            const fault = await copyOriginal(storage, backup, original);
+            if (!fault) copied++;
+            return fault;
+        });
+        const { faulty, purgedIds } = await lessPurged(db.read, found.faulty);
+        await snapshot.write((tx) => purgeAssets(tx, purgedIds));
+        return {
+            total: found.total - purgedIds.length,
+            faulty,
+            purged: await purgedIdsOf(snapshot),
+        };
+    }
+
+    try {
+        await saveSnapshot(db, sqlitePath(draftDir));
+        const snapshot = await openDatabase({ dataDir: draftDir });
+        const { total, faulty, purged } = await copyOriginals(snapshot).finally(snapshot.close);
+        // A log left by a killed check belongs to the old database, and would damage the new one.
+        await rm(`${sqlitePath(folder)}-wal`, { force: true });
+        await rename(sqlitePath(draftDir), sqlitePath(folder));
+        await syncToDisk(folder);
+        await removePurged(backup.storage, purged);
+        return { total, copied, faulty };
+    } finally {
+        await rm(draftDir, { recursive: true, force: true });
+    }
+}

@@ -1,0 +1,110 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import pLimit from 'p-limit';
+import { receive } from '../assets/upload';
+import { anyOf, type Queries } from '../platform/database';
+import type { AssetRow } from '../platform/database/tables/assets';
+import { errorCode } from '../platform/problem';
+import type { Storage } from '../platform/storage';
+
+const COLUMNS = [
+    'id',
+    'originalFileName',
+    'checksum',
+    'byteSize',
+    'storageKey',
+    'thumbKey',
+    'previewKey',
+    'playbackKey',
+] as const;
+const PAGE = 1000;
+const FILES_AT_ONCE = 4;
+
+export type Original = Pick<AssetRow, (typeof COLUMNS)[number]>;
+export type Fault = 'missing' | 'damaged';
+export type Faulty = Original & { fault: Fault };
+export type OnProgress = (done: number, total: number) => void;
+
+/** Visits every asset, trashed ones too, and gives those in which `inspect` found a fault. */
+export async function findFaults(
+    db: Queries,
+    onProgress: OnProgress,
+    inspect: (original: Original) => Promise<Fault | undefined>
+): Promise<{ total: number; faulty: Faulty[] }> {
+    const { expected } = await db
+        .selectFrom('assets')
+        .select((eb) => eb.fn.countAll<number>().as('expected'))
+        .executeTakeFirstOrThrow();
+    const limit = pLimit(FILES_AT_ONCE);
+    const faulty: Faulty[] = [];
+    let total = 0;
+    for (let lastId: string | undefined = ''; lastId !== undefined; ) {
+        const page: Original[] = await db
+            .selectFrom('assets')
+            .select(COLUMNS)
+            .where('id', '>', lastId)
+            .orderBy('id')
+            .limit(PAGE)
+            .execute();
+        await limit.map(page, async (original) => {
+            const fault = await inspect(original);
+            if (fault) faulty.push({ ...original, fault });
+            onProgress(++total, expected);
+        });
+        lastId = page.at(-1)?.id;
+    }
+    return { total, faulty };
+}
+
+/** A file that is absent, or that the disk cannot read. Any other failure stops the command. */
+function faultOf(error: unknown): Fault {
+    if (errorCode(error) === 'ENOENT') return 'missing';
+    if (errorCode(error) === 'EIO') return 'damaged';
+    throw error;
+}
+
+export async function verify(storage: Storage, original: Original): Promise<Fault | undefined> {
+    try {
+        const hash = createHash('sha1');
+        for await (const chunk of await storage.stream(original.storageKey)) hash.update(chunk);
+        return hash.digest('hex') === original.checksum ? undefined : 'damaged';
+    } catch (error) {
+        return faultOf(error);
+    }
+}
+
+/** Only a file with the right checksum arrives, so damage never replaces a good copy. */
+export async function copyOriginal(
+    from: Storage,
+    to: { storage: Storage; scratchDir: string },
+    original: Original
+): Promise<Fault | undefined> {
+    const path = join(to.scratchDir, randomUUID());
+    try {
+        const file = await from
+            .stream(original.storageKey)
+            .then((stream) => receive(stream, path))
+            .catch(faultOf);
+        if (typeof file === 'string') return file;
+        if (file.checksum !== original.checksum) return 'damaged';
+        await to.storage.putFile(original.storageKey, path);
+        return undefined;
+    } finally {
+        await rm(path, { force: true });
+    }
+}
+
+/** Splits off the faults that are none: the running server has purged those assets meanwhile. */
+export async function lessPurged(
+    db: Queries,
+    faulty: Faulty[]
+): Promise<{ faulty: Faulty[]; purgedIds: string[] }> {
+    const ids = faulty.map(({ id }) => id);
+    const rows = await db.selectFrom('assets').select('id').where('id', 'in', anyOf(ids)).execute();
+    const kept = new Set(rows.map((row) => row.id));
+    return {
+        faulty: faulty.filter(({ id }) => kept.has(id)),
+        purgedIds: ids.filter((id) => !kept.has(id)),
+    };
+}
