@@ -32,11 +32,14 @@ export const isLinkEntry = (link: {
     sql`"collectionAssets"."collectionId" = ${link.collectionId} and ${isListedEntry}
         and "collectionAssets"."ownerId" = ${link.ownerId}`;
 
-/** The ids of other people's assets that the user is shown. An id may come more than once. */
+/** Other people's assets that the user is shown. An asset may have several such entries. */
+export const isSharedEntry = (userId: string): Condition =>
+    sql`${isListedEntry} and "collectionAssets"."ownerId" <> ${userId}
+        and "collectionAssets"."collectionId" in (select "collectionId" from "collectionMembers"
+            where "userId" <> ${userId} and "collectionId" in ${collectionsOf(userId)})`;
+
 export const sharedAssetIds = (userId: string): RawBuilder<string> =>
-    sql`(select "assetId" from "collectionAssets" where ${isListedEntry} and "ownerId" <> ${userId}
-        and "collectionId" in (select "collectionId" from "collectionMembers"
-            where "userId" <> ${userId} and "collectionId" in ${collectionsOf(userId)}))`;
+    sql`(select "assetId" from "collectionAssets" where ${isSharedEntry(userId)})`;
 
 export const ownedBy = (userId: string): Condition => sql`assets."ownerId" = ${userId}`;
 
@@ -61,10 +64,6 @@ export const isListedFor = (userId: string): Condition => sql`${isListed} and ${
 
 export const isInOwnLibrary = (userId: string): Condition =>
     sql`${ownedBy(userId)} and ${isListed}`;
-
-/** The rest of `isListedFor`. */
-export const isSharedWith = (userId: string): Condition =>
-    sql`assets.id in ${sharedAssetIds(userId)}`;
 
 export const isInOwnTrash = (userId: string): Condition =>
     sql`${ownedBy(userId)} and assets."deletedAt" is not null and assets.status <> 'companion'`;

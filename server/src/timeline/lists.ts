@@ -1,6 +1,6 @@
 import type { AssetFilter } from '@gallery/api';
 import { type Expression, type RawBuilder, type SqlBool, sql } from 'kysely';
-import { isEntryFor, isMember, isSharedWith } from '../access';
+import { isEntryFor, isMember, isSharedEntry } from '../access';
 import { matchesFacts, matchesFilter } from './filter';
 
 /** Where a dated list is read from. Both members are `select` statements. */
@@ -25,49 +25,62 @@ const assetRows = (condition: Expression<SqlBool>): RawBuilder<unknown> =>
 export const entryRows = (condition: Expression<SqlBool>): RawBuilder<unknown> =>
     sql`select "assetId" as id, day, "takenAt" from "collectionAssets" where ${condition}`;
 
-const isEmpty = (filter: AssetFilter): boolean => Object.keys(filter).length === 0;
+const withoutBlanks = (filter: AssetFilter): AssetFilter =>
+    Object.fromEntries(
+        Object.entries(filter).filter(([, value]) =>
+            Array.isArray(value) ? value.length > 0 : value
+        )
+    );
 
-function ownList(userId: string, facts: AssetFilter): DatedList {
-    const { people, ...rest } = facts;
-    const [personId, another] = people?.flat() ?? [];
-    if (personId && !another && isEmpty(rest)) {
-        return {
-            rows: sql`select "assetId" as id, day, "takenAt" from "personAssets"
-                where "personId" = ${personId} and "ownerId" = ${userId}`,
-        };
-    }
-    const count = OWN_COUNTS[JSON.stringify(facts)];
-    return {
-        rows: assetRows(matchesFilter(userId, facts)),
-        readyCounts: count
-            ? sql`select day, ${sql.raw(count)} as count from "dayCounts"
-                where "ownerId" = ${userId} and ${sql.raw(count)} > 0`
-            : undefined,
-    };
+const isEmpty = (filter: AssetFilter): boolean => Object.keys(withoutBlanks(filter)).length === 0;
+
+/** Dates and people need only `day` and `id`, so they thin the rows out before any asset is read. */
+function narrowed(rows: DatedList['rows'], facts: AssetFilter): DatedList['rows'] {
+    const { dates, withoutDates, people, withoutPeople, ...rest } = facts;
+    const thinned = sql`select * from (${rows}) as assets
+        where ${matchesFacts({ dates, withoutDates, people, withoutPeople })}`;
+    if (isEmpty(rest)) return thinned;
+    return assetRows(
+        sql`assets.id in (select id from (${thinned}) as thinned) and ${matchesFacts(rest)}`
+    );
 }
 
-const collectionList = (userId: string, id: string): DatedList => ({
-    rows: entryRows(isEntryFor(userId, id)),
-    readyCounts: sql`select day, total as count from "collectionDays"
-        where "collectionId" = ${id} and total > 0 and ${isMember(userId, id)}`,
-});
+function ownList(userId: string, facts: AssetFilter): DatedList {
+    const lone = facts.people?.find((group) => group.length === 1);
+    if (lone) {
+        const photos = sql`select "assetId" as id, day, "takenAt" from "personAssets"
+            where "personId" = ${lone[0]} and "ownerId" = ${userId}`;
+        const people = facts.people?.filter((group) => group !== lone);
+        return { rows: narrowed(photos, { ...facts, people }) };
+    }
+    const rows = assetRows(matchesFilter(userId, facts));
+    const count = OWN_COUNTS[JSON.stringify(withoutBlanks(facts))];
+    if (!count) return { rows };
+    const readyCounts = sql`select day, ${sql.raw(count)} as count from "dayCounts"
+        where "ownerId" = ${userId} and ${sql.raw(count)} > 0`;
+    return { rows, readyCounts };
+}
+
+function collectionList(userId: string, id: string, facts: AssetFilter): DatedList {
+    const rows = entryRows(isEntryFor(userId, id));
+    if (!isEmpty(facts)) return { rows: narrowed(rows, facts) };
+    const readyCounts = sql`select day, total as count from "collectionDays"
+        where "collectionId" = ${id} and total > 0 and ${isMember(userId, id)}`;
+    return { rows, readyCounts };
+}
 
 /** The same assets as `matchesFilter` gives, from whichever index already has them in order. */
 export function datedList(userId: string, filter: AssetFilter): DatedList {
-    const { scope, albumId, spaceId, ...given } = filter;
-    const facts: AssetFilter = Object.fromEntries(
-        Object.entries(given).filter(
-            ([, value]) => value && !(Array.isArray(value) && value.length === 0)
-        )
-    );
+    const { scope, albumId, spaceId, ...facts } = filter;
     const [within, alsoWithin] = [albumId, spaceId].filter((id) => id !== undefined);
-    if (within && !alsoWithin && (scope ?? 'all') === 'all' && isEmpty(facts)) {
-        return collectionList(userId, within);
-    }
+    if (within && !alsoWithin && (scope ?? 'all') === 'all')
+        return collectionList(userId, within, facts);
     if (within || scope === 'trash') return { rows: assetRows(matchesFilter(userId, filter)) };
     const own = ownList(userId, facts);
     if (scope !== 'all') return own;
     // Two parts, since no index serves "own or shared".
-    const shared = assetRows(sql`${isSharedWith(userId)} and ${matchesFacts(facts)}`);
-    return { rows: sql`${own.rows} union all ${shared}` };
+    const shared = narrowed(entryRows(isSharedEntry(userId)), facts);
+    return {
+        rows: sql`${own.rows} union all select * from (select distinct * from (${shared}) as entries) as shared`,
+    };
 }
