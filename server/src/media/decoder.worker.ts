@@ -1,20 +1,27 @@
-import sharp from 'sharp';
+import { constants, setPriority } from 'node:os';
+import type { VideoFrame } from './video/frames';
 
-sharp.concurrency(1);
-sharp.cache(false);
+export { draw } from './draw';
 
-export async function drawStill(path: string) {
-    const source = sharp(path, { failOn: 'none', autoOrient: true });
-    const { autoOrient } = await source.metadata();
-    const preview = await source
-        .resize(1440, 1440, { fit: 'inside', withoutEnlargement: true })
-        .flatten({ background: '#fff' })
-        .jpeg()
-        .toBuffer();
-    const thumbnail = await sharp(preview)
-        .resize(320, 320, { fit: 'outside', withoutEnlargement: true })
-        .webp({ effort: 2 })
-        .toBuffer();
-    const mean = await sharp(thumbnail).resize(1, 1, { fit: 'fill' }).raw().toBuffer();
-    return { ...autoOrient, preview, thumbnail, color: mean.readUIntBE(0, 3) };
+// A task in hand would otherwise keep the process going after its server was killed.
+process.once('disconnect', () => process.kill(process.pid, 'SIGKILL'));
+
+export async function videoFrames(request: {
+    path: string;
+    momentsSec: number[];
+    shortEdge: number;
+}): Promise<VideoFrame[]> {
+    const { framesAt } = await import('./video/frames');
+    return framesAt(request.path, request.momentsSec, request.shortEdge);
+}
+
+/** With `isInBackground`, the process gives way to all others from then on. */
+export async function playableCopy(request: {
+    source: string;
+    target: string;
+    isInBackground: boolean;
+}): Promise<void> {
+    if (request.isInBackground) setPriority(constants.priority.PRIORITY_LOW);
+    const { writePlayableCopy } = await import('./video/copy');
+    await writePlayableCopy(request.source, request.target);
 }

@@ -16,3 +16,7 @@ export async function detectMediaType(path: string): Promise<MediaType> {
     }
     return { type, mimeType: found.mime, extension: found.ext };
 }
+
+/** RAW files are built on TIFF, and those of several makers cannot be told from it by their start. */
+export const mayBeRaw = (mimeType: string): boolean =>
+    /^image\/(tiff|x-(adobe|canon|fujifilm|nikon|olympus|panasonic|sony)-)/.test(mimeType);

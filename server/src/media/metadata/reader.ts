@@ -1,10 +1,16 @@
 import type { ExifTool } from 'exiftool-vendored';
-import { type Facts, factsOf, type Tags, WANTED_TAGS } from './facts';
+import { packagePath } from '../../platform/package';
+import { FACT_ARGS, type Facts, factsOf, type Tags } from './facts';
+import { RAW_PREVIEW_ARGS, type RawPreviews, rawPreviewsOf } from './raw-previews';
 
 export interface MetadataReader {
     facts(path: string): Promise<Facts>;
+    rawPreviews(path: string): Promise<RawPreviews>;
     close(): Promise<void>;
 }
+
+/** It also keeps ExifTool from reading the settings of whoever runs the server. */
+const CONFIG = packagePath('server', 'data', 'exiftool.config');
 
 /** Reads files with ExifTool, whose processes start when needed and leave when idle. */
 export function createMetadataReader({
@@ -16,25 +22,26 @@ export function createMetadataReader({
 }): MetadataReader {
     let starting: Promise<ExifTool> | undefined;
 
+    async function start(): Promise<ExifTool> {
+        const { ExifTool, DefaultExiftoolArgs } = await import('exiftool-vendored');
+        return new ExifTool({
+            exiftoolArgs: ['-config', CONFIG, ...DefaultExiftoolArgs],
+            maxProcs: size,
+            maxIdleMsPerProcess: idleMs,
+            maxTasksPerProcess: 5000,
+            // The job is retried as a whole.
+            taskRetries: 0,
+        });
+    }
+
     async function read(path: string, readArgs: string[]): Promise<Tags> {
-        starting ??= import('exiftool-vendored').then(
-            ({ ExifTool }) =>
-                new ExifTool({
-                    maxProcs: size,
-                    maxIdleMsPerProcess: idleMs,
-                    maxTasksPerProcess: 5000,
-                    useMWG: false,
-                    taskRetries: 0,
-                })
-        );
+        starting ??= start();
         return { ...(await (await starting).readRaw(path, { readArgs, useMWG: false })) };
     }
 
     return {
-        facts: async (path) =>
-            factsOf(
-                await read(path, ['-G', '-n', '-fast', ...WANTED_TAGS.map((tag) => `-${tag}`)])
-            ),
+        facts: async (path) => factsOf(await read(path, FACT_ARGS)),
+        rawPreviews: async (path) => rawPreviewsOf(await read(path, RAW_PREVIEW_ARGS)),
         close: async () => (await starting)?.end(),
     };
 }

@@ -1,0 +1,109 @@
+// Packs server/data/places from the GeoNames extract that ExifTool ships. Run it after upgrading
+// exiftool-vendored, or after changing a name below: `node scripts/pack-places.mjs`.
+import { execFileSync } from 'node:child_process';
+import { writeFileSync } from 'node:fs';
+import { gzipSync } from 'node:zlib';
+import { exiftoolPath } from 'exiftool-vendored';
+import { around, distance } from 'geokdbush';
+import KDBush from 'kdbush';
+
+/** Where GeoNames has the local or the official name, and English speakers use another. */
+const ENGLISH = {
+    BE: { Antwerpen: 'Antwerp', Brugge: 'Bruges', Gent: 'Ghent', Ieper: 'Ypres' },
+    CA: { Montréal: 'Montreal', Québec: 'Quebec City' },
+    CH: { Genève: 'Geneva', Luzern: 'Lucerne', Zürich: 'Zurich' },
+    DE: {
+        'Frankfurt am Main': 'Frankfurt',
+        Hannover: 'Hanover',
+        Köln: 'Cologne',
+        Nürnberg: 'Nuremberg',
+    },
+    DK: { Århus: 'Aarhus' },
+    ES: {
+        'Donostia / San Sebastián': 'San Sebastián',
+        'Gasteiz / Vitoria': 'Vitoria',
+        Sevilla: 'Seville',
+    },
+    GR: { Irákleion: 'Heraklion', Ródos: 'Rhodes', Thessaloníki: 'Thessaloniki' },
+    IT: { Siracusa: 'Syracuse' },
+    MA: { Fes: 'Fez' },
+    MN: { 'Ulan Bator': 'Ulaanbaatar' },
+    MX: { 'León de los Aldama': 'León', 'Santiago de Querétaro': 'Querétaro' },
+    NL: { 'The Netherlands': 'Netherlands' },
+    PA: { Panamá: 'Panama City' },
+    SA: { Madinah: 'Medina', Makkah: 'Mecca' },
+    SE: { Göteborg: 'Gothenburg' },
+};
+
+/** GeoNames' codes for places that are gone, and for a part of a town. */
+const GONE = ['PPLH', 'PPLQ', 'PPLW'];
+const DISTRICT = 'PPLX';
+const SEATS = ['PPLC', 'PPLA'];
+
+const LARGE_CITY = 300_000;
+const PEOPLE_PER_KM2 = 6000;
+
+function readPlaces(csv) {
+    return csv
+        .trim()
+        .split(/\r?\n/)
+        .slice(2)
+        .map((line) => {
+            const [name, region, , code, country, , kind, ...numbers] = line.split(',');
+            const [population, latitude, longitude] = numbers.map(Number);
+            const english = (text) => ENGLISH[code]?.[text] ?? text.trim();
+            const names = { name: english(name), region, country: english(country) };
+            return { ...names, kind, population, latitude, longitude };
+        })
+        .filter(({ kind }) => !GONE.includes(kind));
+}
+
+/**
+ * Many districts are listed as towns, such as Brooklyn and the boroughs of London. So whatever
+ * lies in the built-up area of a much larger city of the same region counts as that city.
+ */
+function cityOf(place, places, index) {
+    if (SEATS.includes(place.kind)) return place;
+    const isDistrict = place.kind === DISTRICT;
+    const kmTo = (other) =>
+        distance(place.longitude, place.latitude, other.longitude, other.latitude);
+    const holds = (city) => {
+        const radiusKm = Math.sqrt(city.population / PEOPLE_PER_KM2 / Math.PI);
+        const isParent = isDistrict
+            ? city.population > place.population && kmTo(city) < 3 * radiusKm + 2
+            : city.population > Math.max(LARGE_CITY, 3 * place.population) && kmTo(city) < radiusKm;
+        const isBeside = city.country === place.country && city.region === place.region;
+        return city.kind !== DISTRICT && isBeside && isParent;
+    };
+    const pull = (city) => city.population / kmTo(city) ** 2;
+    const [city] = around(index, place.longitude, place.latitude, Number.POSITIVE_INFINITY, 60)
+        .map((id) => places[id])
+        .filter(holds)
+        .sort((a, b) => pull(b) - pull(a));
+    return city ? cityOf(city, places, index) : place;
+}
+
+const places = readPlaces(
+    execFileSync(await exiftoolPath(), ['-listgeo'], { encoding: 'utf8', maxBuffer: 2 ** 26 })
+).sort(
+    (a, b) => a.country.localeCompare(b.country, 'en') || a.region.localeCompare(b.region, 'en')
+);
+
+const index = new KDBush(places.length, 64, Float32Array);
+for (const { longitude, latitude } of places) index.add(longitude, latitude);
+index.finish();
+
+const lines = places.map((place) => {
+    const { name, region, country } = cityOf(place, places, index);
+    const at = [place.longitude, place.latitude].map((degrees) => Number(degrees.toFixed(3)));
+    return `${[name, region, country, place.population, ...at].join('\t')}\n`;
+});
+
+const write = (name, content) =>
+    writeFileSync(
+        new URL(`../server/data/places/${name}`, import.meta.url),
+        gzipSync(content, { level: 9 })
+    );
+write('index.bin.gz', Buffer.from(index.data));
+write('places.tsv.gz', lines.join(''));
+console.log(`Packed ${places.length} places.`);

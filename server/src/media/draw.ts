@@ -1,0 +1,95 @@
+import { readFile, stat, writeFile } from 'node:fs/promises';
+import { reasonOf } from '../platform/problem';
+import { MAX_STILL_BYTES, Undrawable } from './limits';
+import type { RawPreviews } from './metadata/raw-previews';
+import type { Size } from './pictures/geometry';
+import type { Decoded } from './pictures/raster';
+import { decodeRaw } from './pictures/raw';
+import { type Pictures, render } from './pictures/render';
+import { decodeStill } from './pictures/still';
+import type { VideoFacts } from './video/frames';
+import { embeddedVideo } from './video/motion';
+
+export interface DrawRequest {
+    path: string;
+    mimeType: string;
+    /** For a file that is or may be a RAW. */
+    raw?: RawPreviews;
+    /** Where to put the video of a motion photo. Without it, none is looked for. */
+    motionPath?: string;
+}
+
+export interface Drawing extends Pictures, Size {
+    /** For a video, or for a motion photo, whose video is then at `motionPath`. */
+    moving?: VideoFacts;
+}
+
+type Read = Decoded & Pick<Drawing, 'moving'>;
+
+// FFmpeg is loaded only when needed: it adds a third to a process's memory.
+async function readVideo(path: string): Promise<Read> {
+    const { describeVideo, posterOf } = await import('./video/frames');
+    const moving = describeVideo(path);
+    return { raster: await posterOf(path, moving.durationSec), size: moving.size, moving };
+}
+
+async function readPicture(file: Buffer, { path, mimeType, raw }: DrawRequest): Promise<Decoded> {
+    if (/^image\/(hei[cf]|avif)/.test(mimeType)) {
+        return (await import('./heif/decode')).decodeHeif(file);
+    }
+    if (raw && mimeType !== 'image/tiff') return decodeRaw(raw);
+    if (raw?.previews.length) {
+        // Several makers' RAW files pass for TIFF, whose first page is then tiny or unreadable.
+        const tries = await Promise.allSettled([decodeStill(file), decodeRaw(raw)]);
+        const [largest] = tries
+            .flatMap((each) => (each.status === 'fulfilled' ? each.value : []))
+            .sort((a, b) => b.raster.width - a.raster.width);
+        if (largest) return largest;
+    }
+    if (/^image\/(jpeg|a?png|webp|gif|tiff)$/.test(mimeType)) return decodeStill(file);
+    // BMP, JPEG XL and the like.
+    const { raster, size } = await readVideo(path);
+    return { raster, size };
+}
+
+/** A photo whose video is damaged is still a photo. */
+async function readMotion(file: Buffer, path: string): Promise<Drawing['moving']> {
+    const clip = embeddedVideo(file);
+    if (!clip) return undefined;
+    await writeFile(path, clip);
+    const { describeVideo } = await import('./video/frames');
+    try {
+        return describeVideo(path);
+    } catch {
+        return undefined;
+    }
+}
+
+async function read(request: DrawRequest): Promise<Read> {
+    const { path, mimeType, motionPath } = request;
+    if (mimeType.startsWith('video/')) return readVideo(path);
+    if ((await stat(path)).size > MAX_STILL_BYTES) {
+        throw new Undrawable(`The picture is larger than the limit of ${MAX_STILL_BYTES / 1e9} GB`);
+    }
+    const file = await readFile(path);
+    const decoded = await readPicture(file, request);
+    return { ...decoded, moving: motionPath ? await readMotion(file, motionPath) : undefined };
+}
+
+/** The first line of a decoder's message, less the name of the function that raised it. */
+const causeOf = (error: unknown): string =>
+    error instanceof RangeError
+        ? 'It ends too soon'
+        : (reasonOf(error).split('\n')[0] ?? '').replace(/^(.*: )?(.*?)[: ]*$/, '$2');
+
+/** One decode gives every picture of a file. A fault of the file is an answer, not a failure. */
+export async function draw(request: DrawRequest): Promise<Drawing | { problem: string }> {
+    try {
+        const { raster, size, moving } = await read(request);
+        return { ...size, ...(await render(raster)), moving };
+    } catch (error) {
+        if (error instanceof Undrawable) return { problem: error.message };
+        if ((error as NodeJS.ErrnoException).syscall) throw error;
+        return { problem: `The file is damaged or of an unknown kind (${causeOf(error)})` };
+    }
+}

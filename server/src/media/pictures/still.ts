@@ -1,0 +1,23 @@
+import sharp from 'sharp';
+import { assertDrawableSize } from '../limits';
+import { exifTurn, previewSize, sizeAfter } from './geometry';
+import { type Decoded, inSrgb, isRgbProfile, toRaster, upright } from './raster';
+
+/** Of a damaged file, whatever can be read. The limit on pixels is our own. */
+const LENIENT = { failOn: 'none', limitInputPixels: false } as const;
+
+/** JPEG, PNG, WebP, GIF and TIFF. An `orientation` overrides the file's own. */
+export async function decodeStill(file: Buffer, orientation?: number): Promise<Decoded> {
+    const header = await sharp(file, LENIENT).metadata();
+    assertDrawableSize(header);
+    const convertsLate = isRgbProfile(header.icc);
+    const { width, height } = previewSize(header);
+    const small = await toRaster(
+        sharp(file, { ...LENIENT, ignoreIcc: convertsLate }).resize(width, height, { fit: 'fill' })
+    );
+    const turn = exifTurn(orientation ?? header.orientation);
+    return {
+        raster: await upright(await inSrgb(small, header.icc), turn),
+        size: sizeAfter(turn, header),
+    };
+}

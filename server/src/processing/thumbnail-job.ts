@@ -1,0 +1,90 @@
+import { changeAssets } from '../assets/changes';
+import type { Drawing } from '../media/draw';
+import { mayBeRaw } from '../media/media-type';
+import type { Context } from '../platform/context';
+import type { Transaction } from '../platform/database';
+import type { AssetRow } from '../platform/database/tables/assets';
+import type { JobKind, Save } from '../platform/jobs/kind';
+import { storageKey } from '../platform/storage';
+import { clipKey } from './playback-job';
+import { currentRow } from './rows';
+import { withScratchPath } from './scratch';
+import { CONCURRENCY, toolsOf } from './tools';
+
+/** The largest picture that is allowed takes a fraction of this on a slow machine. */
+const DRAW_TIMEOUT_MS = 90_000;
+
+const listed = ({ status }: AssetRow): AssetRow['status'] =>
+    status === 'processing' ? 'ready' : status;
+
+/** The file is kept and listed all the same. Pictures from an earlier run stay. */
+async function saveProblem(tx: Transaction, id: string, problem: string): Promise<void> {
+    const asset = await currentRow(tx, id);
+    if (asset.thumbKey) return;
+    await changeAssets(tx, [id], { status: listed(asset), problem });
+}
+
+async function store(
+    { storage, jobs }: Context,
+    { id, type, storageKey: original }: AssetRow,
+    { thumbnail, preview, color, width, height, moving }: Drawing,
+    motionPath: string
+): Promise<Save> {
+    const thumbKey = storageKey('thumbnails', id, 'webp');
+    const previewKey = storageKey('previews', id, 'jpg');
+    const isMotionPhoto = moving && type === 'image';
+    await Promise.all([
+        storage.put(thumbKey, thumbnail),
+        storage.put(previewKey, preview),
+        isMotionPhoto && storage.putFile(clipKey(id), motionPath),
+    ]);
+    return async (tx) => {
+        const asset = await currentRow(tx, id);
+        const isFirstVideo = moving && asset.playbackKey === null;
+        await changeAssets(tx, [id], {
+            ...{ thumbKey, previewKey, color, width, height, problem: null },
+            status: listed(asset),
+            ...(type === 'video' && { durationSec: moving?.durationSec }),
+            // Until there is a copy, clients get the video as it is: most phones play it.
+            ...(isFirstVideo && { playbackKey: isMotionPhoto ? clipKey(id) : original }),
+            ...(isMotionPhoto && { isLive: 1 }),
+        });
+        if (isFirstVideo && !moving.playsEverywhere) await jobs.queue(tx, 'playback', [id]);
+    };
+}
+
+export function thumbnailJob(context: Context): JobKind {
+    const { reader, decoders } = toolsOf(context);
+
+    const draw = (asset: AssetRow, motionPath: string, signal: AbortSignal) =>
+        context.storage.withFile(asset.storageKey, async (path) => {
+            const { mimeType, isLive } = asset;
+            const raw = mayBeRaw(mimeType) ? await reader.rawPreviews(path) : undefined;
+            const request = { path, mimeType, raw, motionPath: isLive ? undefined : motionPath };
+            return decoders.run('draw', request, { timeoutMs: DRAW_TIMEOUT_MS, signal });
+        });
+
+    return {
+        name: 'thumbnail',
+        // So that a photo appears on its own day, and does not jump there.
+        after: 'metadata',
+        concurrency: CONCURRENCY.thumbnail,
+        isForUpload: () => true,
+        isMissing: (eb) => eb('assets.thumbKey', 'is', null),
+        run: (asset, signal) =>
+            withScratchPath(context, async (motionPath): Promise<Save> => {
+                const drawing = await draw(asset, motionPath, signal);
+                if ('problem' in drawing) return (tx) => saveProblem(tx, asset.id, drawing.problem);
+                return store(context, asset, drawing, motionPath);
+            }),
+        // The reason itself may name a path on the server, so it is only for admins.
+        onFailed: (tx, id, reason) =>
+            saveProblem(
+                tx,
+                id,
+                reason.startsWith('ENOENT')
+                    ? 'The stored file is missing. Upload it again'
+                    : 'The decoder crashed or hung on this file'
+            ),
+    };
+}

@@ -1,0 +1,33 @@
+import { availableParallelism } from 'node:os';
+import type * as Decoder from '../media/decoder.worker';
+import { createMetadataReader, type MetadataReader } from '../media/metadata/reader';
+import { type ChildPool, createChildPool } from '../platform/child-pool';
+import type { Context } from '../platform/context';
+
+const CORES = availableParallelism();
+
+/** Reading a file's metadata takes about a fifth as long as drawing it. */
+export const CONCURRENCY = { metadata: Math.ceil(CORES / 3), thumbnail: CORES, playback: 1 };
+
+const IDLE_MS = 5000;
+
+/** The child processes that read files. None runs until there is work for it. */
+export interface Tools {
+    reader: MetadataReader;
+    decoders: ChildPool<typeof Decoder>;
+    /** Apart from the decoders, since a process cannot take back a low priority. */
+    transcoders: ChildPool<typeof Decoder>;
+}
+
+const toolsByServer = new WeakMap<Context, Tools>();
+
+/** One set for each server, shared by the features that need it. */
+export function toolsOf(context: Context): Tools {
+    const tools = toolsByServer.get(context) ?? {
+        reader: createMetadataReader({ size: CONCURRENCY.metadata, idleMs: IDLE_MS }),
+        decoders: createChildPool('decoder', { size: CONCURRENCY.thumbnail, idleMs: IDLE_MS }),
+        transcoders: createChildPool('decoder', { size: CONCURRENCY.playback, idleMs: IDLE_MS }),
+    };
+    toolsByServer.set(context, tools);
+    return tools;
+}
