@@ -39,6 +39,18 @@ const config: ExpoConfig = {
         ],
         ['expo-secure-store', { faceIDPermission: false }],
         [
+            'expo-media-library',
+            {
+                photosPermission: 'Gallery shows your photos and backs them up to your own server.',
+                savePhotosPermission: 'Gallery saves the photos that you download.',
+                granularPermissions: ['photo', 'video'],
+                // Without it Android blanks the GPS position in every file that the app reads.
+                isAccessMediaLocationEnabled: true,
+                preventAutomaticLimitedAccessAlert: true,
+            },
+        ],
+        'expo-background-task',
+        [
             'expo-build-properties',
             {
                 // The app itself allows plain http only on private addresses.

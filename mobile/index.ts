@@ -1,4 +1,5 @@
 import './global.css';
+import './lib/backup/background-task';
 import { registerRootComponent } from 'expo';
 import { App } from './navigation/app';
 

@@ -1,1 +1,50 @@
-export const syncEndpoints = {};
+import { z } from 'zod';
+import { tileColumns } from '../assets/tile';
+import { endpoint } from '../endpoint';
+import { day, id } from '../fields';
+
+export const UPLOADS_PATH = '/api/uploads';
+
+/** On the answers of a tus upload, from the moment that its asset is durable and never before. */
+export const ASSET_ID_HEADER = 'gallery-asset-id';
+
+/** A place in the feed. Clients keep it as it came, and send it back. */
+const cursor = z.object({
+    mark: id,
+    /** The last change that was sent. Without an id, all of that version was. */
+    version: z.int().min(0),
+    id: id.optional(),
+    /** During a first sync, the oldest asset that was sent. */
+    oldest: z.object({ day, takenAtMs: z.int(), id }).optional(),
+});
+export type SyncCursor = z.infer<typeof cursor>;
+
+const changes = z.object({
+    /** The server has lost what the cursor stood for. Forget all, and begin with this page. */
+    isRestored: z.boolean(),
+    /** Added or changed. */
+    tiles: tileColumns.extend({ fileName: z.array(z.string()) }),
+    /** Trashed or purged. */
+    deleted: z.array(z.string()),
+    /** Kept but not listed: still being processed, or the video half of a Live Photo. */
+    unlisted: z.array(z.string()),
+    cursor,
+    hasMore: z.boolean(),
+});
+export type Changes = z.infer<typeof changes>;
+
+export const syncEndpoints = {
+    changes: endpoint('POST /api/sync/changes', {
+        summary: 'List your library newest first, and from then on what changes in it',
+        input: z.object({
+            cursor: cursor.optional(),
+            limit: z.int().min(1).max(5000).default(2500),
+        }),
+        output: changes,
+    }),
+    mark: endpoint('POST /api/sync/marks', {
+        summary: 'Mark the present state of your library, and tell if an earlier one was lost',
+        input: z.object({ previous: id.optional() }),
+        output: z.object({ mark: id, isRestored: z.boolean() }),
+    }),
+};

@@ -1,13 +1,53 @@
 import { api } from '@/services/api';
+import { originalUri } from '@/services/camera-roll';
+import { currentAccount } from './account';
 import { announceChange } from './changes';
+import { indexSource, isInIndex } from './index-source';
+import { oneAtATime } from './one-at-a-time';
+import { isPhoneTile, phoneUri } from './phone-tile';
+import { forgetServerTiles, pullChanges } from './pull';
 import { serverSource } from './server-source';
 import type { ListFilter, TileSource } from './types';
 
-export const HAS_PHONE_PHOTOS: boolean = false;
+/** A first sync may take much longer, and goes on by itself. */
+const LONGEST_WAIT_MS = 5000;
 
-export const tileSource = (filter: ListFilter): TileSource => serverSource(api, filter);
+export const HAS_PHONE_PHOTOS: boolean = true;
+
+export function tileSource(filter: ListFilter): TileSource {
+    const db = currentAccount()?.db;
+    return db && isInIndex(filter) ? indexSource(db, filter) : serverSource(api, filter);
+}
+
+let refreshes = 0;
+
+/** Takes in what has changed on the server. It never fails: the index stays as it was. */
+export const lookForChanges = oneAtATime(async () => {
+    const account = currentAccount();
+    if (!account) return;
+    await pullChanges(account.db, api, {
+        signal: account.signal,
+        onPage: (isFirstSync) => announceChange(isFirstSync || refreshes > 0),
+    }).catch(() => {});
+});
 
 /** For after an edit or a pull. It never fails, and ends with a change that `isAsked`. */
 export async function refreshLibrary(): Promise<void> {
+    refreshes++;
+    await new Promise((resolve) => {
+        const timer = setTimeout(resolve, LONGEST_WAIT_MS);
+        void lookForChanges().then(() => resolve(clearTimeout(timer)));
+    });
+    refreshes--;
     announceChange(true);
+}
+
+/** For a deliberate sign-out, while the session still stands. The backup queue is kept. */
+export async function forgetLibrary(): Promise<void> {
+    await currentAccount()?.db.write(forgetServerTiles);
+}
+
+/** The `file://` address of a phone tile's original. On iOS this may download it from iCloud. */
+export async function phoneFileUri(id: string): Promise<string | undefined> {
+    return isPhoneTile(id) ? originalUri(phoneUri(id)) : undefined;
 }

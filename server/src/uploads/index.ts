@@ -1,5 +1,31 @@
+import { UPLOADS_PATH } from '@gallery/api';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Context, Feature } from '../platform/context';
+import { sweepUploads } from './parts';
 
-export function uploads(_context: Context): Feature {
-    return {};
+export function uploads(context: Context): Feature {
+    async function handler(request: FastifyRequest, reply: FastifyReply): Promise<void> {
+        const { answerTus } = await import('./tus');
+        await answerTus(context, request, reply);
+    }
+    return {
+        routes: (app) =>
+            app.register(async (scope) => {
+                scope.removeAllContentTypeParsers();
+                scope.addContentTypeParser('*', (_request, _body, done) => done(null));
+                scope.route({
+                    method: ['POST', 'OPTIONS'],
+                    url: UPLOADS_PATH,
+                    schema: { summary: 'Begin a resumable upload (tus 1.0)' },
+                    handler,
+                });
+                scope.route({
+                    method: ['HEAD', 'PATCH', 'DELETE'],
+                    url: `${UPLOADS_PATH}/:id`,
+                    schema: { summary: 'Ask after, continue or drop a resumable upload (tus 1.0)' },
+                    handler,
+                });
+            }),
+        chores: [{ everyMs: 3_600_000, run: () => sweepUploads(context) }],
+    };
 }

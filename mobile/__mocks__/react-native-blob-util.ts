@@ -1,0 +1,1 @@
+export default { fs: { hash: jest.fn(), slice: jest.fn() } };

@@ -1,0 +1,2 @@
+// A browser can do nothing while its page is closed.
+export {};

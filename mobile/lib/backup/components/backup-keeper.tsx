@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { addBatteryStateListener } from 'expo-battery';
+import { useCallback, useEffect } from 'react';
+import { showError } from '@/components/ui/toast';
+import { useLibraryChange } from '@/lib/sync/changes';
+import { useWhileInFront } from '@/lib/sync/use-while-in-front';
+import { watchCameraRoll } from '@/services/camera-roll';
+import { NetInfo } from '@/services/network';
+import { useConnection } from '@/stores/connection';
+import { scheduleBackgroundBackup } from '../background-task';
+import { backupRunner } from '../runner';
+import { useBackup } from '../store';
+
+const LOOK_EVERY_MS = 30_000;
+
+/** Starts backup whenever there may be something to do, and offers Backup Setup the first time. */
+export function BackupKeeper(): null {
+    const navigation = useNavigation();
+    const runner = backupRunner();
+    const isEnabled = useBackup(({ access, settings }) => access && settings.enabled);
+    const maySee = useBackup(({ access }) => access === 'all' || access === 'limited');
+
+    const look = useCallback(
+        async (hasReturned: boolean) => {
+            if (!hasReturned) return runner?.runIfDue();
+            if (await runner?.load()) navigation.navigate('BackupSetup');
+            await runner?.scanAndRun();
+        },
+        [runner, navigation]
+    );
+    useWhileInFront(LOOK_EVERY_MS, look);
+
+    useEffect(() => {
+        if (isEnabled !== undefined) scheduleBackgroundBackup(isEnabled).catch(showError);
+    }, [isEnabled]);
+
+    useEffect(() => {
+        if (!runner || !maySee) return;
+        let networkType: string | undefined;
+        const watches = [
+            watchCameraRoll(runner.scanAndRun),
+            addBatteryStateListener(runner.onConditionsChange),
+        ];
+        const stops = [
+            // It also tells of signal strength, and answers each `refresh` of the engine.
+            NetInfo.addEventListener(({ type }) => {
+                if (networkType && type !== networkType) void runner.onConditionsChange();
+                networkType = type;
+            }),
+            useConnection.subscribe(({ isReachable }) => isReachable && runner.runIfDue()),
+            useLibraryChange.subscribe(runner.showQueue),
+        ];
+        return () => {
+            for (const watch of watches) watch.remove();
+            for (const stop of stops) stop();
+        };
+    }, [runner, maySee]);
+
+    return null;
+}

@@ -1,0 +1,65 @@
+/** What backup needs of the phone. `services/` has the real thing; tests use a folder. */
+
+/** The album that every phone has. */
+export const WHOLE_ROLL = 'all';
+
+export interface RollItem {
+    /** The media library's id. */
+    id: string;
+    fileName: string;
+    isVideo: boolean;
+    /** Moments, in epoch milliseconds. */
+    createdAt: number;
+    modifiedAt: number;
+    ratio: number;
+    durationSec: number | null;
+}
+
+export interface LocalFile {
+    uri: string;
+    byteSize: number;
+}
+
+export interface Original {
+    file: LocalFile;
+    /** The video half of a Live Photo. */
+    motion?: LocalFile;
+    /** Deletes any temporary copy. */
+    close(): Promise<void>;
+}
+
+export interface CameraRoll {
+    /** Nothing for an album that is gone, or that the app may not see. */
+    list(albumId: string): Promise<RollItem[]>;
+    /** This may download from iCloud, so it is called only while uploading is allowed. */
+    open(id: string): Promise<Original>;
+}
+
+export interface UploadRequest {
+    method: 'POST' | 'HEAD' | 'PATCH';
+    path: string;
+    headers: Record<string, string>;
+    /** Streamed from disk. `end` is not included. */
+    body?: { file: LocalFile; start: number; end: number; onProgress(sentBytes: number): void };
+    signal: AbortSignal;
+}
+
+export interface UploadAnswer {
+    status: number;
+    headers: Pick<Headers, 'get'>;
+    text: string;
+}
+
+export interface Conditions {
+    isOnWifi: boolean;
+    isCharging: boolean;
+}
+
+export interface Phone {
+    roll: CameraRoll;
+    sha1(file: LocalFile): Promise<string>;
+    /** Calls the signed-in server. It fails with the API's `unreachable` when no answer comes. */
+    send(request: UploadRequest): Promise<UploadAnswer>;
+    conditions(): Promise<Conditions>;
+    now(): number;
+}

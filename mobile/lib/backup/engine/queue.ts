@@ -1,0 +1,72 @@
+import type { Sql, SqlValue } from '../../../stores/db/database';
+import { type BackupState, FRESH_START, type LocalAsset } from '../../../stores/db/local-assets';
+
+const MAX_ATTEMPTS = 5;
+const RETRY_MINUTES = [1, 5, 30, 30];
+const FAILURES_LISTED = 100;
+
+export type Failure = Pick<LocalAsset, 'deviceAssetId' | 'fileName' | 'lastError' | 'backupState'>;
+
+export interface QueueSummary {
+    counts: Record<BackupState, number>;
+    /** The newest photos whose last attempt failed, also those that will be tried again. */
+    failures: Failure[];
+}
+
+/** Does nothing if the photo was edited since `item` was read: the news is about other bytes. */
+export async function updateItem(
+    sql: Sql,
+    item: LocalAsset,
+    change: Partial<LocalAsset>
+): Promise<void> {
+    const columns = Object.keys(change).map((name) => `${name} = ?`);
+    await sql(
+        `update localAssets set ${columns.join(', ')} where deviceAssetId = ? and modifiedAt = ?`,
+        ...(Object.values(change) as SqlValue[]),
+        item.deviceAssetId,
+        item.modifiedAt
+    );
+}
+
+export async function newestDue(sql: Sql, now: number): Promise<LocalAsset | undefined> {
+    const [item] = await sql<LocalAsset>(
+        `select * from localAssets where backupState = 'pending' and notBefore <= ?
+        order by createdAt desc limit 1`,
+        now
+    );
+    return item;
+}
+
+export function countAttempt(sql: Sql, item: LocalAsset, reason: string, now: number) {
+    const attempts = item.attempts + 1;
+    return updateItem(sql, item, {
+        attempts,
+        lastError: reason,
+        backupState: attempts < MAX_ATTEMPTS ? 'pending' : 'failed',
+        notBefore: now + (RETRY_MINUTES[item.attempts] ?? 0) * 60_000,
+    });
+}
+
+/** An upload that was interrupted, even by a kill, goes back in the queue with no attempt used. */
+export async function requeueInterrupted(sql: Sql): Promise<void> {
+    await sql(`update localAssets set backupState = 'pending' where backupState = 'uploading'`);
+}
+
+export async function retryFailed(sql: Sql): Promise<void> {
+    await sql(`update localAssets set ${FRESH_START}
+        where backupState in ('pending', 'failed') and attempts > 0`);
+}
+
+export async function summarise(sql: Sql): Promise<QueueSummary> {
+    const counts = { pending: 0, uploading: 0, done: 0, failed: 0, skipped: 0 };
+    const rows = await sql<{ backupState: BackupState; count: number }>(
+        'select backupState, count(*) as count from localAssets group by backupState'
+    );
+    for (const { backupState, count } of rows) counts[backupState] = count;
+    const failures = await sql<Failure>(
+        `select deviceAssetId, fileName, lastError, backupState from localAssets
+        where backupState in ('pending', 'failed') and attempts > 0
+        order by createdAt desc limit ${FAILURES_LISTED}`
+    );
+    return { counts, failures };
+}

@@ -1,0 +1,68 @@
+import { deviceWallClockMs, TileFlag } from '@gallery/api';
+import type { DeviceDatabase } from '../../../stores/db/database';
+import { FRESH_START, type LocalAsset } from '../../../stores/db/local-assets';
+import { inBatches } from '../../sync/batches';
+import type { CameraRoll, RollItem } from './phone';
+
+/** Timeline reads between batches, so a first scan shows its newest photos at once. */
+const BATCH = 2000;
+
+/** Android says so in the name; an iPhone's screenshots are its only numbered PNG files. */
+const SCREENSHOT_NAME = /screen.?shot|^IMG_\d+\.png$/i;
+
+const toRow = (item: RollItem) => [
+    item.id,
+    item.fileName,
+    item.createdAt,
+    item.modifiedAt,
+    deviceWallClockMs(new Date(item.createdAt)),
+    (item.isVideo ? TileFlag.video : 0) |
+        (SCREENSHOT_NAME.test(item.fileName) ? TileFlag.screenshot : 0),
+    item.ratio,
+    item.durationSec,
+];
+
+/** An edited photo has new bytes, so it is queued again. */
+const UPSERT = `insert into localAssets
+        (deviceAssetId, fileName, createdAt, modifiedAt, takenAtMs, flags, ratio, durationSec)
+    select value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
+        value ->> 6, value ->> 7 from json_each(?) where true
+    on conflict do update set fileName = excluded.fileName, createdAt = excluded.createdAt,
+        modifiedAt = excluded.modifiedAt, takenAtMs = excluded.takenAtMs, flags = excluded.flags,
+        ratio = excluded.ratio, durationSec = excluded.durationSec,
+        checksum = null, motionChecksum = null, ${FRESH_START}`;
+
+/**
+ * Makes `localAssets` match the albums, and tells whether that changed it. All ids are compared,
+ * since a photo that arrives today may be dated years ago.
+ */
+export async function scanAlbums(
+    db: DeviceDatabase,
+    roll: CameraRoll,
+    albumIds: string[]
+): Promise<boolean> {
+    const found = new Map<string, RollItem>();
+    for (const albumId of albumIds) {
+        for (const item of await roll.list(albumId)) found.set(item.id, item);
+    }
+    const known = await db.sql<Pick<LocalAsset, 'deviceAssetId' | 'modifiedAt'>>(
+        'select deviceAssetId, modifiedAt from localAssets'
+    );
+    const gone: string[] = [];
+    for (const { deviceAssetId, modifiedAt } of known) {
+        const item = found.get(deviceAssetId);
+        if (!item) gone.push(deviceAssetId);
+        else if (item.modifiedAt === modifiedAt) found.delete(deviceAssetId);
+    }
+    const changed = [...found.values()].sort((a, b) => b.createdAt - a.createdAt);
+    for (const batch of inBatches(changed, BATCH)) {
+        await db.sql(UPSERT, JSON.stringify(batch.map(toRow)));
+    }
+    for (const batch of inBatches(gone, BATCH)) {
+        await db.sql(
+            'delete from localAssets where deviceAssetId in (select value from json_each(?))',
+            JSON.stringify(batch)
+        );
+    }
+    return changed.length + gone.length > 0;
+}

@@ -1,0 +1,84 @@
+import type { Client } from '@gallery/api';
+import type { DeviceDatabase } from '../../../stores/db/database';
+import { readFact, writeFact } from '../../../stores/db/facts';
+import { doubtBackups, type LocalAsset } from '../../../stores/db/local-assets';
+import { inBatches } from '../../sync/batches';
+import type { Phone } from './phone';
+import { updateItem } from './queue';
+
+const PHOTOS_PER_CHECK = 1000;
+
+/** What each step of one run of the engine is given. */
+export interface Run {
+    db: DeviceDatabase;
+    api: Client;
+    phone: Phone;
+    signal: AbortSignal;
+}
+
+export type Holdings = { assets: Record<string, string>; deleted: Set<string> };
+
+export async function askServer({ api, signal }: Run, items: LocalAsset[]): Promise<Holdings> {
+    const checksums = items
+        .flatMap((item) => [item.checksum, item.motionChecksum])
+        .filter((checksum) => checksum !== null);
+    const { assets, deleted } = await api.assets.check({ checksums }, { signal });
+    return { assets, deleted: new Set(deleted) };
+}
+
+export const holds = ({ assets, deleted }: Holdings, checksum: string): boolean =>
+    checksum in assets || deleted.has(checksum);
+
+export const doneAs = (assetId: string): Partial<LocalAsset> => ({
+    backupState: 'done',
+    assetId,
+    attempts: 0,
+    notBefore: 0,
+    lastError: null,
+});
+
+/** How a photo stands, if the server needs no more of it. */
+export function verdict(item: LocalAsset, held: Holdings): Partial<LocalAsset> | undefined {
+    const { checksum, motionChecksum } = item;
+    if (checksum === null) return undefined;
+    if (held.deleted.has(checksum)) return { backupState: 'skipped', attempts: 0, lastError: null };
+    const assetId = held.assets[checksum];
+    const isWhole = assetId && (motionChecksum === null || holds(held, motionChecksum));
+    return isWhole ? doneAs(assetId) : undefined;
+}
+
+/**
+ * Asks again about each photo whose standing could have changed unseen. That leaves out only those
+ * that are under the mark, which reveals a restore, and in the index, which follows deletions.
+ */
+export async function verifyBackups(run: Run): Promise<void> {
+    const { db, api, signal } = run;
+    const previous = await readFact(db.sql, 'backupMark');
+    const { mark, isRestored } = await api.sync.mark({ previous }, { signal });
+    await db.write(async (sql) => {
+        if (isRestored) await doubtBackups(sql);
+        await writeFact(sql, 'backupMark', mark);
+    });
+    const uncertain = await db.sql<LocalAsset>(
+        `select * from localAssets where checksum is not null and not (backupState = 'done'
+            and isUnderMark and exists (select 1 from tiles where id = assetId))`
+    );
+    for (const items of inBatches(uncertain, PHOTOS_PER_CHECK)) {
+        const held = await askServer(run, items);
+        await db.write(async (sql) => {
+            for (const item of items) {
+                const change: Partial<LocalAsset> = verdict(item, held) ?? {
+                    backupState: item.backupState === 'failed' ? 'failed' : 'pending',
+                    assetId: held.assets[item.checksum ?? ''] ?? null,
+                };
+                // Only what was done before the mark was taken lies under it.
+                const wasDone = item.backupState === 'done';
+                change.isUnderMark = wasDone && change.backupState === 'done' ? 1 : 0;
+                const names = Object.keys(change) as (keyof LocalAsset)[];
+                if (names.some((name) => change[name] !== item[name])) {
+                    await updateItem(sql, item, change);
+                }
+            }
+        });
+    }
+}

@@ -1,0 +1,35 @@
+import { counted, formatNumber } from '@/utils/format';
+import type { BackupView } from './store';
+
+export interface Standing {
+    kind: 'off' | 'working' | 'stalled' | 'safe';
+    text: string;
+}
+
+const WAITS: Record<string, string> = {
+    wifi: 'Waiting for Wi-Fi',
+    charging: 'Waiting for the charger',
+    offline: 'Waiting for the server',
+};
+
+/** Backup in one line. It is `safe` only when no photo of the chosen albums is left to send. */
+export function standingOf(view: BackupView): Standing {
+    const { settings, access, counts, pause, upload, scanError } = view;
+    const left = counts.pending + counts.uploading;
+    const stalled = (text: string): Standing => ({ kind: 'stalled', text });
+
+    if (!settings.enabled) return { kind: 'off', text: 'Backup is off' };
+    if (access === 'denied' || access === 'unasked') return stalled('No access to photos');
+    if (settings.albumIds.length === 0) return stalled('No album chosen');
+    if (scanError) return stalled(scanError);
+    if (pause?.cause === 'error') return stalled(pause.message.split('\n')[0] ?? '');
+    const wait = left > 0 && WAITS[pause?.cause ?? ''];
+    if (wait) return stalled(wait);
+    const setback = upload ? undefined : view.failures[0];
+    if (left > 0 && setback) return stalled(setback.lastError?.split('\n')[0] ?? '');
+    if (left > 0) return { kind: 'working', text: `Backing up, ${formatNumber(left)} left` };
+    if (counts.failed > 0) return stalled(`${counted(counts.failed, 'item')} failed`);
+    if (!view.isScanned) return { kind: 'working', text: 'Looking for photos' };
+    const what = access === 'limited' ? 'Allowed photos' : 'Chosen albums';
+    return { kind: 'safe', text: `${what} are backed up` };
+}

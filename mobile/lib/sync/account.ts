@@ -1,0 +1,27 @@
+import type { DeviceDatabase } from '@/stores/db/database';
+import { openDeviceDatabase } from '@/stores/db/open';
+import { useSession } from '@/stores/session';
+
+export interface Account {
+    db: DeviceDatabase;
+    /** Aborts when the session ends, so that no work of one account goes on as another. */
+    signal: AbortSignal;
+}
+
+let current: (Account & { end(): void }) | undefined;
+
+useSession.subscribe((session, before) => {
+    if (session.user?.id === before.user?.id) return;
+    current?.end();
+    current = undefined;
+});
+
+export function currentAccount(): Account | undefined {
+    const { server, user } = useSession.getState();
+    if (!current && server && user) {
+        const session = new AbortController();
+        const db = openDeviceDatabase(server.serverId, user.id);
+        current = { db, signal: session.signal, end: () => session.abort() };
+    }
+    return current;
+}

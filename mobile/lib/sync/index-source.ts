@@ -1,0 +1,106 @@
+import {
+    type AssetKind,
+    DAY_MS,
+    dayStartMs,
+    dayText,
+    MAX_IDS,
+    notFound,
+    type Tile,
+    TileFlag,
+} from '@gallery/api';
+import type { DeviceDatabase } from '../../stores/db/database';
+import { PHONE_TILE_PREFIX, PhoneFlag } from '../../stores/db/flags';
+import { inBatches } from './batches';
+import { isPhoneTile } from './phone-tile';
+import type { ListFilter, TileSource } from './types';
+
+const has = (bit: number): string => `flags & ${bit} <> 0`;
+const lacks = (bit: number): string => `flags & ${bit} = 0`;
+
+const KINDS: Record<AssetKind, string> = {
+    image: lacks(TileFlag.video),
+    video: has(TileFlag.video),
+    favorite: has(TileFlag.favorite),
+    screenshot: has(TileFlag.screenshot),
+    live: has(TileFlag.live),
+};
+
+const NEWEST_FIRST = 'order by takenAtMs desc, id desc';
+
+/** The index knows the user's own library and the kind of each photo. Other lists are the server's. */
+export function isInIndex(filter: ListFilter): boolean {
+    const { scope = 'own', kinds, withoutKinds, notBackedUp, ...rest } = filter;
+    return scope === 'own' && Object.values(rest).every((value) => value === undefined);
+}
+
+export function indexSource(db: DeviceDatabase, filter: ListFilter): TileSource {
+    const matches = [
+        ...(filter.notBackedUp
+            ? [has(PhoneFlag.own), lacks(PhoneFlag.backedUp)]
+            : [lacks(PhoneFlag.hidden)]),
+        ...(filter.kinds ?? []).map((kind) => KINDS[kind]),
+        ...(filter.withoutKinds ?? []).map((kind) => `not (${KINDS[kind]})`),
+    ].join(' and ');
+    const dayEndMs = (day: string): number => dayStartMs(day) + DAY_MS;
+
+    return {
+        async days() {
+            const rows = await db.sql<{ day: string; count: number }>(
+                `select day, sum(total) as count from dayCounts where ${matches}
+                group by day having count > 0 order by day desc`
+            );
+            return { days: rows.map((row) => row.day), counts: rows.map((row) => row.count) };
+        },
+
+        page: ({ day = '9999-12-31', offset = 0, limit }) =>
+            db.sql<Tile>(
+                `select id, takenAtMs, flags, color, ratio, durationSec, city from tiles
+                where takenAtMs < ? and ${matches} ${NEWEST_FIRST} limit ? offset ?`,
+                dayEndMs(day),
+                limit,
+                offset
+            ),
+
+        async locate(id) {
+            // A phone tile that has since been backed up is found as the server's tile.
+            const [tile] = await db.sql<Pick<Tile, 'id' | 'takenAtMs'>>(
+                `select id, takenAtMs from tiles where ${matches}
+                and id in (?, (select assetId from localAssets where deviceAssetId = ?))`,
+                id,
+                id.slice(PHONE_TILE_PREFIX.length)
+            );
+            if (!tile) throw notFound('Photo');
+            const day = dayText(tile.takenAtMs);
+            const [newer] = await db.sql<{ count: number }>(
+                `select count(*) as count from tiles
+                where (takenAtMs, id) > (?, ?) and takenAtMs < ? and ${matches}`,
+                tile.takenAtMs,
+                tile.id,
+                dayEndMs(day)
+            );
+            return { day, offset: newer?.count ?? 0 };
+        },
+
+        resolve: ({ ids = [], spans = [], except = [] }) =>
+            db.write(async (sql) => {
+                const chosen = new Set(ids);
+                for (const { day, offset = 0, count = -1 } of spans) {
+                    const rows = await sql<{ id: string }>(
+                        `select id from tiles where takenAtMs >= ? and takenAtMs < ? and ${matches}
+                        ${NEWEST_FIRST} limit ? offset ?`,
+                        dayStartMs(day),
+                        dayEndMs(day),
+                        count,
+                        offset
+                    );
+                    for (const { id } of rows) chosen.add(id);
+                }
+                for (const id of except) chosen.delete(id);
+                const assetIds = [...chosen].filter((id) => !isPhoneTile(id));
+                return {
+                    onServer: inBatches(assetIds, MAX_IDS).map((batch) => ({ ids: batch })),
+                    phoneIds: [...chosen].filter(isPhoneTile),
+                };
+            }),
+    };
+}

@@ -1,0 +1,9 @@
+/** The bits of `tiles.flags` that only the phone sets. They lie above every `TileFlag`. */
+export const PhoneFlag = {
+    own: 1 << 16,
+    backedUp: 1 << 17,
+    /** Left out of Timeline: the server's tile stands for it, or the user deleted it there. */
+    hidden: 1 << 18,
+} as const;
+
+export const PHONE_TILE_PREFIX = 'phone:';

@@ -1,0 +1,46 @@
+import type { Sql } from './database';
+
+export type BackupState = 'pending' | 'uploading' | 'done' | 'failed' | 'skipped';
+
+/** A photo or a video in one of the chosen albums of this phone. */
+export interface LocalAsset {
+    deviceAssetId: string;
+    fileName: string;
+    /** Moments, in epoch milliseconds. */
+    createdAt: number;
+    modifiedAt: number;
+    checksum: string | null;
+    /** Of the video half of a Live Photo. */
+    motionChecksum: string | null;
+    assetId: string | null;
+    backupState: BackupState;
+    /** It was found on the server after a mark was taken, so a restore that loses it is noticed. */
+    isUnderMark: 0 | 1;
+    attempts: number;
+    notBefore: number;
+    lastError: string | null;
+}
+
+export const FRESH_START = `backupState = 'pending', isUnderMark = 0, attempts = 0, notBefore = 0,
+    lastError = null`;
+
+/** After a restore, nothing counts as backed up until the server says so again. */
+export async function doubtBackups(sql: Sql): Promise<void> {
+    await sql(`update localAssets set ${FRESH_START} where backupState in ('done', 'skipped')`);
+}
+
+/** Follows assets into the server's trash and out of it. */
+export async function followDeletions(
+    sql: Sql,
+    { deleted, listed }: { deleted: string[]; listed: string[] }
+): Promise<void> {
+    const among = 'assetId in (select value from json_each(?))';
+    await sql(
+        `update localAssets set backupState = 'skipped' where backupState = 'done' and ${among}`,
+        JSON.stringify(deleted)
+    );
+    await sql(
+        `update localAssets set ${FRESH_START} where backupState = 'skipped' and ${among}`,
+        JSON.stringify(listed)
+    );
+}

@@ -1,0 +1,17 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+import { type DeviceDatabase, deviceDatabase } from './database';
+
+const opened = new Map<string, DeviceDatabase>();
+
+/** The file is named by ids, so a new address or a new session finds the same index and queue. */
+export function openDeviceDatabase(serverId: string, userId: string): DeviceDatabase {
+    const name = `library-${serverId}-${userId}.db`;
+    const database =
+        opened.get(name) ??
+        deviceDatabase(async () => {
+            const connection = await openDatabaseAsync(name);
+            return (statement, ...values) => connection.getAllAsync(statement, values);
+        });
+    opened.set(name, database);
+    return database;
+}

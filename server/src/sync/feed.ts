@@ -1,0 +1,107 @@
+import {
+    type Changes,
+    dayText,
+    dayTextToNumber,
+    type SyncCursor,
+    type Tile,
+    toTileColumns,
+} from '@gallery/api';
+import { sql } from 'kysely';
+import { isInOwnLibrary } from '../access';
+import { anyOf, type Database, type Queries } from '../platform/database';
+import { currentVersion } from '../platform/database/version';
+import { inDateOrder } from '../timeline/queries';
+import { tileFields } from '../timeline/tiles';
+import { addMark, renewMark } from './marks';
+
+type Place = Omit<SyncCursor, 'mark'>;
+type Page = Omit<Changes, 'cursor' | 'isRestored'> & { next: Place };
+
+/** Sorts after every id. */
+const LAST_ID = 'z';
+
+const listedTiles = (db: Queries, userId: string) =>
+    db
+        .selectFrom('assets')
+        .select(tileFields(userId))
+        .select('originalFileName as fileName')
+        .where(isInOwnLibrary(userId));
+
+const toColumns = (tiles: (Tile & { fileName: string })[]): Changes['tiles'] => ({
+    ...toTileColumns(tiles),
+    fileName: tiles.map((tile) => tile.fileName),
+});
+
+/** What changes while these pages are read has a later version, and follows them. */
+async function pageByDate(db: Queries, userId: string, place: Place, limit: number): Promise<Page> {
+    const { version, oldest } = place;
+    let query = listedTiles(db, userId);
+    if (oldest) {
+        query = query.where(sql<boolean>`(day, "takenAt", id)
+            < (${dayTextToNumber(oldest.day)}, ${oldest.takenAtMs}, ${oldest.id})`);
+    }
+    const tiles = await inDateOrder(query).limit(limit).execute();
+    const last = tiles[limit - 1];
+    return {
+        tiles: toColumns(tiles),
+        deleted: [],
+        unlisted: [],
+        next: {
+            version,
+            oldest: last && {
+                day: dayText(last.takenAtMs),
+                takenAtMs: last.takenAtMs,
+                id: last.id,
+            },
+        },
+        hasMore: true,
+    };
+}
+
+async function pageByVersion(
+    db: Queries,
+    userId: string,
+    place: Place,
+    limit: number
+): Promise<Page> {
+    const following = sql`where "ownerId" = ${userId}
+        and (version, id) > (${place.version}, ${place.id ?? LAST_ID})
+        order by version, id limit ${limit}`;
+    // One statement, so that both tables are read at the same instant.
+    const { rows } = await sql<{ id: string; version: number; deletedAt: number | null }>`
+        select * from (select id, version, "deletedAt" from assets ${following}) as changed
+        union all
+        select * from (select id, version, 0 from "purgedAssets" ${following}) as purged
+        order by version, id limit ${limit}`.execute(db);
+    const kept = rows.filter((row) => row.deletedAt === null).map((row) => row.id);
+    const tiles =
+        kept.length === 0
+            ? []
+            : await listedTiles(db, userId).where('id', 'in', anyOf(kept)).execute();
+    const listed = new Set(tiles.map((tile) => tile.id));
+    const { version, id } = rows.at(-1) ?? place;
+    return {
+        tiles: toColumns(tiles),
+        deleted: rows.filter((row) => row.deletedAt !== null).map((row) => row.id),
+        unlisted: kept.filter((each) => !listed.has(each)),
+        next: { version, id },
+        hasMore: rows.length === limit,
+    };
+}
+
+export async function listChanges(
+    db: Database,
+    userId: string,
+    { cursor, limit }: { cursor?: SyncCursor; limit: number }
+): Promise<Changes> {
+    if (cursor) {
+        const read = cursor.oldest ? pageByDate : pageByVersion;
+        const { next, ...page } = await read(db.read, userId, cursor, limit);
+        const mark = await renewMark(db, userId, cursor.mark);
+        if (mark) return { ...page, cursor: { ...next, mark }, isRestored: false };
+    }
+    const version = await currentVersion(db.read);
+    const { next, ...page } = await pageByDate(db.read, userId, { version }, limit);
+    const mark = await addMark(db, userId);
+    return { ...page, cursor: { ...next, mark }, isRestored: cursor !== undefined };
+}

@@ -1,0 +1,13 @@
+import Sqlite from 'better-sqlite3';
+import type { Sql } from '../mobile/stores/db/database';
+
+/** Real SQLite behind the phone's database interface. */
+export function memorySql(): Sql {
+    const database = new Sqlite(':memory:');
+    return async <Row>(text: string, ...values: unknown[]) => {
+        const statement = database.prepare(text);
+        if (statement.reader) return statement.all(...values) as Row[];
+        statement.run(...values);
+        return [];
+    };
+}
