@@ -29,9 +29,9 @@ async function otherHalf(tx: Transaction, asset: AssetRow): Promise<AssetRow | u
         .where('liveContentId', '=', asset.liveContentId)
         .where('type', '<>', asset.type)
         .execute();
-    const fit = (half: AssetRow): number =>
+    const likeness = (half: AssetRow): number =>
         2 * Number(half.deletedAt === null) + Number(stem(half) === stem(asset));
-    return others.filter(isFree).sort((a, b) => fit(b) - fit(a))[0];
+    return others.filter(isFree).sort((a, b) => likeness(b) - likeness(a))[0];
 }
 
 /** Makes one item of a Live Photo's halves, once the second has been read. */
