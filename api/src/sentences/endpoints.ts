@@ -63,10 +63,38 @@ export const reading = z.object({
 });
 export type Reading = z.infer<typeof reading>;
 
+/** A filter that the library offers, with how many of the caller's assets it finds. */
+const offer = z.object({ chip, count: z.int() });
+export type Offer = z.infer<typeof offer>;
+
+/** A way to finish a sentence: `text` is the whole of it, finished. */
+const suggestion = offer.extend({ text: z.string() });
+export type Suggestion = z.infer<typeof suggestion>;
+
+/** Each list has its largest first, and `dates` its newest. */
+const choices = z.object({
+    people: z.array(offer),
+    places: z.array(offer.extend({ within: z.string() })),
+    dates: z.array(offer),
+    /** Sentences that find something in this library. */
+    examples: z.array(z.string()),
+});
+export type SearchChoices = z.infer<typeof choices>;
+
 export const sentenceEndpoints = {
     read: endpoint('POST /api/search/reading', {
         summary: 'Tell how a sentence is understood, without searching',
         input: sentence,
         output: reading,
+    }),
+    suggest: endpoint('POST /api/search/suggestions', {
+        summary: 'Finish the last words of a sentence with people, places and dates',
+        input: sentence.pick({ text: true, today: true }),
+        output: z.object({ suggestions: z.array(suggestion) }),
+    }),
+    choices: endpoint('GET /api/search/choices', {
+        summary: 'List the people, places and dates to filter by, and example searches',
+        input: sentence.pick({ today: true }),
+        output: choices,
     }),
 };

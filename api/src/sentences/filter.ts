@@ -1,4 +1,4 @@
-import type { AssetFilter, DateRange } from '../assets/filter';
+import type { AssetFilter, AssetKind, DateRange } from '../assets/filter';
 import type { Chip } from './endpoints';
 
 const MOST = 100;
@@ -24,7 +24,7 @@ const dayIn = (year: number, monthDay: string): string => {
 };
 
 /** Dates that overlap narrow each other ("summer", "before 2020"); those that do not, add up. */
-export function combineDates(a: DateRange[], b: DateRange[], today: string): DateRange[] {
+function combineDates(a: DateRange[], b: DateRange[], today: string): DateRange[] {
     const lastYear = Number(today.slice(0, 4));
     const shared = a.flatMap((one) => b.flatMap((other) => overlap(one, other, lastYear)));
     return (shared.length > 0 ? shared : [...a, ...b]).slice(0, MOST);
@@ -59,3 +59,21 @@ export function filterOfChips(chips: Chip[], today: string): AssetFilter {
     for (const chip of chips) Object.assign(filter, withChip(filter, chip, today));
     return filter;
 }
+
+const KIND_LABELS: Record<AssetKind, string> = {
+    image: 'Photos',
+    video: 'Videos',
+    favorite: 'Favorites',
+    screenshot: 'Screenshots',
+    live: 'Live Photos',
+};
+
+export const kindChip = (kind: AssetKind): Chip => ({
+    type: 'kind',
+    kind,
+    label: KIND_LABELS[kind],
+    negated: false,
+});
+
+/** A chip apart from the sentence that said it. */
+export const withoutSource = ({ source: _source, ...chip }: Chip): Chip => chip;

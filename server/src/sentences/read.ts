@@ -1,18 +1,19 @@
-import {
-    dayText,
-    deviceWallClockMs,
-    filterOfChips,
-    type Reading,
-    type Sentence,
-} from '@gallery/api';
+import { dayText, deviceWallClockMs, type Reading, type Sentence } from '@gallery/api';
 import type { Database } from '../platform/database';
+
+export const serverToday = (): string => dayText(deviceWallClockMs(new Date()));
+
+/** The grammar holds a dictionary, so it is not loaded before the server answers. */
+const loadGrammar = () => Promise.all([import('./grammar/parse'), import('./library')]);
+let grammar: ReturnType<typeof loadGrammar> | undefined;
 
 /** What a sentence means in this user's library. */
 export async function readSentence(
-    _db: Database,
-    _userId: string,
-    { text, chips, today = dayText(deviceWallClockMs(new Date())) }: Sentence
+    db: Database,
+    userId: string,
+    { text, chips, plain, today = serverToday() }: Sentence
 ): Promise<Reading> {
-    const filter = filterOfChips(chips, today);
-    return { subject: text.trim(), without: [], phrases: [], chips, filter };
+    grammar ??= loadGrammar();
+    const [{ parseSentence }, { libraryOf }] = await grammar;
+    return parseSentence({ text, chips, plain, today }, (await libraryOf(db, userId)).vocabulary);
 }

@@ -1,0 +1,219 @@
+import {
+    type Calendar,
+    capitalised,
+    dayAt,
+    daysAfter,
+    daysFrom,
+    lengthOf,
+    MONTHS,
+    monthsFrom,
+    type Occasion,
+    oneDay,
+    type Period,
+    periodOf,
+    type Span,
+    weekdayOf,
+    yearOf,
+} from './calendar';
+import { MONTH, monthNumber, numberOf, ORDINAL, pattern, type Rule } from './phrase';
+
+const LEAP_YEAR = 2024;
+/** How far back a holiday that moves is listed, when no year is named. */
+const MOVABLE_YEARS = 50;
+
+/** The anonymous Gregorian computus. */
+function easterSunday(year: number): string {
+    const [golden, century, rest] = [year % 19, Math.floor(year / 100), year % 100];
+    const lunar = Math.floor((century - Math.floor((century + 8) / 25) + 1) / 3);
+    const moon = (19 * golden + century - Math.floor(century / 4) - lunar + 15) % 30;
+    const toSunday = (32 + 2 * (century % 4) + 2 * Math.floor(rest / 4) - moon - (rest % 4)) % 7;
+    const early = Math.floor((golden + 11 * moon + 22 * toSunday) / 451);
+    return dayAt(year, 3, 22 + moon + toSunday - 7 * early);
+}
+
+/** The fourth Thursday of November. */
+const thanksgiving = (year: number): string =>
+    dayAt(year, 11, 22 + ((10 - weekdayOf(dayAt(year, 11, 22))) % 7));
+
+const holiday = (
+    name: string,
+    firstDay: (year: number) => string,
+    length = 1,
+    namedBy: Occasion['namedBy'] = 'start'
+): Occasion => ({
+    name,
+    namedBy,
+    doubt: 'scene',
+    moves: firstDay(LEAP_YEAR).slice(5) !== firstDay(LEAP_YEAR + 1).slice(5),
+    spanIn: (year) => daysFrom(firstDay(year), length),
+});
+
+const on = (month: number, date: number) => (year: number) => dayAt(year, month, date);
+
+const CHRISTMAS = '(?:christmas|xmas|x mas)';
+const BREAK = '(?:holidays?|vacation|break|time|season)';
+
+const HOLIDAYS: [RegExp, Occasion][] = [
+    [pattern`${CHRISTMAS} `, holiday('Christmas', on(12, 24), 3)],
+    [pattern`${CHRISTMAS} eve `, holiday('Christmas Eve', on(12, 24))],
+    [pattern`${CHRISTMAS} (?:day|morning) `, holiday('Christmas Day', on(12, 25))],
+    [pattern`${CHRISTMAS} ${BREAK} `, holiday('Christmas holidays', on(12, 20), 18)],
+    [pattern`boxing day `, holiday('Boxing Day', on(12, 26))],
+    [pattern`new years? eve |nye `, holiday("New Year's Eve", on(12, 31), 2)],
+    [pattern`new years? day `, holiday("New Year's Day", on(1, 1))],
+    [pattern`new years? `, holiday('New Year', on(12, 31), 2, 'end')],
+    [pattern`valentines? (?:day )?`, holiday("Valentine's Day", on(2, 14))],
+    [pattern`saint (?:patrick|paddy)s? day `, holiday("St Patrick's Day", on(3, 17))],
+    [pattern`halloween `, holiday('Halloween', on(10, 31))],
+    [pattern`easter sunday `, holiday('Easter Sunday', easterSunday)],
+    [
+        pattern`easter (?:weekend |${BREAK} )?`,
+        holiday('Easter', (year) => daysAfter(easterSunday(year), -2), 4),
+    ],
+    [pattern`thanksgiving (?:day )?`, holiday('Thanksgiving', thanksgiving)],
+    [pattern`thanksgiving weekend `, holiday('Thanksgiving weekend', thanksgiving, 4)],
+];
+
+const SEASON_STARTS: Record<string, number> = { spring: 3, summer: 6, autumn: 9, fall: 9 };
+
+function season(name: string, { isSouthern }: Calendar): Occasion {
+    const northern = SEASON_STARTS[name] ?? 12;
+    const month = isSouthern ? ((northern + 5) % 12) + 1 : northern;
+    return {
+        name: capitalised(name),
+        doubt: 'scene',
+        spanIn: (year) => monthsFrom(year, month, 3),
+    };
+}
+
+function month(name = ''): Occasion {
+    const number = monthNumber(name);
+    const fullName = MONTHS[number - 1] ?? name;
+    const isOnlyMonth = name === fullName.toLowerCase() && name !== 'march' && name !== 'may';
+    return {
+        name: fullName,
+        doubt: isOnlyMonth ? undefined : 'word',
+        spanIn: (year) => monthsFrom(year, number, 1),
+    };
+}
+
+export function daysOfMonth(number: number, first: number, last = first): Occasion | undefined {
+    if (last < first || !oneDay(LEAP_YEAR, number, first) || !oneDay(LEAP_YEAR, number, last))
+        return undefined;
+    return {
+        name: `${first === last ? first : `${first} – ${last}`} ${MONTHS[number - 1]}`,
+        spanIn(year) {
+            const from = oneDay(year, number, first)?.from;
+            const to = oneDay(year, number, last)?.to ?? dayAt(year, number + 1, 0);
+            return from ? { from, to } : undefined;
+        },
+    };
+}
+
+const days = (name?: string, first?: string, last = first): Occasion | undefined =>
+    daysOfMonth(monthNumber(name), numberOf(first), numberOf(last));
+
+const THROUGH = `(?:(?:-|to|until|till|through|thru|and) (?:the )?${ORDINAL} )?`;
+
+export const OCCASIONS: Rule<Occasion, Calendar>[] = [
+    ...HOLIDAYS.map(([words, occasion]): Rule<Occasion, Calendar> => [words, () => occasion]),
+    [
+        pattern`(spring|summer|autumn|fall|winter)(?:time)? (?:${BREAK} )?`,
+        ([name = ''], calendar) => season(name, calendar),
+    ],
+    [pattern`${MONTH} `, ([name]) => month(name)],
+    [
+        pattern`${ORDINAL} ${THROUGH}(?:of )?${MONTH} `,
+        ([first, last, name]) => days(name, first, last),
+    ],
+    [
+        pattern`${MONTH} (?:the )?${ORDINAL} ${THROUGH}`,
+        ([name, first, last]) => days(name, first, last),
+    ],
+    [pattern`${MONTH} (?:the )?${ORDINAL} `, ([name, first]) => days(name, first)],
+];
+
+/** A stretch within a longer one, such as "early" or "first week of". */
+export type Part = (whole: Span) => Span;
+
+const share =
+    (index: number, parts: number): Part =>
+    (whole) => {
+        const edge = (at: number): number => Math.round((lengthOf(whole) * at) / parts);
+        const length = Math.max(1, edge(index + 1) - edge(index));
+        return daysFrom(daysAfter(whole.from, Math.min(edge(index), lengthOf(whole) - 1)), length);
+    };
+
+export const PARTS: Rule<Part, undefined>[] = [
+    [pattern`early (?:in )?|(?:beginning|start) of `, () => share(0, 3)],
+    [pattern`mid |middle of `, () => share(1, 3)],
+    [pattern`late (?:in )?|end of `, () => share(2, 3)],
+    [pattern`(first|second) half of `, ([half]) => share(numberOf(half) - 1, 2)],
+    [
+        pattern`(first|second|third|fourth) week (?:of|in) `,
+        ([week]) =>
+            ({ from }) =>
+                daysFrom(daysAfter(from, 7 * (numberOf(week) - 1)), 7),
+    ],
+    [
+        pattern`last week (?:of|in) `,
+        () =>
+            ({ to }) =>
+                daysFrom(daysAfter(to, -6), 7),
+    ],
+];
+
+const crossesYear = (span: Span): boolean => yearOf(span.from) !== yearOf(span.to);
+
+function occurrence(occasion: Occasion, span: Span): Period {
+    const [first, last] = [yearOf(span.from), yearOf(span.to)];
+    const years = { start: first, end: last, both: `${first}/${String(last).slice(2)}` };
+    const year = crossesYear(span) ? years[occasion.namedBy ?? 'both'] : first;
+    return { ...periodOf(span, `${occasion.name} ${year}`), occasion };
+}
+
+export function beginningIn(occasion: Occasion, year: number): Period | undefined {
+    const span = occasion.spanIn(year);
+    return span && occurrence(occasion, span);
+}
+
+/** People name a winter by either of its years, so "winter 2022" takes both that touch 2022. */
+export function inYear(occasion: Occasion, year: number): Period | undefined {
+    const [before, own] = [occasion.spanIn(year - 1), occasion.spanIn(year)];
+    if (!before || !own || !crossesYear(own) || occasion.namedBy === 'start')
+        return beginningIn(occasion, year);
+    if (occasion.namedBy === 'end') return occurrence(occasion, before);
+    const later = occurrence(occasion, own).label.slice(-7);
+    const label = `${occurrence(occasion, before).label} or ${later}`;
+    return { label, ranges: [before, own], occasion };
+}
+
+/** The latest occurrence that passes the test, or the one `skipped` before that. */
+export function latest(
+    occasion: Occasion,
+    fromYear: number,
+    passes: (span: Span) => boolean,
+    skipped = 0
+): Period | undefined {
+    // Eight years hold a 29 February.
+    const span = Array.from({ length: skipped + 9 }, (_, back) => occasion.spanIn(fromYear - back))
+        .filter((each) => each !== undefined)
+        .filter(passes)[skipped];
+    return span && occurrence(occasion, span);
+}
+
+export function everyYear(occasion: Occasion, { today }: Calendar): Period | undefined {
+    const period = { label: occasion.name, occasion, recurs: true, doubt: occasion.doubt };
+    if (occasion.moves) {
+        const years = Array.from({ length: MOVABLE_YEARS }, (_, back) => yearOf(today) - back);
+        return { ...period, ranges: years.flatMap((year) => occasion.spanIn(year) ?? []) };
+    }
+    // The occurrence that holds a leap day, if any does.
+    const eve = occasion.spanIn(LEAP_YEAR - 1);
+    const span = eve && crossesYear(eve) ? eve : occasion.spanIn(LEAP_YEAR);
+    if (!span) return undefined;
+    return {
+        ...period,
+        ranges: [{ yearly: true, from: span.from.slice(5), to: span.to.slice(5) }],
+    };
+}

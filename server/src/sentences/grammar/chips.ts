@@ -1,0 +1,105 @@
+import type { Chip } from '@gallery/api';
+import { GLUE, NEGATORS } from './english';
+import type { Meaning } from './meaning';
+import { followsPause, keysOf, type Token } from './tokens';
+
+const MOST_IDS = 100;
+
+/** A mention with the words that lead up to it. */
+interface Clause extends Meaning {
+    /** The first of those words: the "not" of "not in Portugal". */
+    lead: number;
+    isNegated: boolean;
+    /** What ties it to the mention before, where the two are items of one list. */
+    tie?: 'and' | 'or' | ',';
+}
+
+/** "-screenshots" */
+export const hasMinus = ({ gap }: Token, at: number): boolean =>
+    (at === 0 ? /(?:^|\s)-$/ : /\s-$/).test(gap);
+
+/** Negations of two words. */
+const EXCEPT =
+    /^(?:other than|apart from|away from|outside of|(?:all|anywhere|anyone|anything|everything) but|no (?:photos|pictures))$/;
+
+function leadOf(tokens: Token[], { from, chip }: Meaning, floor: number) {
+    let lead = from;
+    let isNegated = hasMinus(tokens[from] as Token, from);
+    while (lead > floor && !followsPause(tokens[lead] as Token)) {
+        const key = tokens[lead - 1]?.key ?? '';
+        const isPair = lead - 2 >= floor && EXCEPT.test(keysOf(tokens.slice(lead - 2, lead)));
+        const negates = isPair || NEGATORS.has(key) || (key === 'outside' && chip.type === 'place');
+        if (!negates && !GLUE.has(key)) break;
+        isNegated ||= negates;
+        lead -= isPair ? 2 : 1;
+    }
+    return { lead, isNegated };
+}
+
+function tieOf(tokens: Token[], previous: Meaning | undefined, next: Meaning): Clause['tie'] {
+    if (previous?.chip.type !== next.chip.type) return undefined;
+    const between = keysOf(tokens.slice(previous.to, next.from));
+    if (/^n?or(?: (?:in|with|of|from|at))?(?: the)?$/.test(between)) return 'or';
+    if (/^and(?: the)?$/.test(between)) return 'and';
+    const gap = between === '' ? (tokens[next.from]?.gap ?? '') : '';
+    return /[/|]/.test(gap) ? 'or' : gap.includes(',') ? ',' : undefined;
+}
+
+function clausesOf(tokens: Token[], mentions: Meaning[]): Clause[] {
+    const clauses: Clause[] = [];
+    for (const mention of mentions) {
+        const previous = clauses.at(-1);
+        const { lead, isNegated } = leadOf(tokens, mention, previous?.to ?? 0);
+        const tie = isNegated ? undefined : tieOf(tokens, previous, mention);
+        // "Without Anna or Ben" is without both.
+        clauses.push({
+            ...mention,
+            lead,
+            tie,
+            isNegated: tie ? Boolean(previous?.isNegated) : isNegated,
+        });
+    }
+    // The commas of "Anna, Ben or Cleo" mean what its last word does.
+    for (let at = clauses.length - 2; at >= 0; at--) {
+        const clause = clauses[at] as Clause;
+        if (clause.tie === ',') clause.tie = clauses[at + 1]?.tie ?? 'and';
+    }
+    return clauses;
+}
+
+/** "Anna or Ben" is one chip, since two would ask for both. */
+function withAlternativesJoined(clauses: Clause[]): Clause[] {
+    const joined: Clause[] = [];
+    for (const clause of clauses) {
+        const last = joined.at(-1);
+        if (clause.tie === 'or' && last?.chip.type === 'person' && clause.chip.type === 'person') {
+            const ids = [...new Set([...last.chip.ids, ...clause.chip.ids])].slice(0, MOST_IDS);
+            last.chip = { ...last.chip, ids, label: `${last.chip.label} or ${clause.chip.label}` };
+            last.to = clause.to;
+        } else joined.push(clause);
+    }
+    return joined;
+}
+
+/** The chips of a sentence's mentions, and the tokens that they use up. */
+export function chipsOf(
+    text: string,
+    tokens: Token[],
+    mentions: Meaning[]
+): { chips: Chip[]; used: Token[] } {
+    const clauses = withAlternativesJoined(clausesOf(tokens, mentions));
+    const startOf = (at: number): number => tokens[at]?.start ?? text.length;
+    const chips = clauses.map(({ chip, lead, from, to, tie, isNegated }, at): Chip => {
+        const end = tokens[to - 1]?.end ?? text.length;
+        const words = text.slice(startOf(from), end);
+        const next = clauses[at + 1];
+        const minus = Number(hasMinus(tokens[from] as Token, from));
+        // The head of a list leaves its "not in" to the items that stay.
+        const cut =
+            next?.tie && !tie
+                ? { start: startOf(from), end: startOf(next.from) }
+                : { start: startOf(lead) - minus, end };
+        return { ...chip, negated: isNegated, source: { words, ...cut } };
+    });
+    return { chips, used: clauses.flatMap(({ lead, to }) => tokens.slice(lead, to)) };
+}

@@ -1,0 +1,101 @@
+import { hasMinus } from './chips';
+import { DETERMINERS, GLUE, NEGATORS, PREPOSITIONS, words } from './english';
+import { followsPause, keysOf, type Token } from './tokens';
+
+/** The most words that one "without" takes. */
+const LONGEST_UNWANTED = 3;
+
+/** "No parking" is a sign, not a wish. */
+const PROHIBITIONS = words(`parking smoking entry swimming trespassing standing stopping turn left
+    right u exit vacancy fishing diving passing`);
+const CARRYING = words('wearing holding carrying using having');
+const ANYONE = /^(?:one|anyone|anybody|humans?|persons?|crowds?)$/;
+
+const spelling = (text: string, run: Token[]): string =>
+    run
+        .map(
+            (token, at) =>
+                (at > 0 ? token.gap : '') + (token.quoted ?? text.slice(token.start, token.end))
+        )
+        .join('');
+
+/** The noun phrase that begins here: "red cars" of "red cars parked on a street". */
+function thingAt(tokens: Token[], from: number, used: Set<Token>): Token[] {
+    const thing: Token[] = [];
+    for (const token of tokens.slice(from, from + LONGEST_UNWANTED)) {
+        const goesOn =
+            thing.length === 0 || !(followsPause(token) || /(?:ing|ed)$/.test(token.key));
+        if (used.has(token) || GLUE.has(token.key) || NEGATORS.has(token.key) || !goesOn) break;
+        thing.push(token);
+    }
+    return thing;
+}
+
+function negatesAt(tokens: Token[], at: number): boolean {
+    const [token, next] = [tokens[at], tokens[at + 1]];
+    if (!token || !next || !NEGATORS.has(token.key) || followsPause(next)) return false;
+    if (
+        token.key === 'never' ||
+        /^(?:a|do|does|did|can|will|has|have)$/.test(tokens[at - 1]?.key ?? '')
+    )
+        return false;
+    const isOnSign = tokens.slice(at + 1, at + 5).some(({ key }) => /^signs?$/.test(key));
+    const isNotice = isOnSign || PROHIBITIONS.has(next.key) || /^\d/.test(next.key);
+    return token.key !== 'no' || !isNotice;
+}
+
+/** What the picture should not show. Adds the tokens that say so to `used`. */
+export function takeUnwanted(text: string, tokens: Token[], used: Set<Token>): string[] {
+    const unwanted: string[] = [];
+    const isSkipped = (token?: Token) =>
+        token && !used.has(token) && (GLUE.has(token.key) || CARRYING.has(token.key));
+    tokens.forEach((token, start) => {
+        if (used.has(token)) return;
+        if (token.key === 'nobody') {
+            used.add(token);
+            unwanted.push('people');
+        }
+        const isMinus = hasMinus(token, start) && !/^\d/.test(token.key);
+        if (!isMinus && !negatesAt(tokens, start)) return;
+        const first = CARRYING.has(tokens[start - 1]?.key ?? '') ? start - 1 : start;
+        for (let at = isMinus ? start : start + 1; ; at++) {
+            while (isSkipped(tokens[at])) at++;
+            const thing = thingAt(tokens, at, used).slice(0, isMinus ? 1 : undefined);
+            if (thing.length === 0) return;
+            unwanted.push(ANYONE.test(keysOf(thing)) ? 'people' : spelling(text, thing));
+            at += thing.length;
+            for (const each of tokens.slice(first, at)) used.add(each);
+            const isList = /^(?:or|nor|and)$/.test(tokens[at]?.key ?? '');
+            // In "no hat and a red coat", the coat is wanted.
+            if (isMinus || !isList || DETERMINERS.has(tokens[at + 1]?.key ?? '')) return;
+        }
+    });
+    return [...new Set(unwanted)];
+}
+
+/** The stretches of tokens that nothing has used. */
+function freeRuns(tokens: Token[], used: Set<Token>): Token[][] {
+    const runs: Token[][] = [[]];
+    for (const token of tokens) {
+        if (used.has(token)) runs.push([]);
+        else runs.at(-1)?.push(token);
+    }
+    return runs;
+}
+
+/** What is left to describe the picture, less the words that only tied it to the rest. */
+export function subjectOf(text: string, tokens: Token[], used: Set<Token>): string {
+    if (used.size === 0 && tokens.every(({ quoted }) => quoted === undefined)) return text.trim();
+    const isContent = ({ key, quoted }: Token) =>
+        quoted !== '' && !GLUE.has(key) && !NEGATORS.has(key);
+    const runs = freeRuns(tokens, used).filter((run) => run.some(isContent));
+    return runs
+        .map((run, at) => {
+            // "Dog in Lisbon on a sofa" keeps its "on a".
+            const keepsLead = at > 0 && PREPOSITIONS.has(run[0]?.key ?? '');
+            const from = keepsLead ? 0 : run.findIndex(isContent);
+            return spelling(text, run.slice(from, run.findLastIndex(isContent) + 1));
+        })
+        .join(' ')
+        .replace(/\s+/g, ' ');
+}

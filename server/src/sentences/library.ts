@@ -1,0 +1,175 @@
+import { type Expression, type SqlBool, sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { collectionsOf, isInOwnLibrary, isSharedEntry, sharedAssetIds } from '../access';
+import type { Database, Queries } from '../platform/database';
+import { currentVersion } from '../platform/database/version';
+import { type LibraryFacts, type Vocabulary, vocabularyOf } from './grammar/vocabulary';
+import type { NamedPerson } from './names/people';
+import type { PlaceCount } from './names/places';
+
+export interface DayCount {
+    /** 20240305 */
+    day: number;
+    total: number;
+}
+
+/** The people and places that one user can see: in their own library, and in what is shared. */
+export interface Library extends LibraryFacts {
+    vocabulary: Vocabulary;
+    sharedDays: DayCount[];
+}
+
+interface Shared extends Pick<LibraryFacts, 'people' | 'cities'> {
+    size: number;
+    days: DayCount[];
+}
+
+interface Remembered {
+    version: number;
+    library: Library;
+    /** The names alone, which change far less often than their counts. */
+    names: string;
+    /** The user's albums and spaces when `shared` was read. */
+    memberships: string;
+    shared: Shared;
+    sharedVersion: number;
+    isRereading?: boolean;
+}
+
+/** A search waits for this many shared assets to be read again. More are read behind its back. */
+const QUICK_SHARED_SIZE = 5000;
+
+const known = (part: 'city' | 'region' | 'country') =>
+    sql<string>`coalesce(${sql.ref(part)}, '')`.as(part);
+
+const citiesWhere = (db: Queries, condition: Expression<SqlBool>): Promise<PlaceCount[]> =>
+    db
+        .selectFrom('assets')
+        .select([
+            known('city'),
+            known('region'),
+            known('country'),
+            sql<number>`count(*)`.as('total'),
+        ])
+        .where(condition)
+        .where(sql<boolean>`coalesce(city, country) is not null`)
+        .groupBy(['country', 'region', 'city'])
+        .execute();
+
+const namedPeople = (db: Queries) =>
+    db
+        .selectFrom('people')
+        .where('name', '<>', '')
+        .where('isHidden', '=', 0)
+        .select(['people.id', 'name']);
+
+const ownPeople = (db: Queries, userId: string): Promise<NamedPerson[]> =>
+    namedPeople(db).select('photoCount as total').where('ownerId', '=', userId).execute();
+
+export const totalOf = (rows: { total: number }[]): number =>
+    rows.reduce((sum, { total }) => sum + total, 0);
+
+async function readShared(db: Queries, userId: string): Promise<Shared> {
+    const days = await db
+        .selectFrom('collectionAssets')
+        .select(['day', sql<number>`count(distinct "assetId")`.as('total')])
+        .where(isSharedEntry(userId))
+        .groupBy('day')
+        .execute();
+    const size = totalOf(days);
+    if (size === 0) return { size, days, people: [], cities: [] };
+    const people = await namedPeople(db)
+        .innerJoin('faces', 'faces.personId', 'people.id')
+        .select(sql<number>`count(distinct "assetId")`.as('total'))
+        .where('faces.assetId', 'in', sharedAssetIds(userId))
+        .groupBy(['people.id', 'name'])
+        .execute();
+    return {
+        size,
+        days,
+        people,
+        cities: await citiesWhere(db, sql`assets.id in ${sharedAssetIds(userId)}`),
+    };
+}
+
+async function membershipsOf(db: Queries, userId: string): Promise<string> {
+    const { rows } = await sql`select * from ${collectionsOf(userId)} as own order by 1`.execute(
+        db
+    );
+    return JSON.stringify(rows);
+}
+
+const memories = new WeakMap<Database, LRUCache<string, Remembered>>();
+
+function memoryOf(db: Database): LRUCache<string, Remembered> {
+    const memory = memories.get(db) ?? new LRUCache<string, Remembered>({ max: 50 });
+    memories.set(db, memory);
+    return memory;
+}
+
+/** Reads a large share again while searches go on. If that fails, the next search asks again. */
+async function rereadShared(db: Database, userId: string, old: Remembered): Promise<void> {
+    old.isRereading = true;
+    const shared = await readShared(db.scan, userId).catch(() => undefined);
+    const latest = memoryOf(db).get(userId);
+    if (latest?.shared !== old.shared) return;
+    const fresh = shared && { shared, sharedVersion: old.version };
+    memoryOf(db).set(userId, { ...latest, ...fresh, version: -1, isRereading: false });
+}
+
+async function reread(db: Database, userId: string, version: number, old?: Remembered) {
+    const memberships = await membershipsOf(db.read, userId);
+    const keepsShared = old?.memberships === memberships && old.shared.size > QUICK_SHARED_SIZE;
+    const shared = keepsShared ? old.shared : await readShared(db.scan, userId);
+    const user = await db.read
+        .selectFrom('users')
+        .select('name')
+        .where('id', '=', userId)
+        .executeTakeFirst();
+    const facts: LibraryFacts = {
+        ownName: user?.name ?? '',
+        people: [...(await ownPeople(db.read, userId)), ...shared.people],
+        cities: [...(await citiesWhere(db.scan, isInOwnLibrary(userId))), ...shared.cities],
+    };
+    const names = JSON.stringify(facts, [
+        'ownName',
+        'people',
+        'cities',
+        'id',
+        'name',
+        'city',
+        'region',
+        'country',
+    ]);
+    const vocabulary = old?.names === names ? old.library.vocabulary : vocabularyOf(facts);
+    const fresh: Remembered = {
+        version,
+        library: { ...facts, vocabulary, sharedDays: shared.days },
+        names,
+        memberships,
+        shared,
+        sharedVersion: keepsShared ? old.sharedVersion : version,
+        isRereading: keepsShared && memoryOf(db).get(userId)?.isRereading,
+    };
+    memoryOf(db).set(userId, fresh);
+    if (fresh.sharedVersion !== version && !fresh.isRereading) void rereadShared(db, userId, fresh);
+    return fresh.library;
+}
+
+/** Follows the database, so that a rename, an upload or a lost share shows in the next search. */
+export async function libraryOf(db: Database, userId: string): Promise<Library> {
+    const version = await currentVersion(db.read);
+    const old = memoryOf(db).get(userId);
+    return old?.version === version ? old.library : reread(db, userId, version, old);
+}
+
+/** A day comes twice when it holds both own and shared assets. */
+export async function daysOf(db: Database, userId: string, library: Library): Promise<DayCount[]> {
+    const own = await db.read
+        .selectFrom('dayCounts')
+        .select(['day', 'total'])
+        .where('ownerId', '=', userId)
+        .where('total', '>', 0)
+        .execute();
+    return [...own, ...library.sharedDays];
+}

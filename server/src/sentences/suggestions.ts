@@ -1,0 +1,125 @@
+import { MAX_SENTENCE_LENGTH, type Offer, type Suggestion } from '@gallery/api';
+import type { Database } from '../platform/database';
+
+import { MONTHS } from './dates/calendar';
+import { GLUE } from './grammar/english';
+import { parseSentence } from './grammar/parse';
+import { keysOf, LITERAL, nameKey, type Token, tokenize } from './grammar/tokens';
+import { daysOf, type Library, libraryOf } from './library';
+import { dateOffer, largestFirst, peopleOffers, placeOffer, yearsOf } from './offers';
+
+const MOST_SUGGESTIONS = 6;
+/** How many words back a name may have begun. */
+const LONGEST_OPENING = 3;
+/** Counting a place walks every city, so one letter does not count them all. */
+const MOST_PLACES_COUNTED = 60;
+
+const DATE_WORDS = [
+    ...['today', 'yesterday', 'this week', 'this month', 'this year', 'last weekend', 'last week'],
+    ...['last month', 'last year', 'last spring', 'last summer', 'last autumn', 'last winter'],
+    ...['last Christmas', 'spring', 'summer', 'autumn', 'winter', 'Christmas', 'Easter'],
+    ...['Halloween', 'Thanksgiving', "New Year's Eve", ...MONTHS],
+];
+
+/** An offer, with the words that say it and where in the text they go. */
+interface Ending extends Offer {
+    words: string;
+    start: number;
+}
+
+interface Opening {
+    key: string;
+    start: number;
+}
+
+/** The last three words, the last two and the last, any of which a name may have begun with. */
+function openingsOf(text: string, tokens: Token[]): Opening[] {
+    const isFinished = tokens.at(-1)?.end !== text.length;
+    return tokens
+        .slice(-LONGEST_OPENING)
+        .map(({ start }, at, last) => ({
+            start,
+            key: keysOf(last.slice(at)) + (isFinished ? ' ' : ''),
+        }))
+        .filter(({ key }) => !key.includes(LITERAL) && !(GLUE.has(key) && tokens.length > 1));
+}
+
+function nameEndings({ key, start }: Opening, library: Library): Ending[] {
+    const people = peopleOffers(library).filter(({ chip }) =>
+        ` ${nameKey(chip.label)}`.includes(` ${key}`)
+    );
+    const places = [...library.vocabulary.places.byName]
+        .filter(([name, { isAbsent }]) => !isAbsent && name.startsWith(key))
+        .slice(0, MOST_PLACES_COUNTED)
+        .map(([, entry]) => placeOffer(entry, library));
+    return [...people, ...places]
+        .sort(largestFirst)
+        .map((offer) => ({ ...offer, words: offer.chip.label, start }));
+}
+
+/** "Last su", "20" and "june 20" begin dates. */
+function dateWordsFor({ key }: Opening, years: string[]): string[] {
+    const named = DATE_WORDS.find(
+        (words) => !words.includes(' ') && key.startsWith(`${nameKey(words)} `)
+    );
+    const dates =
+        named && !named.endsWith('day')
+            ? years.map((year) => `${named} ${year}`)
+            : [...years, ...DATE_WORDS];
+    return key.length < 2 ? [] : dates.filter((words) => nameKey(words).startsWith(key));
+}
+
+/** The finished sentence, with an "in" or a "with" where the bare name would stay a word. */
+function finished(
+    text: string,
+    ending: Ending,
+    library: Library,
+    today: string
+): string | undefined {
+    const lead = ending.chip.type === 'person' ? 'with ' : 'in ';
+    return ['', lead]
+        .map((words) => `${text.slice(0, ending.start)}${words}${ending.words} `)
+        .find((candidate) => {
+            const { chips } = parseSentence(
+                { text: candidate, chips: [], plain: [], today },
+                library.vocabulary
+            );
+            return (
+                chips.at(-1)?.type === ending.chip.type &&
+                chips.at(-1)?.source?.end === candidate.length - 1
+            );
+        });
+}
+
+/** Ways to finish the last words of a sentence. */
+export async function suggest(
+    db: Database,
+    userId: string,
+    text: string,
+    today: string
+): Promise<Suggestion[]> {
+    const openings = openingsOf(text, tokenize(text));
+    if (openings.length === 0) return [];
+    const library = await libraryOf(db, userId);
+    const days = await daysOf(db, userId, library);
+    const calendar = { today, isSouthern: library.vocabulary.isSouthern };
+    const years = yearsOf(days);
+    const endingsOf = (opening: Opening): Ending[] => [
+        ...nameEndings(opening, library),
+        ...dateWordsFor(opening, years).flatMap((words) => {
+            const offer = dateOffer(words, days, calendar);
+            return offer ? { ...offer, words, start: opening.start } : [];
+        }),
+    ];
+    // The longest opening that leads anywhere: "new yo" is New York, and no longer Yosemite.
+    const endings = openings.map(endingsOf).find((found) => found.length > 0) ?? [];
+    const suggestions = new Map<string, Suggestion>();
+    for (const ending of endings) {
+        if (suggestions.size === MOST_SUGGESTIONS) break;
+        const whole = finished(text, ending, library, today);
+        if (!whole || whole.length > MAX_SENTENCE_LENGTH || nameKey(whole) === nameKey(text))
+            continue;
+        suggestions.set(whole, { chip: ending.chip, count: ending.count, text: whole });
+    }
+    return [...suggestions.values()];
+}
