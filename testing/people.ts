@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import sharp, { type Sharp } from 'sharp';
 import type { Context } from '../server/src/platform/context';
+import { packagePath } from '../server/src/platform/package';
 
 /** Adds a person whose face is in each of these assets, without the models. Gives their id. */
 export async function seedPerson(
@@ -21,3 +23,20 @@ export async function seedPerson(
     });
     return personId;
 }
+
+const VARIATIONS: ((picture: Sharp) => Sharp)[] = [
+    (picture) => picture,
+    (picture) => picture.rotate(12, { background: '#777' }).resize(1100),
+    (picture) => picture.flop().modulate({ brightness: 0.7 }),
+    (picture) => picture.rotate(-9).greyscale().blur(1),
+];
+
+/** Four different photos of one person, made from a portrait in `testing/faces`. */
+export const photosOf = (who: 'collins' | 'hopper'): Promise<Buffer[]> =>
+    Promise.all(
+        VARIATIONS.map((vary) =>
+            vary(sharp(packagePath('testing', 'faces', `${who}.jpg`)))
+                .jpeg()
+                .toBuffer()
+        )
+    );

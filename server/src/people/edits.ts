@@ -18,6 +18,20 @@ export async function editPerson(
     return { ...person, name, isHidden };
 }
 
+/** The faces keep their groups, so later photos that are like either person join the kept one. */
+export async function absorbPerson(
+    tx: Transaction,
+    keptId: string,
+    otherId: string
+): Promise<void> {
+    await tx
+        .updateTable('faces')
+        .set({ personId: keptId, version: await nextVersion(tx) })
+        .where('personId', '=', otherId)
+        .execute();
+    await tx.deleteFrom('people').where('id', '=', otherId).execute();
+}
+
 export async function mergePeople(
     tx: Transaction,
     ownerId: string,
@@ -27,11 +41,6 @@ export async function mergePeople(
     if (keptId === otherId) throw invalid('Choose two different people');
     const kept = await getPerson(tx, ownerId, keptId);
     const other = await getPerson(tx, ownerId, otherId);
-    await tx
-        .updateTable('faces')
-        .set({ personId: keptId, ownerId, version: await nextVersion(tx) })
-        .where('personId', '=', otherId)
-        .execute();
-    await tx.deleteFrom('people').where('id', '=', otherId).execute();
+    await absorbPerson(tx, keptId, otherId);
     return editPerson(tx, ownerId, { id: keptId, name: kept.name || other.name });
 }

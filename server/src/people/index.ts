@@ -1,22 +1,75 @@
 import { endpoints } from '@gallery/api';
+import { type Model, modelsFor, SFACE } from '../models/catalogue';
+import { type ModelSupply, supplyModel } from '../models/supply';
+import { createChildPool } from '../platform/child-pool';
 import type { Context, Feature } from '../platform/context';
 import { implement } from '../platform/http/implement';
+import { DETECTORS, detectionJob } from './detection';
 import { editPerson, mergePeople } from './edits';
-import { getPerson, listPeople } from './queries';
+import { facePictureRoute } from './face-pictures';
+import type * as worker from './faces.worker';
+import { groupingJob } from './grouping/job';
+import { getPerson, hasFaceJobs, listPeople } from './queries';
 
-export function people({ db }: Context): Feature {
+/** For every member, so it leaves the server's paths to Admin Jobs. */
+function noticeOf(supply?: ModelSupply<Model>): string | null {
+    if (!supply) return 'Face recognition is switched off on this server.';
     return {
-        routes: (app) =>
+        ready: null,
+        downloading: 'The server is still downloading its face models.',
+        refused:
+            'The model hub refused the download of the face models. Admin Jobs tells how to add them by hand.',
+    }[supply.state];
+}
+
+/** Without models nothing stays queued. With them, the photos that came meanwhile are caught up. */
+async function obtainModels({ db, jobs, config }: Context, supply: ModelSupply<Model>) {
+    const isReady = await supply.start();
+    if (config.role === 'api') return;
+    if (isReady) await jobs.queueLibrary('faceDetect', 'missing');
+    if (supply.state === 'refused') {
+        await db.write((tx) => tx.deleteFrom('jobs').where('name', '=', 'faceDetect').execute());
+    }
+}
+
+export function people(context: Context): Feature {
+    const { db, config, log } = context;
+    const setting = { name: 'GALLERY_FACE_MODEL', value: config.faceModel };
+    const [model] = modelsFor(setting, [SFACE], [SFACE]);
+    const supply = model && supplyModel([model], config.modelsDir, log);
+    const detectors = createChildPool<typeof worker>('faces', { size: DETECTORS, idleMs: 20_000 });
+    // Apart from the detectors, so that People does not wait behind an import.
+    const croppers = createChildPool<typeof worker>('faces', { size: 1, idleMs: 60_000 });
+    let obtaining: Promise<void> | undefined;
+    return {
+        routes(app) {
             implement(app, endpoints.people, {
                 list: async ({ withHidden }, { user }) => ({
                     people: await listPeople(db.read, user.id, withHidden),
-                    isLooking: false,
-                    notice: null,
+                    isLooking: supply !== undefined && (await hasFaceJobs(db.read)),
+                    notice: noticeOf(supply),
                 }),
                 get: ({ id }, { user }) => getPerson(db.read, user.id, id),
                 edit: (edit, { user }) => db.write((tx) => editPerson(tx, user.id, edit)),
                 merge: ({ id, otherId }, { user }) =>
                     db.write((tx) => mergePeople(tx, user.id, id, otherId)),
-            }),
+            });
+            facePictureRoute(app, context, croppers);
+        },
+        jobs: supply && [
+            detectionJob(context, supply, detectors),
+            groupingJob(context, supply.model.name),
+        ],
+        start() {
+            obtaining =
+                supply &&
+                obtainModels(context, supply).catch((error) =>
+                    log.error({ err: error }, 'Queueing the face jobs failed')
+                );
+        },
+        async stop() {
+            supply?.stop();
+            await Promise.all([obtaining, detectors.close(), croppers.close()]);
+        },
     };
 }

@@ -4,12 +4,12 @@ import { isListed } from '../access';
 import type { Queries } from '../platform/database';
 
 const listedFace = sql`select faces.id from faces
-    join assets on assets.id = faces."assetId" where ${isListed}`;
+    join assets on assets.id = faces."assetId" where faces."personId" = people.id and ${isListed}`;
 
 /** While the chosen face's photo is in the trash, another face stands in. */
 const cover = sql<string>`coalesce(
     (${listedFace} and faces.id = people."coverFaceId"),
-    (${listedFace} and faces."personId" = people.id limit 1))`;
+    (${listedFace} limit 1))`;
 
 const peopleOf = (db: Queries, ownerId: string) =>
     db
@@ -36,4 +36,15 @@ export async function getPerson(db: Queries, ownerId: string, id: string): Promi
     const row = await peopleOf(db, ownerId).where('id', '=', id).executeTakeFirst();
     if (!row) throw notFound('Person');
     return { ...row, isHidden: row.isHidden === 1 };
+}
+
+export async function hasFaceJobs(db: Queries): Promise<boolean> {
+    const job = await db
+        .selectFrom('jobs')
+        .select('name')
+        .where('name', 'in', ['faceDetect', 'faceCluster'])
+        .where('state', 'in', ['waiting', 'queued', 'active'])
+        .limit(1)
+        .executeTakeFirst();
+    return job !== undefined;
 }

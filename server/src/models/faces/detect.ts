@@ -1,10 +1,11 @@
-import { type InferenceSession, Tensor } from 'onnxruntime-node';
+import type { InferenceSession, Tensor } from 'onnxruntime-node';
 import sharp from 'sharp';
+import { loadOnnx } from '../onnx';
 import { type Box, overlap, type Point, type RgbImage } from './geometry';
 
 const SIZE = 640;
 const STRIDES = [8, 16, 32];
-const LEAST_SCORE = 0.7;
+const LEAST_SCORE = 0.85;
 const LEAST_PIXELS = 24;
 const MOST_OVERLAP = 0.3;
 
@@ -32,6 +33,7 @@ async function toInput({ data, width, height }: RgbImage, scale: number): Promis
             }
         }
     }
+    const { Tensor } = await loadOnnx();
     return new Tensor('float32', planes, [1, 3, SIZE, SIZE]);
 }
 
@@ -64,10 +66,9 @@ function* decode(outputs: InferenceSession.ReturnType, stride: number, scale: nu
 /** Runs YuNet. The surest face comes first. */
 export async function detectFaces(
     session: InferenceSession,
-    image: RgbImage,
-    longEdge = SIZE
+    image: RgbImage
 ): Promise<Detection[]> {
-    const scale = Math.min(1, longEdge / Math.max(image.width, image.height));
+    const scale = Math.min(1, SIZE / Math.max(image.width, image.height));
     const outputs = await session.run({ input: await toInput(image, scale) });
     const candidates = STRIDES.flatMap((stride) => [...decode(outputs, stride, scale)]);
     const kept: Detection[] = [];

@@ -35,6 +35,7 @@ export const people: Migration = ({ id, bytes, keyed }, engine) => [
         "boxH" double precision not null,
         clarity double precision not null default 1,
         "ownerId" ${id},
+        "groupId" ${id},
         version bigint,
         model text not null,
         embedding ${bytes} not null

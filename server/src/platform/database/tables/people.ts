@@ -19,10 +19,12 @@ export interface PeopleTables {
         boxY: number;
         boxW: number;
         boxH: number;
-        /** From 0 to 1: how large and plain the face is. */
+        /** From 0 to 1: how large and frontal the face is. At 0 it cannot found a person. */
         clarity: Generated<number>;
         /** Whose faces it is grouped with. Null until the grouping job has seen it. */
         ownerId: string | null;
+        /** The group in which it has settled. A merge leaves a person with several. */
+        groupId: string | null;
         /** The library's version when it was last placed. Null as `ownerId` is. */
         version: number | null;
         model: string;
