@@ -25,9 +25,13 @@ export interface CutOff {
     gateBase: number;
     gateGrowth: number;
     gateCap: number;
-    /** The others need this share of the best one's score, and the lesser of `floor` and the gate. */
+    /** The others need this share of the best three's score, and the lesser of `floor` and the gate. */
     shareOfBest: number;
     floor: number;
+    /** All limits are times this for a long description, of which a photo seldom shows every part. */
+    leniency: number;
+    /** "Without" drops the photos that score over this for what follows it. */
+    unwanted: number;
 }
 
 export interface SearchModel extends Model {
@@ -36,12 +40,15 @@ export interface SearchModel extends Model {
     cutOff: CutOff;
 }
 
+/** Chosen with `small`, by `npm run bench -- relevance`. Unchecked for the other models. */
 const CUT_OFF: CutOff = {
     gateBase: 1.7,
     gateGrowth: 0.32,
-    gateCap: 4,
-    shareOfBest: 0.6,
-    floor: 2.85,
+    gateCap: 3.7,
+    shareOfBest: 0.7,
+    floor: 2.7,
+    leniency: 0.8,
+    unwanted: 1.2,
 };
 
 type FileRow = [path: string, bytes: number, sha256: string, hubPath?: string];

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import type { InferenceSession, Tensor } from 'onnxruntime-node';
 import type { SearchModel } from './catalogue';
@@ -65,6 +66,10 @@ export async function openTokenizer(
 export async function openTextEncoder(folder: string, ids: TokenIds): Promise<Encode<string>> {
     const { Tensor } = await loadOnnx();
     const tokenize = await openTokenizer(join(folder, 'textual', 'tokenizer.json'), ids);
-    const session = await openSession(join(folder, 'textual', 'model.onnx'));
+    const session = await openSession(join(folder, 'textual', 'model.onnx'), {
+        // Someone waits for each answer. Threads that spin would take a core from everything else.
+        intraOpNumThreads: Math.min(availableParallelism(), 4),
+        extra: { session: { intra_op: { allow_spinning: '0' } } },
+    });
     return (text) => embed(session, { text: new Tensor(tokenize(text), [1, TEXT_LENGTH]) });
 }

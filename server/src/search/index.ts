@@ -1,5 +1,65 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { endpoints } from '@gallery/api';
+import { CLIP, modelsFor, SEARCH_MODELS, SMALL } from '../models/catalogue';
+import { runSearchModel, type SearchModelRunner } from '../models/search-model';
 import type { Context, Feature } from '../platform/context';
+import { implement } from '../platform/http/implement';
+import { candidateReader } from './candidates';
+import { find } from './find';
+import { searchJobs } from './jobs';
+import { createMirror } from './mirror/mirror';
+import { momentRoute } from './moment-route';
+import { searchStatus } from './status';
 
-export function search(_context: Context): Feature {
-    return {};
+/** How often the mirror catches up by itself, so that no search pays for a long import. */
+const FOLLOW_MS = 2000;
+
+export function search(context: Context): Feature {
+    const { config, db, jobs, log } = context;
+    const setting = { name: 'GALLERY_SEARCH_MODEL', value: config.searchModel };
+    const [first, ...others] = modelsFor(setting, SEARCH_MODELS, [CLIP, SMALL]);
+    const runner = first && runSearchModel([first, ...others], config.modelsDir, log);
+    const work = runner && searchJobs(context, runner);
+    const stopping = new AbortController();
+    const { signal } = stopping;
+    const mirror = createMirror(db, signal);
+    const searcher = { db, mirror, readCandidates: candidateReader(db.read) };
+    const getModel = async () => runner?.whenLoaded();
+    let background: Promise<unknown> | undefined;
+
+    function report(error: unknown): void {
+        if (!signal.aborted) log.error({ err: error }, 'Search cannot follow the library');
+    }
+
+    async function keepUp(model: SearchModelRunner): Promise<void> {
+        await model.start();
+        const refresh = async (): Promise<void> => {
+            if (config.role !== 'worker') await mirror.refresh(model.ready?.name).catch(report);
+        };
+        await refresh();
+        // What came while search was off, and all that another model indexed.
+        for (const kind of work?.kinds ?? []) {
+            if (config.role !== 'api' && !signal.aborted) await jobs.queueLibrary(kind.name, 'missing');
+        }
+        while (!signal.aborted) await sleep(FOLLOW_MS, undefined, { signal }).then(refresh);
+    }
+
+    return {
+        jobs: work?.kinds,
+        routes(app) {
+            implement(app, endpoints.search, {
+                find: (request, { user }) => find(searcher, getModel, user.id, request),
+                status: (_, { user }) => searchStatus(db, runner, user),
+            });
+            momentRoute(app, db);
+        },
+        start() {
+            background = runner && keepUp(runner).catch(report);
+        },
+        async stop() {
+            stopping.abort();
+            await Promise.all([runner?.stop(), work?.stop()]);
+            await background;
+        },
+    };
 }

@@ -1,0 +1,35 @@
+import type { CutOff } from '../models/catalogue';
+
+/** How a picture scored for a text, beside how it scores for everyday words. */
+export interface Score {
+    /** Over the picture's mean for those words. */
+    excess: number;
+    deviation: number;
+}
+
+const BEST_FEW = 3;
+
+const mean = (values: number[]): number => values.reduce((sum, value) => sum + value, 0) / values.length;
+
+/**
+ * Gives the function from a score to its z. One picture's deviation is a noisy measure, so it is
+ * drawn halfway to that of all the candidates.
+ */
+export function standardiser(candidates: Pick<Score, 'deviation'>[]): (score: Score) => number {
+    const usual = mean(candidates.map(({ deviation }) => deviation));
+    return ({ excess, deviation }) => excess / (Math.sqrt(deviation * usual) || 1);
+}
+
+/** The least z of a match, or Infinity when even the best could be chance. */
+export function leastToMatch(
+    zs: number[],
+    rule: CutOff,
+    { searched, isDescription }: { searched: number; isDescription: boolean }
+): number {
+    const scale = isDescription ? rule.leniency : 1;
+    // The more photos are searched, the higher one of them scores by chance.
+    const gate = Math.min(rule.gateBase + rule.gateGrowth * Math.log(Math.max(searched, 1)), rule.gateCap);
+    const best = zs.filter((z) => z >= gate * scale).sort((a, b) => b - a).slice(0, BEST_FEW);
+    if (best.length === 0) return Infinity;
+    return scale * Math.max(rule.shareOfBest * mean(best), Math.min(rule.floor, gate));
+}

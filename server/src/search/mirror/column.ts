@@ -1,0 +1,43 @@
+/** Whole numbers by position, 0 until set. It has half the size of a plain array. */
+export class Column {
+    values = new Int32Array(1024);
+
+    get(at: number): number {
+        return this.values[at] ?? 0;
+    }
+
+    set(at: number, value: number): void {
+        if (at >= this.values.length) {
+            const larger = new Int32Array(2 * at);
+            larger.set(this.values);
+            this.values = larger;
+        }
+        this.values[at] = value;
+    }
+}
+
+/** Numbers distinct values from 1, in the order in which they first come. */
+export class Numbering<Value> {
+    private readonly numbers = new Map<string | number, number>();
+    readonly values: (Value | undefined)[] = [undefined];
+
+    find(key: string | number): number {
+        return this.numbers.get(key) ?? 0;
+    }
+
+    add(key: string | number, value: Value): number {
+        const known = this.numbers.get(key);
+        if (known) return known;
+        this.numbers.set(key, this.values.length);
+        return this.values.push(value) - 1;
+    }
+
+    /** 1 at the number of each value that passes. */
+    passing(test: (value: Value) => boolean): Uint8Array {
+        const passes = new Uint8Array(this.values.length);
+        for (let number = 1; number < passes.length; number++) {
+            passes[number] = test(this.values[number] as Value) ? 1 : 0;
+        }
+        return passes;
+    }
+}

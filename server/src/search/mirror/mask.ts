@@ -1,0 +1,86 @@
+import { type AssetFilter, type AssetKind, type DateRange, dayTextToNumber, type Place } from '@gallery/api';
+import { sql } from 'kysely';
+import { sharedAssetIds } from '../../access';
+import { anyOf } from '../../platform/database';
+import type { Mirror } from './mirror';
+import type { Traits } from './shelf';
+
+/** The parts of a filter that chips can set. */
+export type ChipFilter = Omit<AssetFilter, 'albumId' | 'spaceId' | 'bounds'>;
+
+const KINDS: Record<AssetKind, (traits: Traits) => boolean> = {
+    image: ({ type }) => type === 'image',
+    video: ({ type }) => type === 'video',
+    favorite: ({ isFavorite }) => isFavorite === 1,
+    screenshot: ({ isScreenshot }) => isScreenshot === 1,
+    live: ({ isLive }) => isLive === 1,
+};
+
+function fits(traits: Traits, filter: ChipFilter): boolean {
+    const is = (kind: AssetKind): boolean => KINDS[kind](traits);
+    const isAt = ({ city, region, country }: Place): boolean =>
+        (city ?? traits.city) === traits.city &&
+        (region ?? traits.region) === traits.region &&
+        (country ?? traits.country) === traits.country;
+    return (
+        (filter.kinds?.every(is) ?? true) &&
+        !filter.withoutKinds?.some(is) &&
+        (!filter.places?.length || filter.places.some(isAt)) &&
+        !filter.withoutPlaces?.some(isAt)
+    );
+}
+
+function inAny(ranges: DateRange[] = []): (day: number) => boolean {
+    const spans = ranges.map((range) => ({
+        isYearly: 'yearly' in range,
+        from: dayTextToNumber(range.from ?? '0000-01-01'),
+        to: dayTextToNumber(range.to ?? '9999-12-31'),
+    }));
+    return (day) =>
+        spans.some(({ isYearly, from, to }) => {
+            const value = isYearly ? day % 10_000 : day;
+            return isYearly && from > to ? value >= from || value <= to : value >= from && value <= to;
+        });
+}
+
+function keepOnly(mask: Uint8Array, slots: number[]): void {
+    const kept = slots.filter((slot) => mask[slot]);
+    mask.fill(0);
+    for (const slot of kept) mask[slot] = 1;
+}
+
+/** 1 at the slot of each asset that `matchesFilter` lets through, own or shared. */
+export async function maskOf(mirror: Mirror, userId: string, filter: ChipFilter): Promise<Uint8Array> {
+    const showing = (people: string[]): Promise<number[]> =>
+        mirror.slotsIn(
+            `people ${people}`,
+            sql`(select "assetId" from faces where "personId" in ${anyOf(people)})`
+        );
+    const [shared, unwanted, ...groups] = await Promise.all([
+        mirror.slotsIn(`shared ${userId}`, sharedAssetIds(userId)),
+        filter.withoutPeople?.length ? showing(filter.withoutPeople) : [],
+        ...(filter.people ?? []).map(showing),
+    ]);
+
+    const { shelf } = mirror;
+    const [isDuring, isLeftOut] = [inAny(filter.dates), inAny(filter.withoutDates)];
+    const dayFits = shelf.days.passing((day) => (!filter.dates?.length || isDuring(day)) && !isLeftOut(day));
+    const passing = (isOwn: boolean): Uint8Array =>
+        shelf.traits.passing((traits) => (traits.ownerId === userId) === isOwn && fits(traits, filter));
+    const [ownFits, sharedFits] = [passing(true), passing(false)];
+    const [traits, days] = [shelf.traitsOfSlot.values, shelf.dayOfSlot.values];
+    const mask = new Uint8Array(shelf.ids.values.length);
+    const bitAt = (slot: number, traitsFit: Uint8Array): number =>
+        (traitsFit[traits[slot] as number] as number) & (dayFits[days[slot] as number] as number);
+    for (let slot = 1; slot < mask.length; slot++) mask[slot] = bitAt(slot, ownFits);
+    for (const slot of shared) mask[slot] = bitAt(slot, sharedFits);
+    for (const slots of groups) keepOnly(mask, slots);
+    for (const slot of unwanted) mask[slot] = 0;
+    return mask;
+}
+
+export function countOf(mask: Uint8Array): number {
+    let count = 0;
+    for (let slot = 0; slot < mask.length; slot++) count += mask[slot] as number;
+    return count;
+}

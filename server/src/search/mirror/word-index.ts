@@ -1,0 +1,56 @@
+import { crc32 } from 'node:zlib';
+import { wordsOf } from '../tokens';
+import { Column } from './column';
+
+function includes(sorted: number[], value: number): boolean {
+    let [low, high] = [0, sorted.length];
+    while (low < high) {
+        const middle = (low + high) >>> 1;
+        if ((sorted[middle] as number) < value) low = middle + 1;
+        else high = middle;
+    }
+    return sorted[low] === value;
+}
+
+/**
+ * Which slots hold a word in one kind of text. An edit makes a new entry and leaves the old one
+ * dead, so lists only grow at their end and stay sorted.
+ */
+export class WordIndex {
+    /** Most words of file names occur once, and a bare number is far smaller than a list. */
+    private readonly entriesByWord = new Map<string, number | number[]>();
+    private readonly slotOfEntry = new Column();
+    private readonly entryOfSlot = new Column();
+    private readonly checksums = new Column();
+    private entries = 0;
+
+    set(slot: number, text: string): void {
+        const checksum = text === '' ? 0 : crc32(text) | 0;
+        if (checksum === this.checksums.get(slot)) return;
+        const entry = ++this.entries;
+        this.checksums.set(slot, checksum);
+        this.entryOfSlot.set(slot, entry);
+        this.slotOfEntry.set(entry, slot);
+        for (const word of wordsOf(text)) {
+            const known = this.entriesByWord.get(word);
+            if (known === undefined) this.entriesByWord.set(word, entry);
+            else if (typeof known === 'number') {
+                if (known !== entry) this.entriesByWord.set(word, [known, entry]);
+            } else if (known.at(-1) !== entry) known.push(entry);
+        }
+    }
+
+    /** The slots that hold all of `words`, latest entry first. `isWanted` is the cheaper test. */
+    *slotsWith(words: string[], isWanted: (slot: number) => boolean): Iterable<number> {
+        const [rarest = [], ...others] = words
+            .map((word) => this.entriesByWord.get(word) ?? [])
+            .map((entries) => (typeof entries === 'number' ? [entries] : entries))
+            .sort((a, b) => a.length - b.length);
+        for (let at = rarest.length - 1; at >= 0; at--) {
+            const entry = rarest[at] as number;
+            const slot = this.slotOfEntry.get(entry);
+            if (!isWanted(slot) || this.entryOfSlot.get(slot) !== entry) continue;
+            if (others.every((entries) => includes(entries, entry))) yield slot;
+        }
+    }
+}

@@ -1,0 +1,113 @@
+import { type MatchReason, SEARCH_LIMIT } from '@gallery/api';
+import { sql } from 'kysely';
+import { collectionsOf, isEntryFor } from '../access';
+import { anyOf, type Queries } from '../platform/database';
+import type { Mirror } from './mirror/mirror';
+import { cameraOf, type Shelf } from './mirror/shelf';
+import { holds, type Needle, snippetOf } from './tokens';
+
+export type WordSource = Exclude<MatchReason, 'picture' | 'closest' | 'filters'>;
+
+export interface WordMatch {
+    id: string;
+    why: WordSource;
+    snippet: string;
+}
+
+export interface WordSearch {
+    userId: string;
+    needle: Needle;
+    /** In the order in which they count. */
+    sources: WordSource[];
+    mask: Uint8Array;
+    /** Slots to take before the newest, since they are also near in what they show. */
+    preferred: Set<number>;
+}
+
+/** The index knows no word order, so a phrase is looked for in this many texts that have its words. */
+const PHRASE_CANDIDATES = 1000;
+
+type Slots = (isWanted: (slot: number) => boolean) => Iterable<number>;
+
+/** The preferred and then the newest, without sorting a list that may be the whole library. */
+function bestOf(shelf: Shelf, { mask, preferred }: WordSearch, slots: Slots, most: number): number[] {
+    const rank = (slot: number): number => (preferred.has(slot) ? 1e9 : shelf.dayAt(slot));
+    const kept: number[] = [];
+    const trim = (): number[] => kept.sort((a, b) => rank(b) - rank(a)).splice(most);
+    let lowest = -1;
+    for (const slot of slots((each) => mask[each] === 1 && rank(each) > lowest)) {
+        if (kept.push(slot) < 2 * most) continue;
+        trim();
+        lowest = rank(kept[most - 1] as number);
+    }
+    trim();
+    return kept;
+}
+
+async function inAlbums(mirror: Mirror, search: WordSearch): Promise<WordMatch[]> {
+    const { userId, needle } = search;
+    const albums = await mirror.remember(`albums ${userId}`, (db) =>
+        db
+            .selectFrom('collections')
+            .select(['id', 'title'])
+            .where('kind', '=', 'album')
+            .where('id', 'in', collectionsOf(userId))
+            .orderBy('createdAt', 'desc')
+            .execute()
+    );
+    const matches: WordMatch[] = [];
+    for (const { id, title } of albums.filter((album) => holds(album.title, needle))) {
+        if (matches.length > SEARCH_LIMIT) break;
+        const entries = sql`(select "assetId" from "collectionAssets" where ${isEntryFor(userId, id)})`;
+        const slots = await mirror.slotsIn(`album ${userId} ${id}`, entries);
+        const wanted: Slots = function* (isWanted) {
+            for (const slot of slots) if (isWanted(slot)) yield slot;
+        };
+        for (const slot of bestOf(mirror.shelf, search, wanted, SEARCH_LIMIT + 1)) {
+            matches.push({ id: mirror.shelf.idAt(slot), why: 'album', snippet: title });
+        }
+    }
+    return matches;
+}
+
+async function textsOf(db: Queries, why: Exclude<WordSource, 'album'>, ids: string[]) {
+    if (why === 'text') {
+        return db.selectFrom('writings').select(['assetId as id', 'text']).where('assetId', 'in', anyOf(ids)).execute();
+    }
+    const assets = db.selectFrom('assets').select('id').where('id', 'in', anyOf(ids));
+    if (why === 'description') return assets.select('description as text').execute();
+    if (why === 'fileName') return assets.select('originalFileName as text').execute();
+    const cameras = await assets.select(['make', 'model']).execute();
+    return cameras.map((asset) => ({ id: asset.id, text: cameraOf(asset) }));
+}
+
+async function inTexts(
+    db: Queries,
+    { shelf }: Mirror,
+    search: WordSearch,
+    why: Exclude<WordSource, 'album'>
+): Promise<WordMatch[]> {
+    const { needle } = search;
+    const hasPhrase = needle.phrases.some((phrase) => phrase.length > 1);
+    const holding: Slots = (isWanted) => shelf.words[why].slotsWith(needle.words, isWanted);
+    const most = hasPhrase ? PHRASE_CANDIDATES : SEARCH_LIMIT + 1;
+    const ids = bestOf(shelf, search, holding, most).map((slot) => shelf.idAt(slot));
+    if (ids.length === 0) return [];
+    const texts = new Map((await textsOf(db, why, ids)).map(({ id, text }) => [id, text]));
+    const matches: WordMatch[] = [];
+    for (const id of ids) {
+        const text = texts.get(id);
+        if (text === undefined || (hasPhrase && !holds(text, needle))) continue;
+        if (matches.push({ id, why, snippet: snippetOf(text, needle) }) > SEARCH_LIMIT) break;
+    }
+    return matches;
+}
+
+/** The assets that have the words in one of their texts. An asset may come once for each source. */
+export async function findWords(db: Queries, mirror: Mirror, search: WordSearch): Promise<WordMatch[]> {
+    if (search.needle.words.length === 0) return [];
+    const lists = search.sources.map((why) =>
+        why === 'album' ? inAlbums(mirror, search) : inTexts(db, mirror, search, why)
+    );
+    return (await Promise.all(lists)).flat();
+}
