@@ -32,7 +32,9 @@ function modelOf(graph: Graph, table: Float32Array[]): Uint8Array {
         graph: {
             ...graph,
             name: 'stand-in',
-            initializer: [{ name: 'table', dataType: FLOAT, dims: [table.length, DIMENSIONS], rawData }],
+            initializer: [
+                { name: 'table', dataType: FLOAT, dims: [table.length, DIMENSIONS], rawData },
+            ],
             output: [slot('embedding', FLOAT, [1, DIMENSIONS])],
         },
     }).finish();

@@ -26,7 +26,12 @@ export function everydayOf(wordVectors: Float32Array): Everyday {
     const words = eachVector(wordVectors);
     const centre = weightedSum(words.map((word) => [1 / words.length, word]));
     const contrastOf = (text: Float32Array): Float32Array =>
-        toUnitLength(weightedSum([[1, text], [-1, centre]]));
+        toUnitLength(
+            weightedSum([
+                [1, text],
+                [-1, centre],
+            ])
+        );
     const contrasts = words.map(contrastOf);
     return {
         contrastOf,

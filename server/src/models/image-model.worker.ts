@@ -5,7 +5,10 @@ setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
 
 let encoder: Promise<Encode<Float32Array>> | undefined;
 
-export async function embedPicture(request: { folder: string; picture: Uint8Array }): Promise<Float32Array> {
+export async function embedPicture(request: {
+    folder: string;
+    picture: Uint8Array;
+}): Promise<Float32Array> {
     encoder ??= openImageEncoder(request.folder);
     const [encode, pixels] = await Promise.all([encoder, pixelsOf(request.picture)]);
     return encode(pixels);

@@ -54,14 +54,23 @@ export function runSearchModel(
     log: Logger
 ): SearchModelRunner {
     const supply = supplyModel(choices, modelsDir, log);
-    const texts = createChildPool<typeof TextModel>('text-model', { size: 1, idleMs: LONGEST_TIMER_MS });
-    const images = createChildPool<typeof ImageModel>('image-model', { size: IMAGE_PROCESSES, idleMs: 15_000 });
+    const texts = createChildPool<typeof TextModel>('text-model', {
+        size: 1,
+        idleMs: LONGEST_TIMER_MS,
+    });
+    const images = createChildPool<typeof ImageModel>('image-model', {
+        size: IMAGE_PROCESSES,
+        idleMs: 15_000,
+    });
     const stopping = new AbortController();
     let failure: string | undefined;
     let loading: Promise<void> | undefined;
 
     function encode(text: string): Promise<Float32Array> {
-        const { folder, model: { endId, padId } } = supply;
+        const {
+            folder,
+            model: { endId, padId },
+        } = supply;
         const options = { timeoutMs: TIMEOUT_MS, signal: stopping.signal };
         return texts.run('embedText', { folder, model: { endId, padId }, text }, options);
     }
@@ -80,8 +89,15 @@ export function runSearchModel(
             ...model,
             embedText: (text) => meanings.forceFetch(text),
             embedPicture: async (picture, signal) =>
-                everyday.see(await images.run('embedPicture', { folder, picture }, { timeoutMs: TIMEOUT_MS, signal })),
-            shrink: (picture, signal) => images.run('shrink', picture, { timeoutMs: TIMEOUT_MS, signal }),
+                everyday.see(
+                    await images.run(
+                        'embedPicture',
+                        { folder, picture },
+                        { timeoutMs: TIMEOUT_MS, signal }
+                    )
+                ),
+            shrink: (picture, signal) =>
+                images.run('shrink', picture, { timeoutMs: TIMEOUT_MS, signal }),
         };
     }
 
@@ -116,7 +132,10 @@ export function runSearchModel(
         },
         async whenLoaded() {
             if (!runner.ready && loading) {
-                await Promise.race([loading, sleep(LOADING_PATIENCE_MS, undefined, { ref: false })]);
+                await Promise.race([
+                    loading,
+                    sleep(LOADING_PATIENCE_MS, undefined, { ref: false }),
+                ]);
             }
             return runner.ready;
         },

@@ -15,5 +15,10 @@ export async function embedText(request: {
     const encode = await encoder;
     const bare = await encode(request.text);
     if (isDescription(request.text)) return bare;
-    return toUnitLength(weightedSum([[1, bare], [1, await encode(`a photo of ${request.text}`)]]));
+    return toUnitLength(
+        weightedSum([
+            [1, bare],
+            [1, await encode(`a photo of ${request.text}`)],
+        ])
+    );
 }

@@ -20,7 +20,10 @@ async function openReader(): Promise<tesseract.Worker> {
         // The failure also rejects the call that caused it.
         errorHandler: () => {},
     });
-    await reader.setParameters({ tessedit_pageseg_mode: tesseract.PSM.AUTO, debug_file: '/dev/null' });
+    await reader.setParameters({
+        tessedit_pageseg_mode: tesseract.PSM.AUTO,
+        debug_file: '/dev/null',
+    });
     return reader;
 }
 
@@ -29,7 +32,11 @@ let reader: Promise<tesseract.Worker> | undefined;
 /** The text in a picture, line by line. A few stray signs are not text. */
 export async function readWriting(picture: Uint8Array): Promise<string> {
     reader ??= openReader();
-    const { data } = await (await reader).recognize(Buffer.from(picture), {}, { text: false, blocks: true });
+    const { data } = await (await reader).recognize(
+        Buffer.from(picture),
+        {},
+        { text: false, blocks: true }
+    );
     const text = (data.blocks ?? [])
         .flatMap((block) => block.paragraphs)
         .flatMap((paragraph) => paragraph.lines)

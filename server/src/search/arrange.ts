@@ -9,13 +9,32 @@ export interface Judged extends SearchHit {
 const PLACES_FOR_TEXT = 30;
 
 /** What the user wrote comes first. "Apple" is a fruit before it is on a receipt or a camera. */
-const USUAL: MatchReason[] = ['description', 'album', 'fileName', 'picture', 'text', 'camera', 'closest'];
+const USUAL: MatchReason[] = [
+    'description',
+    'album',
+    'fileName',
+    'picture',
+    'text',
+    'camera',
+    'closest',
+];
 
 /** Quotes, or a name such as "iPhone 15", ask for the very words. */
-const WORDS_FIRST: MatchReason[] = ['description', 'album', 'fileName', 'text', 'camera', 'picture', 'closest'];
+const WORDS_FIRST: MatchReason[] = [
+    'description',
+    'album',
+    'fileName',
+    'text',
+    'camera',
+    'picture',
+    'closest',
+];
 
 /** Puts the hits in order, each asset under its strongest reason, and applies the limit. */
-export function arrange(hits: Judged[], areWordsFirst: boolean): { assets: SearchHit[]; isLimited: boolean } {
+export function arrange(
+    hits: Judged[],
+    areWordsFirst: boolean
+): { assets: SearchHit[]; isLimited: boolean } {
     const order = areWordsFirst ? WORDS_FIRST : USUAL;
     const sorted = hits.toSorted(
         (a, b) =>

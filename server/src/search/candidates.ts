@@ -10,7 +10,11 @@ export interface Candidate extends Tile {
     frames: Uint8Array | null;
 }
 
-export type ReadCandidates = (userId: string, ids: string[], model?: string) => Promise<Candidate[]>;
+export type ReadCandidates = (
+    userId: string,
+    ids: string[],
+    model?: string
+) => Promise<Candidate[]>;
 
 /** Every ranked result is read through this, so the access rule has the last word. */
 export function candidateReader(db: Queries): ReadCandidates {
@@ -18,11 +22,17 @@ export function candidateReader(db: Queries): ReadCandidates {
         db
             .selectFrom('assets')
             .leftJoin('embeddings', (join) =>
-                join.onRef('embeddings.assetId', '=', 'assets.id').on('embeddings.model', '=', model)
+                join
+                    .onRef('embeddings.assetId', '=', 'assets.id')
+                    .on('embeddings.model', '=', model)
             )
             .select(tileFields(userId))
             .select('embeddings.frames')
-            .where('assets.id', 'in', sql<string>`(select value from json_each(cast(${ids} as text)))`)
+            .where(
+                'assets.id',
+                'in',
+                sql<string>`(select value from json_each(cast(${ids} as text)))`
+            )
             .where(isListedFor(userId))
     );
     return (userId, ids, model = '') => read({ userId, ids: JSON.stringify(ids), model });

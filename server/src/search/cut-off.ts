@@ -9,7 +9,8 @@ export interface Score {
 
 const BEST_FEW = 3;
 
-const mean = (values: number[]): number => values.reduce((sum, value) => sum + value, 0) / values.length;
+const mean = (values: number[]): number =>
+    values.reduce((sum, value) => sum + value, 0) / values.length;
 
 /**
  * Gives the function from a score to its z. One picture's deviation is a noisy measure, so it is
@@ -28,8 +29,14 @@ export function leastToMatch(
 ): number {
     const scale = isDescription ? rule.leniency : 1;
     // The more photos are searched, the higher one of them scores by chance.
-    const gate = Math.min(rule.gateBase + rule.gateGrowth * Math.log(Math.max(searched, 1)), rule.gateCap);
-    const best = zs.filter((z) => z >= gate * scale).sort((a, b) => b - a).slice(0, BEST_FEW);
+    const gate = Math.min(
+        rule.gateBase + rule.gateGrowth * Math.log(Math.max(searched, 1)),
+        rule.gateCap
+    );
+    const best = zs
+        .filter((z) => z >= gate * scale)
+        .sort((a, b) => b - a)
+        .slice(0, BEST_FEW);
     if (best.length === 0) return Infinity;
     return scale * Math.max(rule.shareOfBest * mean(best), Math.min(rule.floor, gate));
 }

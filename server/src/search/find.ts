@@ -1,6 +1,16 @@
 import {
-    type AssetFilter, type Chip, conflict, dayText, deviceWallClockMs, filterOfChips, newestFirst, notFound,
-    type Reading, SEARCH_LIMIT, type SearchRequest, type SearchResult,
+    type AssetFilter,
+    type Chip,
+    conflict,
+    dayText,
+    deviceWallClockMs,
+    filterOfChips,
+    newestFirst,
+    notFound,
+    type Reading,
+    SEARCH_LIMIT,
+    type SearchRequest,
+    type SearchResult,
 } from '@gallery/api';
 import type { ReadyModel } from '../models/search-model';
 import { readSentence } from '../sentences/read';
@@ -22,7 +32,10 @@ interface Search extends Searcher {
 /** The model, if it is there or about to be. Filters alone never wait for it. */
 export type GetModel = () => Promise<ReadyModel | undefined>;
 
-async function droppableChips({ reading, maskFor }: Search, hasResults: (mask: Uint8Array) => Promise<boolean>): Promise<number[]> {
+async function droppableChips(
+    { reading, maskFor }: Search,
+    hasResults: (mask: Uint8Array) => Promise<boolean>
+): Promise<number[]> {
     const helpful: number[] = [];
     for (const index of reading.chips.keys()) {
         if (await hasResults(await maskFor(reading.chips.toSpliced(index, 1)))) helpful.push(index);
@@ -43,7 +56,11 @@ async function findAsTyped(search: Search): Promise<WordMatch[]> {
     });
 }
 
-async function framesLike({ readCandidates, userId }: Search, id: string, model?: ReadyModel): Promise<StoredFrame[]> {
+async function framesLike(
+    { readCandidates, userId }: Search,
+    id: string,
+    model?: ReadyModel
+): Promise<StoredFrame[]> {
     const [asset] = await readCandidates(userId, [id], model?.name);
     if (!asset) throw notFound('Photo');
     if (!model) throw conflict('Finding similar photos needs the search model');
@@ -52,7 +69,12 @@ async function framesLike({ readCandidates, userId }: Search, id: string, model?
 }
 
 async function listByDate(search: Search, total: number): Promise<SearchResult> {
-    const { db, userId, reading, request: { offset } } = search;
+    const {
+        db,
+        userId,
+        reading,
+        request: { offset },
+    } = search;
     const page = { filter: reading.filter, offset, limit: SEARCH_LIMIT };
     const tiles = offset < total ? await listTiles(db, userId, page) : [];
     return {
@@ -68,8 +90,16 @@ async function listByDate(search: Search, total: number): Promise<SearchResult> 
     };
 }
 
-async function listByRank(search: Search, model: ReadyModel | undefined, mask: Uint8Array): Promise<SearchResult> {
-    const { userId, reading, request: { like, closest, order } } = search;
+async function listByRank(
+    search: Search,
+    model: ReadyModel | undefined,
+    mask: Uint8Array
+): Promise<SearchResult> {
+    const {
+        userId,
+        reading,
+        request: { like, closest, order },
+    } = search;
     const frames = like === undefined ? undefined : await framesLike(search, like, model);
     const ranking: Ranking = {
         userId,
@@ -95,7 +125,12 @@ async function listByRank(search: Search, model: ReadyModel | undefined, mask: U
     };
 }
 
-export async function find(searcher: Searcher, getModel: GetModel, userId: string, request: SearchRequest): Promise<SearchResult> {
+export async function find(
+    searcher: Searcher,
+    getModel: GetModel,
+    userId: string,
+    request: SearchRequest
+): Promise<SearchResult> {
     const { db, mirror } = searcher;
     const { like, today = dayText(deviceWallClockMs(new Date())) } = request;
     const reading = await readSentence(db, userId, request);
@@ -114,5 +149,7 @@ export async function find(searcher: Searcher, getModel: GetModel, userId: strin
     if (!isDated) return listByRank(search, model, mask);
     const total = countOf(mask);
     const isTitle = total === 0 && (await findAsTyped(search)).length > 0;
-    return isTitle ? { ...(await listByRank(search, undefined, mask)), isWordsOnly: false } : listByDate(search, total);
+    return isTitle
+        ? { ...(await listByRank(search, undefined, mask)), isWordsOnly: false }
+        : listByDate(search, total);
 }

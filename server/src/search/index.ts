@@ -39,7 +39,8 @@ export function search(context: Context): Feature {
         await refresh();
         // What came while search was off, and all that another model indexed.
         for (const kind of work?.kinds ?? []) {
-            if (config.role !== 'api' && !signal.aborted) await jobs.queueLibrary(kind.name, 'missing');
+            if (config.role !== 'api' && !signal.aborted)
+                await jobs.queueLibrary(kind.name, 'missing');
         }
         while (!signal.aborted) await sleep(FOLLOW_MS, undefined, { signal }).then(refresh);
     }

@@ -22,14 +22,20 @@ const READERS = Math.min(Math.ceil(availableParallelism() / 2), IMAGE_PROCESSES)
 
 /** The middles of equal parts of a video. */
 export function momentsOf(durationSec: number): number[] {
-    const count = Math.min(MOST_MOMENTS, Math.max(FEWEST_MOMENTS, Math.ceil(durationSec / SECONDS_PER_MOMENT)));
+    const count = Math.min(
+        MOST_MOMENTS,
+        Math.max(FEWEST_MOMENTS, Math.ceil(durationSec / SECONDS_PER_MOMENT))
+    );
     return Array.from({ length: count }, (_, part) => ((part + 0.5) * durationSec) / count);
 }
 
 const hasPicture = (eb: ExpressionBuilder<Tables, 'assets'>) =>
     eb.and([eb('assets.previewKey', 'is not', null), eb('assets.status', '=', 'ready')]);
 
-export function searchJobs({ storage }: Context, runner: SearchModelRunner): { kinds: JobKind[]; stop(): Promise<unknown> } {
+export function searchJobs(
+    { storage }: Context,
+    runner: SearchModelRunner
+): { kinds: JobKind[]; stop(): Promise<unknown> } {
     const decoders = createChildPool<typeof Decoder>('decoder', { size: READERS, idleMs: 5000 });
     const readers = createChildPool<typeof Writing>('writing', { size: READERS, idleMs: 5000 });
 
@@ -70,7 +76,8 @@ export function searchJobs({ storage }: Context, runner: SearchModelRunner): { k
             if (!model || !previewKey || status !== 'ready') return;
             if (type === 'image') {
                 const seen = await model.embedPicture(await storage.read(previewKey), signal);
-                return (tx) => saveFrames(tx, model.name, [{ assetId, frames: [{ ...seen, second: 0 }] }]);
+                return (tx) =>
+                    saveFrames(tx, model.name, [{ assetId, frames: [{ ...seen, second: 0 }] }]);
             }
             const frames = await seeMoments(model, asset, signal);
             const moments = frames.map(({ second, thumbnail }) => ({
@@ -105,5 +112,8 @@ export function searchJobs({ storage }: Context, runner: SearchModelRunner): { k
         },
     };
 
-    return { kinds: [smartSearch, textReading], stop: () => Promise.all([decoders.close(), readers.close()]) };
+    return {
+        kinds: [smartSearch, textReading],
+        stop: () => Promise.all([decoders.close(), readers.close()]),
+    };
 }

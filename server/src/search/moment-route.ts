@@ -9,7 +9,10 @@ const params = z.object({ id: z.uuid(), atMs: z.coerce.number().pipe(z.int32()) 
 export function momentRoute(app: App, db: Database): void {
     app.get<{ Params: z.output<typeof params> }>(
         '/api/assets/:id/moments/:atMs',
-        { compress: false, schema: { summary: "Get the picture of a video's moment that a search found", params } },
+        {
+            compress: false,
+            schema: { summary: "Get the picture of a video's moment that a search found", params },
+        },
         async ({ params: { id, atMs }, user }, reply) => {
             const moment = await db.read
                 .selectFrom('moments')
@@ -22,7 +25,10 @@ export function momentRoute(app: App, db: Database): void {
             if (!moment) throw notFound('Moment');
             return reply
                 .type('image/webp')
-                .headers({ 'cache-control': 'private, max-age=86400', vary: 'cookie, authorization' })
+                .headers({
+                    'cache-control': 'private, max-age=86400',
+                    vary: 'cookie, authorization',
+                })
                 .send(moment.thumbnail);
         }
     );

@@ -40,10 +40,16 @@ export async function pictureQueryOf(
     ]);
     // "Kitchen without food" must not lose every kitchen for what the two words share.
     const unwanted = others.map(({ contrast }) =>
-        wanted ? weightedSum([[1, contrast], [-dot(contrast, wanted.contrast), wanted.contrast]]) : contrast
+        wanted
+            ? weightedSum([
+                  [1, contrast],
+                  [-dot(contrast, wanted.contrast), wanted.contrast],
+              ])
+            : contrast
     );
     const toward: Parameters<typeof weightedSum>[0] =
-        like?.map(({ vector }) => [1 / STORED_SCALE / like.length, vector]) ?? (wanted ? [[1, wanted.vector]] : []);
+        like?.map(({ vector }) => [1 / STORED_SCALE / like.length, vector]) ??
+        (wanted ? [[1, wanted.vector]] : []);
     const away = unwanted.map((vector): [number, Float32Array] => [-AVERSION, vector]);
     return {
         vector: toUnitLength(weightedSum([...toward, ...away])),

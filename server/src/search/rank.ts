@@ -35,24 +35,42 @@ export interface Ranking {
 
 export type Ranked = Pick<SearchResult, 'assets' | 'isLimited' | 'hasCloser'>;
 
-function verdictsOf(query: PictureQuery | undefined, rows: Candidate[], searched: number): Map<string, Verdict> {
+function verdictsOf(
+    query: PictureQuery | undefined,
+    rows: Candidate[],
+    searched: number
+): Map<string, Verdict> {
     if (!query) return new Map();
     const indexed = rows.filter((row) => row.frames !== null);
-    const verdicts = judge(query, indexed.map((row) => unpackFrames(row.frames as Uint8Array)), searched);
+    const verdicts = judge(
+        query,
+        indexed.map((row) => unpackFrames(row.frames as Uint8Array)),
+        searched
+    );
     return new Map(indexed.map((row, at) => [row.id, verdicts[at] as Verdict]));
 }
 
 async function withFaces(db: Database, ids: string[]): Promise<Set<string>> {
-    const rows = await db.read.selectFrom('faces').select('assetId').where('assetId', 'in', anyOf(ids)).execute();
+    const rows = await db.read
+        .selectFrom('faces')
+        .select('assetId')
+        .where('assetId', 'in', anyOf(ids))
+        .execute();
     return new Set(rows.map((row) => row.assetId));
 }
 
 /** Ranks the assets in `mask` by what they show and by their words. */
-export async function rank({ db, mirror, readCandidates }: Searcher, ranking: Ranking, mask: Uint8Array): Promise<Ranked> {
+export async function rank(
+    { db, mirror, readCandidates }: Searcher,
+    ranking: Ranking,
+    mask: Uint8Array
+): Promise<Ranked> {
     const { userId, reading, pictures, closest } = ranking;
     const { shelf } = mirror;
     const wanted = reading.without.length > 0 ? 2 * CANDIDATES : CANDIDATES;
-    const near = pictures ? await shelf.matrix.nearest(pictures.vector, mask, wanted) : { slots: [], searched: 0 };
+    const near = pictures
+        ? await shelf.matrix.nearest(pictures.vector, mask, wanted)
+        : { slots: [], searched: 0 };
     const needle = ranking.usesWords ? needleOf(reading.subject, reading.phrases) : needleOf('');
     const words = await findWords(db.read, mirror, {
         userId,
@@ -68,7 +86,9 @@ export async function rank({ db, mirror, readCandidates }: Searcher, ranking: Ra
     const rows = await readCandidates(userId, ids, ranking.model);
     const tiles = new Map<string, Tile>(rows.map((row) => [row.id, row]));
     const verdicts = verdictsOf(pictures, rows, near.searched);
-    const peopled = reading.without.some((words) => PEOPLE.test(words)) ? await withFaces(db, ids) : undefined;
+    const peopled = reading.without.some((words) => PEOPLE.test(words))
+        ? await withFaces(db, ids)
+        : undefined;
     const unwanted = reading.without.map((words) => needleOf(words));
 
     function hitOf(id: string, why: Judged['why'], snippet?: string): Judged[] {
@@ -76,17 +96,27 @@ export async function rank({ db, mirror, readCandidates }: Searcher, ranking: Ra
         if (!tile) return [];
         const verdict = verdicts.get(id);
         const isUnwanted =
-            verdict?.isUnwanted || peopled?.has(id) || unwanted.some((each) => holds(snippet ?? '', each));
+            verdict?.isUnwanted ||
+            peopled?.has(id) ||
+            unwanted.some((each) => holds(snippet ?? '', each));
         const isWeak = isUnwanted || (why === 'picture' && !verdict?.isMatch);
         const { takenAtMs, flags, color, ratio, durationSec, city } = tile;
         const hasMoment = flags & TileFlag.video && (why === 'picture' || verdict?.isMatch);
-        return [{
-            id, takenAtMs, flags, color, ratio, durationSec, city,
-            why: isWeak ? 'closest' : why,
-            snippet: isWeak ? undefined : snippet,
-            momentSec: hasMoment ? verdict?.second : undefined,
-            cosine: verdict?.cosine,
-        }];
+        return [
+            {
+                id,
+                takenAtMs,
+                flags,
+                color,
+                ratio,
+                durationSec,
+                city,
+                why: isWeak ? 'closest' : why,
+                snippet: isWeak ? undefined : snippet,
+                momentSec: hasMoment ? verdict?.second : undefined,
+                cosine: verdict?.cosine,
+            },
+        ];
     }
 
     const hits = [

@@ -20,7 +20,9 @@ async function indexingLeft(db: Database, userId: string): Promise<number> {
         .selectFrom('jobs')
         .where('name', '=', 'smartSearch')
         .where('state', 'in', ['waiting', 'queued', 'active']);
-    const { all } = await pending.select((eb) => eb.fn.countAll<number>().as('all')).executeTakeFirstOrThrow();
+    const { all } = await pending
+        .select((eb) => eb.fn.countAll<number>().as('all'))
+        .executeTakeFirstOrThrow();
     if (all === 0) return 0;
     const { own } = await db.scan
         .selectFrom(pending.select('assetId').limit(COUNTED_EXACTLY).as('pending'))
@@ -30,11 +32,17 @@ async function indexingLeft(db: Database, userId: string): Promise<number> {
     return Math.round(own * Math.max(1, all / COUNTED_EXACTLY));
 }
 
-export async function searchStatus(db: Database, runner: SearchModelRunner | undefined, user: { id: string; isAdmin: boolean }): Promise<SearchStatus> {
+export async function searchStatus(
+    db: Database,
+    runner: SearchModelRunner | undefined,
+    user: { id: string; isAdmin: boolean }
+): Promise<SearchStatus> {
     if (!runner) return OFF;
     const status = runner.status();
     // A failure's notice names the server's folders, and only an admin can act on it.
     const isForAdmin = status.notice?.startsWith('Cannot') && !user.isAdmin;
-    const notice = isForAdmin ? "The search model is not available. Your server's admin can see why." : status.notice;
+    const notice = isForAdmin
+        ? "The search model is not available. Your server's admin can see why."
+        : status.notice;
     return { ...status, notice, indexingLeft: await indexingLeft(db, user.id) };
 }

@@ -55,7 +55,14 @@ export async function saveFrames(
     const version = await nextVersion(tx);
     await tx
         .insertInto('embeddings')
-        .values(assets.map(({ assetId, frames }) => ({ assetId, model, version, ...packFrames(frames) })))
+        .values(
+            assets.map(({ assetId, frames }) => ({
+                assetId,
+                model,
+                version,
+                ...packFrames(frames),
+            }))
+        )
         .onConflict((conflict) =>
             conflict.column('assetId').doUpdateSet((eb) => ({
                 model,

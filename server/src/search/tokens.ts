@@ -14,7 +14,11 @@ const SNIPPET_BEFORE = 30;
 const SNIPPET_LENGTH = 100;
 
 const folded = (word: string): string =>
-    word.normalize('NFKD').replace(/[\u0300-\u036f]/g, '').toLowerCase().replaceAll('ß', 'ss');
+    word
+        .normalize('NFKD')
+        .replace(/[\u0300-\u036f]/g, '')
+        .toLowerCase()
+        .replaceAll('ß', 'ss');
 
 /** The words of a text, without case or accents. */
 export const wordsOf = (text: string): string[] =>
@@ -32,7 +36,10 @@ export function needleOf(subject: string, quoted: string[] = []): Needle {
     const all = wordsOf(subject);
     const major = all.filter((word) => !MINOR.has(word));
     const phrases = quoted.map(wordsOf).filter((phrase) => phrase.length > 0);
-    return { words: [...new Set([...(major.length > 0 ? major : all), ...phrases.flat()])], phrases };
+    return {
+        words: [...new Set([...(major.length > 0 ? major : all), ...phrases.flat()])],
+        phrases,
+    };
 }
 
 export function holds(text: string, { words, phrases }: Needle): boolean {
@@ -52,7 +59,10 @@ export function snippetOf(text: string, { words }: Needle): string {
         break;
     }
     const isCut = start + SNIPPET_LENGTH < text.length;
-    const part = text.slice(start, start + SNIPPET_LENGTH).replace(/\s+/g, ' ').trim();
+    const part = text
+        .slice(start, start + SNIPPET_LENGTH)
+        .replace(/\s+/g, ' ')
+        .trim();
     const whole = isCut ? part.replace(/ \S*$|[\ud800-\udbff]$/, '') : part;
     return `${start > 0 ? '…' : ''}${whole}${isCut ? '…' : ''}`;
 }

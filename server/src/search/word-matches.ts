@@ -30,7 +30,12 @@ const PHRASE_CANDIDATES = 1000;
 type Slots = (isWanted: (slot: number) => boolean) => Iterable<number>;
 
 /** The preferred and then the newest, without sorting a list that may be the whole library. */
-function bestOf(shelf: Shelf, { mask, preferred }: WordSearch, slots: Slots, most: number): number[] {
+function bestOf(
+    shelf: Shelf,
+    { mask, preferred }: WordSearch,
+    slots: Slots,
+    most: number
+): number[] {
     const rank = (slot: number): number => (preferred.has(slot) ? 1e9 : shelf.dayAt(slot));
     const kept: number[] = [];
     const trim = (): number[] => kept.sort((a, b) => rank(b) - rank(a)).splice(most);
@@ -72,7 +77,11 @@ async function inAlbums(mirror: Mirror, search: WordSearch): Promise<WordMatch[]
 
 async function textsOf(db: Queries, why: Exclude<WordSource, 'album'>, ids: string[]) {
     if (why === 'text') {
-        return db.selectFrom('writings').select(['assetId as id', 'text']).where('assetId', 'in', anyOf(ids)).execute();
+        return db
+            .selectFrom('writings')
+            .select(['assetId as id', 'text'])
+            .where('assetId', 'in', anyOf(ids))
+            .execute();
     }
     const assets = db.selectFrom('assets').select('id').where('id', 'in', anyOf(ids));
     if (why === 'description') return assets.select('description as text').execute();
@@ -104,7 +113,11 @@ async function inTexts(
 }
 
 /** The assets that have the words in one of their texts. An asset may come once for each source. */
-export async function findWords(db: Queries, mirror: Mirror, search: WordSearch): Promise<WordMatch[]> {
+export async function findWords(
+    db: Queries,
+    mirror: Mirror,
+    search: WordSearch
+): Promise<WordMatch[]> {
     if (search.needle.words.length === 0) return [];
     const lists = search.sources.map((why) =>
         why === 'album' ? inAlbums(mirror, search) : inTexts(db, mirror, search, why)

@@ -59,7 +59,9 @@ export async function followAssets(following: Following): Promise<void> {
             .selectFrom('assets')
             .select(['id', 'version', ...MIRRORED])
             .where('ownerId', '=', ownerId);
-        await readFeed(assets, 'id', following, (asset) => shelf.put(Object.assign(asset, { ownerId })));
+        await readFeed(assets, 'id', following, (asset) =>
+            shelf.put(Object.assign(asset, { ownerId }))
+        );
     }
     for (const { id: ownerId } of await ownersWithChanges(db, 'purgedAssets', since)) {
         const purged = db

@@ -1,4 +1,10 @@
-import { type AssetFilter, type AssetKind, type DateRange, dayTextToNumber, type Place } from '@gallery/api';
+import {
+    type AssetFilter,
+    type AssetKind,
+    type DateRange,
+    dayTextToNumber,
+    type Place,
+} from '@gallery/api';
 import { sql } from 'kysely';
 import { sharedAssetIds } from '../../access';
 import { anyOf } from '../../platform/database';
@@ -39,7 +45,9 @@ function inAny(ranges: DateRange[] = []): (day: number) => boolean {
     return (day) =>
         spans.some(({ isYearly, from, to }) => {
             const value = isYearly ? day % 10_000 : day;
-            return isYearly && from > to ? value >= from || value <= to : value >= from && value <= to;
+            return isYearly && from > to
+                ? value >= from || value <= to
+                : value >= from && value <= to;
         });
 }
 
@@ -50,7 +58,11 @@ function keepOnly(mask: Uint8Array, slots: number[]): void {
 }
 
 /** 1 at the slot of each asset that `matchesFilter` lets through, own or shared. */
-export async function maskOf(mirror: Mirror, userId: string, filter: ChipFilter): Promise<Uint8Array> {
+export async function maskOf(
+    mirror: Mirror,
+    userId: string,
+    filter: ChipFilter
+): Promise<Uint8Array> {
     const showing = (people: string[]): Promise<number[]> =>
         mirror.slotsIn(
             `people ${people}`,
@@ -64,9 +76,13 @@ export async function maskOf(mirror: Mirror, userId: string, filter: ChipFilter)
 
     const { shelf } = mirror;
     const [isDuring, isLeftOut] = [inAny(filter.dates), inAny(filter.withoutDates)];
-    const dayFits = shelf.days.passing((day) => (!filter.dates?.length || isDuring(day)) && !isLeftOut(day));
+    const dayFits = shelf.days.passing(
+        (day) => (!filter.dates?.length || isDuring(day)) && !isLeftOut(day)
+    );
     const passing = (isOwn: boolean): Uint8Array =>
-        shelf.traits.passing((traits) => (traits.ownerId === userId) === isOwn && fits(traits, filter));
+        shelf.traits.passing(
+            (traits) => (traits.ownerId === userId) === isOwn && fits(traits, filter)
+        );
     const [ownFits, sharedFits] = [passing(true), passing(false)];
     const [traits, days] = [shelf.traitsOfSlot.values, shelf.dayOfSlot.values];
     const mask = new Uint8Array(shelf.ids.values.length);

@@ -57,7 +57,11 @@ export class Matrix {
             const row = this.firstRow.get(slot) + frame;
             const index = Math.floor(row / this.blockRows);
             this.blocks[index] ??= new Int8Array(this.blockRows * DIMENSIONS);
-            const code = new Int8Array(codes.buffer, codes.byteOffset + frame * DIMENSIONS, DIMENSIONS);
+            const code = new Int8Array(
+                codes.buffer,
+                codes.byteOffset + frame * DIMENSIONS,
+                DIMENSIONS
+            );
             this.blocks[index].set(code, (row % this.blockRows) * DIMENSIONS);
             this.slotOfRow.set(row, slot);
         }
@@ -72,18 +76,30 @@ export class Matrix {
         for (const [index, block] of this.blocks.entries()) {
             if (index > 0) await breathe();
             const start = index * this.blockRows;
-            const slots = this.slotOfRow.values.subarray(start, Math.min(this.rows, start + this.blockRows));
+            const slots = this.slotOfRow.values.subarray(
+                start,
+                Math.min(this.rows, start + this.blockRows)
+            );
             const chosen = this.choose(slots, mask);
             if (chosen.length === 0) continue;
             searched += chosen.length;
             const isCopied = chosen.length < slots.length * COPY_BELOW;
-            const codes = isCopied ? this.copy(block, chosen) : block.subarray(0, slots.length * DIMENSIONS);
+            const codes = isCopied
+                ? this.copy(block, chosen)
+                : block.subarray(0, slots.length * DIMENSIONS);
             const size = codes.length / DIMENSIONS;
             // Rows outside the mask and a video's other moments take up places, so ask for more.
             for (let asked = Math.ceil((1.4 * wanted * size) / chosen.length); ; asked *= 4) {
                 const count = Math.min(asked, size);
                 const threads = size > this.blockRows * COPY_BELOW ? THREADS : 1;
-                const { keys, distances } = exactSearch(codes, query, DIMENSIONS, count, 'ip' as MetricKind, threads);
+                const { keys, distances } = exactSearch(
+                    codes,
+                    query,
+                    DIMENSIONS,
+                    count,
+                    'ip' as MetricKind,
+                    threads
+                );
                 const best = new Map<number, Near>();
                 for (let rank = 0; rank < count && best.size < wanted; rank++) {
                     const key = Number(keys[rank]);

@@ -21,7 +21,10 @@ export interface Mirror {
     /** Takes in all that has been committed, with the vectors of `model` alone. */
     refresh(model: string | undefined): Promise<void>;
     /** Keeps a read's result until the next commit. */
-    remember<Result extends object>(key: string, read: (db: Queries) => Promise<Result>): Promise<Result>;
+    remember<Result extends object>(
+        key: string,
+        read: (db: Queries) => Promise<Result>
+    ): Promise<Result>;
     /** The slots of a subquery's `assetId` column. */
     slotsIn(key: string, subquery: RawBuilder<unknown>): Promise<number[]>;
 }
@@ -32,7 +35,12 @@ export function createMirror(db: Database, signal?: AbortSignal): Mirror {
     const inTurn = pLimit(1);
     const seen = { stamp: '', assets: -1, vectors: -1 };
     // The first reading is of the whole library, and the later ones are of a few rows.
-    const after = (since: number): Following => ({ db: since < 0 ? db.scan : db.read, shelf, since, signal });
+    const after = (since: number): Following => ({
+        db: since < 0 ? db.scan : db.read,
+        shelf,
+        since,
+        signal,
+    });
 
     async function catchUp(model: string | undefined): Promise<void> {
         const stamp = JSON.stringify((await COMMIT_STAMP[db.engine].execute(db.read)).rows);
@@ -66,7 +74,9 @@ export function createMirror(db: Database, signal?: AbortSignal): Mirror {
             remember(key, async (queries) => {
                 // As one string, since an object for each row would cost more than the query.
                 const { rows } = await sql<{ ids: string | null }>`
-                    select string_agg("assetId", ',') as ids from ${subquery} as chosen`.execute(queries);
+                    select string_agg("assetId", ',') as ids from ${subquery} as chosen`.execute(
+                    queries
+                );
                 return rows[0]?.ids?.split(',').map((id) => shelf.ids.find(id)) ?? [];
             }),
     };

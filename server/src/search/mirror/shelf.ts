@@ -4,8 +4,20 @@ import { Matrix } from './matrix';
 import { WordIndex } from './word-index';
 
 export const MIRRORED = [
-    'status', 'deletedAt', 'day', 'type', 'isFavorite', 'isScreenshot', 'isLive', 'city', 'region', 'country',
-    'description', 'originalFileName', 'make', 'model',
+    'status',
+    'deletedAt',
+    'day',
+    'type',
+    'isFavorite',
+    'isScreenshot',
+    'isLive',
+    'city',
+    'region',
+    'country',
+    'description',
+    'originalFileName',
+    'make',
+    'model',
 ] as const;
 export type MirroredAsset = Pick<AssetRow, 'id' | 'ownerId' | (typeof MIRRORED)[number]>;
 
