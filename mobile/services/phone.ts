@@ -2,6 +2,7 @@ import { unreachable } from '@gallery/api';
 import { BatteryState, getBatteryStateAsync } from 'expo-battery';
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
+import { AppState } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import type { LocalFile, Phone, UploadAnswer, UploadRequest } from '@/lib/backup/engine/phone';
 import { serverSource } from './api';
@@ -68,8 +69,9 @@ export const phone: Phone = {
     sha1,
     send,
     async conditions() {
-        // `fetch` would answer from a cache, which goes stale in the background.
-        const [{ type }, battery] = await Promise.all([NetInfo.refresh(), getBatteryStateAsync()]);
+        // `fetch` answers from a cache, which goes stale in the background.
+        const network = AppState.currentState === 'active' ? NetInfo.fetch() : NetInfo.refresh();
+        const [{ type }, battery] = await Promise.all([network, getBatteryStateAsync()]);
         return {
             isOnWifi: type === 'wifi' || type === 'ethernet',
             // A phone that is plugged in but holds its charge at a limit counts too.

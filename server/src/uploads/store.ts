@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { ApiError, invalid, notFound, type UploadDetails, uploadDetails } from '@gallery/api';
 import { DataStore, Upload } from '@tus/server';
-import { assertWithinQuota, type ReceivedFile, takeIn } from '../assets/intake';
+import { assertWithinQuota, type Intake, type ReceivedFile, takeIn } from '../assets/intake';
 import { assertAllowedSize, receive } from '../assets/upload';
 import type { Context } from '../platform/context';
 import { assertRoomFor } from '../platform/storage/room';
@@ -65,7 +65,12 @@ export function storeOf(
             yield* createReadStream(last.path);
         }
         await assertRoomFor(scratchDir, start);
-        const take = (file: ReceivedFile) => takeIn(context, userId, file, details);
+        const byteSize = start + last.byteSize;
+        async function take(file: ReceivedFile): Promise<Intake> {
+            // Another request may have finished or dropped the upload, and swept its parts.
+            if (file.byteSize !== byteSize) throw notFound('Upload');
+            return takeIn(context, userId, file, details);
+        }
         const intake = start === 0 ? take(last) : withReceived(Readable.from(whole()), take);
         const { id: assetId } = await intake.catch(async (error) => {
             const isHopeless = error instanceof ApiError && HOPELESS.includes(error.code);
@@ -75,7 +80,7 @@ export function storeOf(
         await db.write((tx) =>
             tx
                 .updateTable('uploads')
-                .set({ assetId, received: start + last.byteSize, touchedAt: Date.now() })
+                .set({ assetId, received: byteSize, touchedAt: Date.now() })
                 .where('id', '=', id)
                 .execute()
         );

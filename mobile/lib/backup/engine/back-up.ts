@@ -2,14 +2,14 @@ import { withDeviceOffset } from '@gallery/api';
 import type { LocalAsset } from '../../../stores/db/local-assets';
 import type { LocalFile } from './phone';
 import { updateItem } from './queue';
-import { type PartSize, transfer } from './transfer';
-import { askServer, doneAs, holds, type Run, verdict } from './verify';
+import type { Run } from './run';
+import { transfer } from './transfer';
+import { askServer, doneAs, holds, verdict } from './verify';
 
 /** Hashes one photo, and sends what the server lacks of it. `onProgress` goes from 0 to 1. */
 export async function backUp(
     run: Run,
     item: LocalAsset,
-    part: PartSize,
     onProgress: (share: number) => void
 ): Promise<void> {
     const { db, phone } = run;
@@ -36,7 +36,7 @@ export async function backUp(
             const fileCreatedAt = withDeviceOffset(new Date(item.createdAt));
             const { deviceAssetId } = item;
             const details = { fileName, fileCreatedAt, deviceAssetId, checksum: sum };
-            return transfer(run, half, details, part, (sent) =>
+            return transfer(run, half, details, (sent) =>
                 onProgress((sentBefore + sent) / totalBytes)
             );
         };

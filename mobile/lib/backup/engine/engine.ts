@@ -6,9 +6,9 @@ import { oneAtATime } from '../../sync/one-at-a-time';
 import { backUp } from './back-up';
 import type { Phone } from './phone';
 import { countAttempt, newestDue, requeueInterrupted, updateItem } from './queue';
+import type { Run } from './run';
 import { scanAlbums } from './scan';
-import { initialPartSize } from './transfer';
-import { type Run, verifyBackups } from './verify';
+import { verifyBackups } from './verify';
 
 /** After this many refusals in a row the fault is the server's, and the rest of the queue waits. */
 const MOST_REFUSALS = 3;
@@ -55,7 +55,6 @@ function pauseFor(error: unknown): Pause {
 
 export function createBackupEngine(options: EngineOptions): BackupEngine {
     const { db, api, phone, onQueueChange, onUpload } = options;
-    const part = initialPartSize();
     let running = new AbortController();
     let isWanted = false;
 
@@ -76,7 +75,7 @@ export function createBackupEngine(options: EngineOptions): BackupEngine {
         report(0);
         onQueueChange?.();
         try {
-            return await backUp(run, item, part, report);
+            return await backUp(run, item, report);
         } catch (error) {
             if (run.signal.aborted || (await obstacle())) throw error;
             // This fails in its turn if the server is out of reach or the session has ended.

@@ -1,6 +1,6 @@
 import { ApiError, ASSET_ID_HEADER, refusal, UPLOADS_PATH, type UploadDetails } from '@gallery/api';
 import type { LocalFile, UploadAnswer, UploadRequest } from './phone';
-import type { Run } from './verify';
+import type { Run } from './run';
 
 const MIB = 2 ** 20;
 
@@ -9,13 +9,6 @@ const LARGEST_PART = 16 * MIB;
 
 /** Under nginx's default limit of 1 MB. */
 const SMALLEST_PART = MIB / 4;
-
-/** Remembers, from file to file, how large a part the way to the server takes. */
-export interface PartSize {
-    bytes: number;
-}
-
-export const initialPartSize = (): PartSize => ({ bytes: LARGEST_PART });
 
 const base64 = (text: string): string =>
     btoa(String.fromCharCode(...new TextEncoder().encode(text)));
@@ -82,15 +75,15 @@ export async function transfer(
     run: Run,
     file: LocalFile,
     details: Required<UploadDetails>,
-    part: PartSize,
     onProgress: (sentBytes: number) => void
 ): Promise<string> {
     const upload =
         (await findUpload(run, details.checksum)) ?? (await beginUpload(run, file, details));
     const { path } = upload;
 
+    /** Gives no answer when the same bytes are to be tried again in smaller parts. */
     async function sendPart(start: number): Promise<UploadAnswer | undefined> {
-        const end = Math.min(start + part.bytes, file.byteSize);
+        const end = Math.min(start + (run.partBytes ?? LARGEST_PART), file.byteSize);
         try {
             return await call(run, {
                 method: 'PATCH',
@@ -103,16 +96,17 @@ export async function transfer(
             });
         } catch (error) {
             if (!(error instanceof ApiError) || run.signal.aborted) throw error;
-            if (error.code === 'proxy_limit') {
-                if (part.bytes <= SMALLEST_PART) throw proxyLimit(error);
-                part.bytes /= 4;
-                return undefined;
+            const isTooLarge = error.code === 'proxy_limit';
+            if (!isTooLarge) {
+                if (error.status !== 0 && error.status !== 409) throw error;
+                // A cut is no failure as long as the upload moves forward.
+                const answer = await call(run, { method: 'HEAD', path, headers: {} });
+                if (offsetOf(answer) > start) return answer;
             }
-            // A cut is no failure as long as the upload moves forward.
-            if (error.status !== 0 && error.status !== 409) throw error;
-            const answer = await call(run, { method: 'HEAD', path, headers: {} });
-            if (offsetOf(answer) > start) return answer;
-            throw error;
+            // Also after a cut that got nothing through, which is how some proxies refuse.
+            if (end - start <= SMALLEST_PART) throw isTooLarge ? proxyLimit(error) : error;
+            run.partBytes = Math.max(SMALLEST_PART, Math.ceil((end - start) / 4));
+            return undefined;
         }
     }
 

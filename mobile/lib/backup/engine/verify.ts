@@ -1,20 +1,10 @@
-import type { Client } from '@gallery/api';
-import type { DeviceDatabase } from '../../../stores/db/database';
 import { readFact, writeFact } from '../../../stores/db/facts';
 import { doubtBackups, type LocalAsset } from '../../../stores/db/local-assets';
 import { inBatches } from '../../sync/batches';
-import type { Phone } from './phone';
 import { updateItem } from './queue';
+import type { Run } from './run';
 
 const PHOTOS_PER_CHECK = 1000;
-
-/** What each step of one run of the engine is given. */
-export interface Run {
-    db: DeviceDatabase;
-    api: Client;
-    phone: Phone;
-    signal: AbortSignal;
-}
 
 export type Holdings = { assets: Record<string, string>; deleted: Set<string> };
 

@@ -237,12 +237,13 @@ test('behind a proxy with a cap, a large file goes in parts and resumes after a 
     const file = Buffer.concat([await makeJpeg(), randomBytes(5_000_000)]);
     await app.take('Camera/large.jpg', file);
     const { send } = app.phone;
-    const way = { cap: 1000, cutFrom: 2_000_000 };
+    const way = { cap: 1000, cutFrom: 2_000_000, hangsUp: false };
     app.phone.send = async (request) => {
         const { start = 0, end = 0 } = request.body ?? {};
-        if (end - start > way.cap) return answer(413, '<html>Too Large</html>');
         if (start > way.cutFrom) throw unreachable();
-        return send(request);
+        if (end - start <= way.cap) return send(request);
+        if (way.hangsUp) throw unreachable();
+        return answer(413, '<html>Too Large</html>');
     };
     const tryAgain = async () => {
         app.state.now += 30 * MINUTE;
@@ -253,7 +254,7 @@ test('behind a proxy with a cap, a large file goes in parts and resumes after a 
     expect((await tryAgain()).lastError).toMatch(/^Quota reached\nA proxy/);
     way.cap = 1_000_000;
     expect((await tryAgain()).lastError).toBe('The connection was cut');
-    way.cutFrom = Number.POSITIVE_INFINITY;
+    Object.assign(way, { cutFrom: Number.POSITIVE_INFINITY, hangsUp: true });
     const { assetId } = await tryAgain();
     expect(app.state.sentBytes).toBe(file.length);
     expect((await owner.api.assets.get({ id: assetId as string })).byteSize).toBe(file.length);

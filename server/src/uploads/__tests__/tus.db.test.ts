@@ -9,7 +9,7 @@ import { makeJpeg } from '../../../../testing/pictures';
 import { serverForTests, startTestServer } from '../../../../testing/server';
 import { sweepUploads } from '../parts';
 
-const server = serverForTests();
+const server = serverForTests({ GALLERY_LOG_LEVEL: 'silent' });
 const TUS = { 'tus-resumable': '1.0.0' };
 const PART = { ...TUS, 'content-type': 'application/offset+octet-stream' };
 

@@ -1,0 +1,59 @@
+import { createHash } from 'node:crypto';
+import { ASSET_ID_HEADER } from '@gallery/api';
+import { addFakeAsset } from '@gallery/api/fake';
+import { fake } from '@/__tests__/support/fake-server';
+
+/** The phone's files by plain path, and what its uploads meet. The real tus is tested on the server. */
+export const files = new Map();
+export const wire = { refusal: undefined, hold: undefined, partSizes: [] };
+
+const uploads = [];
+const pathOf = (uri) => decodeURIComponent(uri.replace('file://', ''));
+export const sha1 = (bytes) => createHash('sha1').update(bytes).digest();
+
+/** Stands in for `fetch`, which only begins uploads here. */
+export async function beginUpload(_url, { headers }) {
+    const pairs = headers['Upload-Metadata'].split(',').map((pair) => pair.split(' '));
+    const details = Object.fromEntries(pairs.map(([name, value]) => [name, atob(value)]));
+    const id = uploads.push({ ...details, size: Number(headers['Upload-Length']), parts: [] }) - 1;
+    return {
+        status: wire.refusal?.status ?? 201,
+        headers: new Headers({ 'Tus-Resumable': '1.0.0', Location: `/api/uploads/${id}` }),
+        text: async () => JSON.stringify({ ...wire.refusal, message: wire.refusal?.message }),
+    };
+}
+
+export const Paths = { cache: 'file:///cache' };
+
+export class File {
+    constructor(...parts) {
+        this.uri = parts.join('/');
+    }
+    get exists() {
+        return files.has(pathOf(this.uri));
+    }
+    get size() {
+        return files.get(pathOf(this.uri)).length;
+    }
+    bytes = async () => files.get(pathOf(this.uri));
+    delete = () => files.delete(pathOf(this.uri));
+
+    async upload(url, { headers, onProgress }) {
+        onProgress({ bytesSent: this.size / 2 });
+        await wire.hold;
+        wire.partSizes.push(this.size);
+        const upload = uploads[url.split('/').at(-1)];
+        upload.parts.push(await this.bytes());
+        const received = Buffer.concat(upload.parts);
+        const answer = { 'Tus-Resumable': '1.0.0', 'Upload-Offset': `${received.length}` };
+        if (received.length === upload.size) {
+            answer[ASSET_ID_HEADER] = addFakeAsset(fake.world, {
+                ownerId: fake.world.sessions.get(headers.Authorization.replace('Bearer ', '')),
+                checksum: sha1(received).toString('hex'),
+                originalFileName: upload.fileName,
+                takenAt: upload.fileCreatedAt.slice(0, 19),
+            }).id;
+        }
+        return { status: 204, headers: answer, body: '' };
+    }
+}
