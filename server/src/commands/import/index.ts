@@ -1,35 +1,20 @@
 import { existsSync } from 'node:fs';
 import { type ImportReport, importFiles, newReport } from '@gallery/api/importing';
-import { Presets, SingleBar } from 'cli-progress';
 import { Problem } from '../../platform/problem';
+import { withProgress } from '../progress';
 import { whileSignedIn } from '../sign-in';
 import { summary } from './summary';
 import { findFiles } from './walk';
 
-/** Draws the report until the function that it returns is called. A log gets a line every 10 s. */
-function showProgress(report: ImportReport): () => void {
-    const bar = new SingleBar(
-        {
-            format: '{bar} {percentage}%  {files}  {eta_formatted} left',
-            barsize: 30,
-            etaBuffer: 200,
-            clearOnComplete: true,
-            noTTYOutput: true,
-            notTTYSchedule: 10_000,
-        },
-        Presets.shades_classic
-    );
-    const timer = setInterval(() => {
-        const files = `${report.doneFiles} of ${report.totalFiles} files`;
-        if (report.doneBytes === 0) return;
-        if (bar.isActive) bar.update(report.doneBytes, { files });
-        else bar.start(report.totalBytes, report.doneBytes, { files });
-    }, 200);
-    return () => {
-        clearInterval(timer);
-        bar.stop();
-    };
-}
+const watching = (report: ImportReport, work: Promise<void>): Promise<void> =>
+    withProgress((onProgress) => {
+        const timer = setInterval(() => {
+            const { doneBytes, totalBytes, doneFiles, totalFiles } = report;
+            if (doneBytes > 0)
+                onProgress(doneBytes, totalBytes, `${doneFiles} of ${totalFiles} files`);
+        }, 200);
+        return work.finally(() => clearInterval(timer));
+    });
 
 export async function importPaths(
     paths: string[],
@@ -47,10 +32,8 @@ export async function importPaths(
             report.stoppedBy = 'Interrupted';
             interruption.abort();
         });
-        await importFiles(client, files, report, {
-            restoreDeleted,
-            signal: interruption.signal,
-        }).finally(showProgress(report));
+        const options = { restoreDeleted, signal: interruption.signal };
+        await watching(report, importFiles(client, files, report, options));
         const { processing } = await client.assets.progress().catch(() => ({ processing: 0 }));
         console.log(summary(report, processing));
         if (report.stoppedBy || report.failed.length > 0) process.exitCode = 1;

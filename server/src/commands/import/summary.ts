@@ -1,10 +1,8 @@
 import { type ImportReport, type Note, pathOf } from '@gallery/api/importing';
+import { printable } from '../progress';
 
 const counted = (count: number, one: string, many: string): string =>
     `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
-
-/** A file's name must not be able to steer the terminal. */
-const printable = (text: string): string => text.replace(/\p{Cc}/gu, '?');
 
 const listed = (heading: string, notes: Note[]): string[] =>
     notes.length === 0

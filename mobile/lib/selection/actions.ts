@@ -1,0 +1,52 @@
+import { useMutation } from '@tanstack/react-query';
+import { showError } from '@/components/ui/toast';
+import { tileSource } from '@/lib/sync';
+import {
+    changeDate,
+    deleteForGood,
+    favorite,
+    moveToTrash,
+    restore,
+    unfavorite,
+} from './edit-actions';
+import { download, downloadLive, share } from './file-actions';
+import type { AssetAction, Chosen } from './types';
+
+/** The actions that the user may take, a screen's own `extra` among them. The likeliest come first. */
+export function offeredActions(chosen: Chosen, extra: AssetAction[] = []): AssetAction[] {
+    return [
+        restore,
+        share,
+        favorite,
+        unfavorite,
+        ...extra,
+        download,
+        downloadLive,
+        changeDate,
+        moveToTrash,
+        deleteForGood,
+    ].filter((action) => action.isOffered?.(chosen) ?? chosen.isOnServer);
+}
+
+export interface ActionRunner {
+    /** Does nothing while that same action is still running. */
+    run(action: AssetAction, chosen: Chosen): void;
+    running?: AssetAction;
+}
+
+export function useActionRunner(done: () => void = () => {}): ActionRunner {
+    const { mutate, isPending, variables } = useMutation({
+        async mutationFn({ action, chosen }: { action: AssetAction; chosen: Chosen }) {
+            const resolved = await tileSource(chosen.filter).resolve(chosen.selection);
+            await action.run({ ...chosen, ...resolved, done });
+        },
+        onError: showError,
+    });
+    const running = isPending ? variables.action : undefined;
+    return {
+        running,
+        run(action, chosen) {
+            if (action !== running) mutate({ action, chosen });
+        },
+    };
+}

@@ -1,0 +1,127 @@
+import { deviceWallClockMs, type Selection, wallClockText } from '@gallery/api';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { create } from 'zustand';
+import { longPeriodName } from '@/components/media/model/labels';
+import { Chip } from '@/components/ui/chip';
+import { Field } from '@/components/ui/field';
+import { FormBody } from '@/components/ui/form-sheet';
+import { Sheet } from '@/components/ui/sheet';
+import { UnderlinedTabs } from '@/components/ui/tabs';
+import { Text } from '@/components/ui/text';
+import { showError, showToast } from '@/components/ui/toast';
+import { useForm } from '@/hooks/use-form';
+import { api } from '@/services/api';
+import { counted } from '@/utils/format';
+import type { ActionTarget } from '../types';
+import { changeEach, selectionsOf } from '../utils/change';
+import { dateFields, dateForm, readDay, shiftForm } from '../utils/date-form';
+
+const useAsked = create<{ isOpen: boolean; target?: ActionTarget }>(() => ({ isOpen: false }));
+
+export const askForDate = (target: ActionTarget): void =>
+    useAsked.setState({ isOpen: true, target });
+
+const close = (): void => useAsked.setState({ isOpen: false });
+
+const redate = (selections: Selection[], edit: { takenAt: string } | { shiftSeconds: number }) =>
+    changeEach(selections, (selection) => api.assets.editMany({ selection, ...edit }));
+
+function SetDate({ target }: { target: ActionTarget }): ReactElement {
+    const { tiles, count, onServer, done } = target;
+    const before = wallClockText(tiles[0]?.takenAtMs ?? deviceWallClockMs(new Date()));
+    const form = useForm(dateForm, dateFields(before), async (takenAt) => {
+        const ids = await redate(onServer, { takenAt });
+        close();
+        done();
+        showToast(
+            `Moved ${counted(ids.length, 'item')} to ${longPeriodName(takenAt.slice(0, 10))}`
+        );
+    });
+    const day = readDay(form.field('day').value);
+    return (
+        <FormBody form={form} action="Save">
+            {count > 1 && (
+                <Text variant="detail" tone="soft">
+                    All of them get this same date and time.
+                </Text>
+            )}
+            <View className="flex-row gap-2.5">
+                <Field
+                    label="Date"
+                    hint={day && longPeriodName(day)}
+                    className="flex-[2]"
+                    autoCorrect={false}
+                    selectTextOnFocus
+                    {...form.field('day')}
+                />
+                <Field
+                    label="Time"
+                    className="flex-1"
+                    keyboardType="numbers-and-punctuation"
+                    selectTextOnFocus
+                    {...form.field('time')}
+                />
+            </View>
+        </FormBody>
+    );
+}
+
+function ShiftDates({ target: { onServer, done } }: { target: ActionTarget }): ReactElement {
+    const [isLater, setIsLater] = useState(true);
+    const form = useForm(shiftForm, { days: '', hours: '', minutes: '' }, async (seconds) => {
+        const shiftSeconds = isLater ? seconds : -seconds;
+        const ids = await redate(onServer, { shiftSeconds });
+        close();
+        done();
+        showToast(`Shifted ${counted(ids.length, 'item')}`, {
+            label: 'Undo',
+            onPress: () =>
+                redate(selectionsOf(ids), { shiftSeconds: -shiftSeconds }).catch(showError),
+        });
+    });
+    const number = { className: 'flex-1', inputMode: 'numeric', placeholder: '0' } as const;
+    return (
+        <FormBody form={form} action={isLater ? 'Shift later' : 'Shift earlier'}>
+            <Text variant="detail" tone="soft">
+                Each moves by the same amount, as for a camera whose clock was wrong.
+            </Text>
+            <View className="-my-2 flex-row gap-2">
+                <Chip label="Earlier" isSet={!isLater} onPress={() => setIsLater(false)} />
+                <Chip label="Later" isSet={isLater} onPress={() => setIsLater(true)} />
+            </View>
+            <View className="flex-row gap-2.5">
+                <Field label="Days" {...number} {...form.field('days')} />
+                <Field label="Hours" {...number} {...form.field('hours')} />
+                <Field label="Minutes" {...number} {...form.field('minutes')} />
+            </View>
+        </FormBody>
+    );
+}
+
+function DateChoices({ target }: { target: ActionTarget }): ReactElement {
+    const [way, setWay] = useState<'Shift' | 'Set one date'>('Shift');
+    if (target.count === 1) return <SetDate target={target} />;
+    return (
+        <View className="gap-4">
+            <UnderlinedTabs<typeof way>
+                names={['Shift', 'Set one date']}
+                current={way}
+                onChange={setWay}
+            />
+            {way === 'Shift' ? <ShiftDates target={target} /> : <SetDate target={target} />}
+        </View>
+    );
+}
+
+/** Mounted once. `askForDate` opens it. */
+export function DateSheet(): ReactElement {
+    const { isOpen, target } = useAsked();
+    const count = target?.count ?? 1;
+    const title = count === 1 ? 'Change date' : `Change the date of ${counted(count, 'item')}`;
+    return (
+        <Sheet isOpen={isOpen} onClose={close} title={title}>
+            {target && <DateChoices target={target} />}
+        </Sheet>
+    );
+}

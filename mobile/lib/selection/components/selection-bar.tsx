@@ -1,0 +1,99 @@
+import { useIsFocused } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, useEffect, useState } from 'react';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/components/ui/button';
+import { ActionTile } from '@/components/ui/choices';
+import { Text } from '@/components/ui/text';
+import { useEscape } from '@/hooks/use-escape';
+import { useBars } from '@/stores/bars';
+import { useColors, useIsWide } from '@/theme';
+import { formatNumber } from '@/utils/format';
+import { offeredActions, useActionRunner } from '../actions';
+import type { AssetAction, Chosen } from '../types';
+import { describeChosen } from '../utils/chosen';
+import { MoreActions } from './more-actions';
+
+/** A tile's least width and the gap after it. */
+const TILE_ROOM = 88;
+
+interface Props extends Pick<Chosen, 'selection' | 'count' | 'tiles'> {
+    filter?: Chosen['filter'];
+    actions?: AssetAction[];
+    onClear(): void;
+}
+
+/** Pinned to the bottom of its parent, in the tab bar's place. */
+export function SelectionBar({ filter = {}, actions, onClear, ...picked }: Props): ReactElement {
+    const { bottom } = useSafeAreaInsets();
+    const { inkSoft } = useColors();
+    const { width, fontScale } = useWindowDimensions();
+    const isWide = useIsWide();
+    const isFocused = useIsFocused();
+    const [isMoreOpen, setIsMoreOpen] = useState(false);
+    const { run, running } = useActionRunner(onClear);
+    useEscape(isFocused, onClear);
+    useEffect(() => {
+        if (!isFocused) return;
+        useBars.setState({ isTabBarCovered: true });
+        return () => useBars.setState({ isTabBarCovered: false });
+    }, [isFocused]);
+
+    const chosen = describeChosen({ ...picked, filter });
+    const offered = offeredActions(chosen, actions);
+    const places = isWide ? 8 : Math.max(2, Math.floor((width - 24) / (TILE_ROOM * fontScale)));
+    // Deleting keeps the last place, however many others there are.
+    const last = offered.slice(-1).filter((action) => action.isDestructive);
+    const shown =
+        offered.length > places ? [...offered.slice(0, places - last.length), ...last] : offered;
+    const rest = offered.filter((action) => !shown.includes(action));
+    const title = `${formatNumber(picked.count)} selected`;
+
+    return (
+        <View pointerEvents="box-none" className="absolute inset-x-0 bottom-0 items-center">
+            <View
+                role="toolbar"
+                aria-label="Selection"
+                className="w-full max-w-3xl rounded-t-2xl border border-b-0 border-line bg-surface"
+                style={{ paddingBottom: bottom + 12 }}
+            >
+                <View className="flex-row items-center gap-1 px-2 py-1">
+                    <IconButton icon={X} label="Clear selection" onPress={onClear} />
+                    <Text variant="strong" aria-live="polite" className="flex-1">
+                        {title}
+                    </Text>
+                    {running && (
+                        <ActivityIndicator aria-label="Working" color={inkSoft} className="px-2" />
+                    )}
+                    {rest.length > 0 && (
+                        <IconButton
+                            icon={Ellipsis}
+                            label="More"
+                            onPress={() => setIsMoreOpen(true)}
+                        />
+                    )}
+                </View>
+                <View className="flex-row gap-2 px-4">
+                    {shown.map((action) => (
+                        <ActionTile
+                            key={action.label}
+                            label={action.label}
+                            icon={action.icon}
+                            isDanger={action.isDestructive}
+                            onPress={() => run(action, chosen)}
+                        />
+                    ))}
+                </View>
+            </View>
+            <MoreActions
+                title={title}
+                isOpen={isMoreOpen}
+                onClose={() => setIsMoreOpen(false)}
+                actions={rest}
+                onRun={(action) => run(action, chosen)}
+            />
+        </View>
+    );
+}

@@ -1,0 +1,84 @@
+import type { Selection } from '@gallery/api';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Heart from 'lucide-react-native/icons/heart';
+import HeartOff from 'lucide-react-native/icons/heart-off';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { confirm } from '@/components/ui/confirm';
+import { showError, showToast } from '@/components/ui/toast';
+import { api } from '@/services/api';
+import { counted, formatNumber } from '@/utils/format';
+import { askForDate } from './components/date-sheet';
+import type { AssetAction, Chosen } from './types';
+import { changeEach, selectionsOf } from './utils/change';
+import { areAllFavorites, isInTrash } from './utils/chosen';
+
+const mayEdit = (chosen: Chosen): boolean => chosen.isOwn && !isInTrash(chosen);
+
+const favoriteAction = (isFavorite: boolean): AssetAction => ({
+    label: isFavorite ? 'Favorite' : 'Unfavorite',
+    icon: isFavorite ? Heart : HeartOff,
+    isOffered: (chosen) => mayEdit(chosen) && areAllFavorites(chosen) !== isFavorite,
+    async run({ onServer, done }) {
+        await changeEach(onServer, (selection) => api.assets.editMany({ selection, isFavorite }));
+        done();
+    },
+});
+
+export const favorite = favoriteAction(true);
+export const unfavorite = favoriteAction(false);
+
+export const changeDate: AssetAction = {
+    label: 'Change date',
+    icon: CalendarClock,
+    isOffered: mayEdit,
+    run: askForDate,
+};
+
+const restoreEach = (selections: Selection[]): Promise<string[]> =>
+    changeEach(selections, (selection) => api.assets.restoreMany({ selection }));
+
+export const moveToTrash: AssetAction = {
+    label: 'Delete',
+    icon: Trash2,
+    isDestructive: true,
+    isOffered: mayEdit,
+    async run({ onServer, count, done }) {
+        const ids = await changeEach(onServer, (selection) => api.assets.trashMany({ selection }));
+        done();
+        const rest = count - ids.length;
+        const stayed = rest > 0 ? `. ${formatNumber(rest)} not in your library stayed` : '';
+        showToast(`Moved ${counted(ids.length, 'item')} to Trash${stayed}`, {
+            label: 'Undo',
+            onPress: () => restoreEach(selectionsOf(ids)).catch(showError),
+        });
+    },
+};
+
+export const restore: AssetAction = {
+    label: 'Restore',
+    icon: Undo2,
+    isOffered: isInTrash,
+    async run({ onServer, done }) {
+        const ids = await restoreEach(onServer);
+        done();
+        showToast(`Restored ${counted(ids.length, 'item')}`);
+    },
+};
+
+export const deleteForGood: AssetAction = {
+    label: 'Delete for good',
+    icon: Trash2,
+    isDestructive: true,
+    isOffered: isInTrash,
+    async run({ onServer, count, done }) {
+        const isSure = await confirm({
+            title: `Delete ${counted(count, 'item')} for good?`,
+            message: 'The originals are removed from your server. This cannot be undone.',
+            action: 'Delete',
+        });
+        if (!isSure) return;
+        await changeEach(onServer, (selection) => api.assets.purgeMany({ selection }));
+        done();
+    },
+};

@@ -1,0 +1,38 @@
+import type { Selection, Tile } from '@gallery/api';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ListFilter } from '@/lib/sync';
+
+/** What the user has selected in a grid, or the one item in the Viewer. */
+export interface Chosen {
+    /** In the list's own terms, which on a phone count photos that the server lacks. */
+    selection: Selection;
+    count: number;
+    /** Those that are loaded. A large selection has fewer of them than `count`. */
+    tiles: Tile[];
+    /** The list that they were chosen in. */
+    filter: ListFilter;
+    /** Some of them are on the server, or may be. */
+    isOnServer: boolean;
+    /** Some of them are in the user's own library on the server, or may be. */
+    isOwn: boolean;
+}
+
+export interface ActionTarget extends Chosen {
+    /** One call of the API for each. */
+    onServer: Selection[];
+    /** The chosen tiles that the server does not list. */
+    phoneIds: string[];
+    /** Ends the selection. */
+    done(): void;
+}
+
+/** Something to do with photos, offered by both the selection bar and the Viewer. */
+export interface AssetAction {
+    label: string;
+    icon: LucideIcon;
+    isDestructive?: boolean;
+    /** Without it, the action is offered for anything on the server. */
+    isOffered?(chosen: Chosen): boolean;
+    /** What it throws is shown as a toast. */
+    run(target: ActionTarget): void | Promise<void>;
+}

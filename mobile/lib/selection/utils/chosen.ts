@@ -1,0 +1,26 @@
+import { type Tile, TileFlag } from '@gallery/api';
+import { isPhoneTile, type ListFilter } from '@/lib/sync';
+import type { Chosen } from '../types';
+
+/** Tiles that are not loaded may be anything, and the server acts only on those that it should. */
+export function describeChosen(chosen: Omit<Chosen, 'isOnServer' | 'isOwn'>): Chosen {
+    const { count, tiles, filter } = chosen;
+    const hasUnloaded = count > tiles.length && !filter.notBackedUp;
+    const onServer = tiles.filter((tile) => !isPhoneTile(tile.id));
+    return {
+        ...chosen,
+        isOnServer: hasUnloaded || onServer.length > 0,
+        isOwn: hasUnloaded || onServer.some((tile) => !(tile.flags & TileFlag.shared)),
+    };
+}
+
+export const chooseOne = (tile: Tile, filter: ListFilter): Chosen =>
+    describeChosen({ selection: { ids: [tile.id] }, count: 1, tiles: [tile], filter });
+
+export const isInTrash = ({ filter }: Chosen): boolean => filter.scope === 'trash';
+
+export const areAllFavorites = ({ count, tiles }: Chosen): boolean =>
+    count === tiles.length &&
+    tiles.every(
+        ({ id, flags }) => flags & (TileFlag.favorite | TileFlag.shared) || isPhoneTile(id)
+    );

@@ -1,0 +1,108 @@
+import { type Asset, dayText, wallClockText } from '@gallery/api';
+import type { UseQueryResult } from '@tanstack/react-query';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Camera from 'lucide-react-native/icons/camera';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import FileImage from 'lucide-react-native/icons/file-image';
+import Film from 'lucide-react-native/icons/film';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { longPeriodName } from '@/components/media/model/labels';
+import type { GridTile } from '@/components/media/types';
+import { Button, IconButton } from '@/components/ui/button';
+import { Loading } from '@/components/ui/notice';
+import { Row } from '@/components/ui/row';
+import { isBackedUp, isPhoneTile, type ListFilter } from '@/lib/sync';
+import { isOffline, messageOf } from '@/utils/errors';
+import { cameraName, coordinates, DATE_SOURCES, fileFacts, placeName } from '../utils/facts';
+import { has } from '../utils/tiles';
+import { Description } from './description';
+
+export interface InfoProps {
+    tile: GridTile;
+    details: UseQueryResult<Asset>;
+    filter: ListFilter;
+    /** Absent when the user may not edit the photo. */
+    onEditDate?(): void;
+    /** Called before going to another screen. */
+    onLeave(): void;
+}
+
+function ServerFacts({ tile, details }: InfoProps): ReactElement {
+    const { data: asset, error, refetch } = details;
+    if (!asset) {
+        if (!error) return <Loading />;
+        return (
+            <Row
+                icon={isOffline(error) ? CloudOff : TriangleAlert}
+                title={messageOf(error)}
+                subtitle="The other details come from your server."
+                right={<Button label="Retry" kind="bare" onPress={refetch} />}
+            />
+        );
+    }
+    const [camera, place, position] = [cameraName(asset), placeName(asset), coordinates(asset)];
+    return (
+        <>
+            {camera ? <Row icon={Camera} title={camera} /> : null}
+            <Row
+                icon={asset.type === 'video' ? Film : FileImage}
+                title={asset.originalFileName}
+                subtitle={fileFacts(asset)}
+            />
+            {asset.problem && (
+                <Row icon={TriangleAlert} title="Problem with the file" subtitle={asset.problem} />
+            )}
+            {has(tile, 'shared') && <Row icon={UsersRound} title="Shared with you" />}
+            {(place || position) && (
+                <Row icon={MapPin} title={place || 'Position'} subtitle={position} />
+            )}
+        </>
+    );
+}
+
+export function Info(props: InfoProps): ReactElement {
+    const { tile, details, onEditDate } = props;
+    const asset = details.data;
+    const time = wallClockText(tile.takenAtMs).slice(11, 16);
+    const zone =
+        asset?.timezone && asset.dateSource !== 'edit' && `${asset.timezone.replaceAll('_', ' ')}`;
+    return (
+        <View>
+            {asset && (
+                <Description key={asset.id} asset={asset} mayEdit={onEditDate !== undefined} />
+            )}
+            <Row
+                icon={Calendar}
+                title={`${longPeriodName(dayText(tile.takenAtMs))}, ${time}`}
+                subtitle={
+                    asset && [DATE_SOURCES[asset.dateSource], zone].filter(Boolean).join(' · ')
+                }
+                right={
+                    onEditDate && (
+                        <IconButton
+                            icon={Pencil}
+                            tone="action"
+                            label="Edit date"
+                            onPress={onEditDate}
+                        />
+                    )
+                }
+            />
+            {isPhoneTile(tile.id) ? (
+                <Row
+                    icon={Smartphone}
+                    title={isBackedUp(tile) ? 'Backed up' : 'Only on this phone'}
+                    subtitle="It can be edited and added to albums once your server lists it."
+                />
+            ) : (
+                <ServerFacts {...props} />
+            )}
+        </View>
+    );
+}

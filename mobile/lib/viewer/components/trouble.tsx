@@ -1,0 +1,82 @@
+import type { Asset } from '@gallery/api';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import type { GridTile } from '@/components/media/types';
+import { isPhoneTile } from '@/lib/sync';
+import { useIsOffline } from '@/stores/connection';
+import type { Playback } from '../hooks/use-playback';
+import { has } from '../utils/tiles';
+import { StageNotice } from './stage-notice';
+
+interface Props {
+    tile: GridTile;
+    asset?: Asset;
+    playback: Playback;
+    hasPictureFailed: boolean;
+    onRetry(): void;
+    onDownload(): void;
+}
+
+export function Spinner(): ReactElement {
+    return (
+        <View pointerEvents="none" className="absolute inset-0 items-center justify-center">
+            <ActivityIndicator aria-label="Loading" size="large" color="#FFFFFF" />
+        </View>
+    );
+}
+
+/** Says why the item in view does not show or play, if it does not. */
+export function Trouble({
+    tile,
+    asset,
+    playback,
+    hasPictureFailed,
+    onRetry,
+    onDownload,
+}: Props): ReactElement | null {
+    const isOffline = useIsOffline() && !isPhoneTile(tile.id);
+    const retry = { label: 'Retry', onPress: onRetry };
+    if (has(tile, 'undrawable')) {
+        return (
+            <StageNotice
+                icon={ImageOff}
+                message="This file cannot be shown"
+                detail={
+                    asset &&
+                    [asset.originalFileName, asset.problem, 'It is kept as you sent it.']
+                        .filter(Boolean)
+                        .join('\n')
+                }
+                action={{ label: 'Download the original', onPress: onDownload }}
+            />
+        );
+    }
+    if (playback.isShown && playback.status === 'error') {
+        const cause = isPhoneTile(tile.id)
+            ? undefined
+            : 'The server may still be preparing a copy that plays here.';
+        return isOffline ? (
+            <StageNotice
+                icon={CloudOff}
+                message="Offline"
+                detail="Videos play from your server."
+                action={retry}
+            />
+        ) : (
+            <StageNotice
+                icon={VideoOff}
+                message="The video did not play"
+                detail={cause}
+                action={retry}
+            />
+        );
+    }
+    if (playback.isShown)
+        return playback.status === 'loading' && !playback.isPlaying ? <Spinner /> : null;
+    // Offline, the thumbnail is still worth looking at, and the title says why it is blurred.
+    if (!hasPictureFailed || isOffline) return null;
+    return <StageNotice icon={ImageOff} message="The photo did not load" action={retry} />;
+}

@@ -1,0 +1,205 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { spokenTile } from '@/components/media/model/labels';
+import { useEscape } from '@/hooks/use-escape';
+import { offeredActions, useActionRunner } from '@/lib/selection/actions';
+import {
+    changeDate,
+    deleteForGood,
+    favorite,
+    moveToTrash,
+    unfavorite,
+} from '@/lib/selection/edit-actions';
+import { download } from '@/lib/selection/file-actions';
+import type { AssetAction } from '@/lib/selection/types';
+import { chooseOne } from '@/lib/selection/utils/chosen';
+import type { ListFilter } from '@/lib/sync';
+import { motion, useIsWide } from '@/theme';
+import { useAsset } from '../hooks/use-asset';
+import { useDeskControls } from '../hooks/use-desk-controls';
+import { usePictures } from '../hooks/use-pictures';
+import type { Neighbours } from '../hooks/use-place';
+import { isPlayableLive, usePlayback } from '../hooks/use-playback';
+import { presence, usePose } from '../hooks/use-pose';
+import { useStageGestures } from '../hooks/use-stage-gestures';
+import { useTransition } from '../hooks/use-transition';
+import { useZoom } from '../hooks/use-zoom';
+import type { Opener } from '../open';
+import { fitted } from '../utils/geometry';
+import { has, withEdits } from '../utils/tiles';
+import { Chrome } from './chrome';
+import { InfoHolder, PANEL_WIDTH } from './info-holder';
+import { Pages } from './pages';
+import { Trouble } from './trouble';
+import { SKIP_SEC } from './video-controls';
+
+interface Props {
+    tiles: Neighbours;
+    slot: number;
+    filter: ListFilter;
+    opener: Opener;
+    startSec?: number;
+    onStep(direction: number): void;
+    onLeave(): void;
+}
+
+export function Viewer({
+    tiles: listed,
+    slot,
+    filter,
+    opener,
+    startSec,
+    onStep,
+    onLeave,
+}: Props): ReactElement {
+    const details = useAsset(listed.current.id);
+    const asset = details.data;
+    const tile = withEdits(listed.current, asset);
+    const tiles = { ...listed, current: tile };
+    const [isChromeShown, setIsChromeShown] = useState(true);
+    const [isInfoOpen, setIsInfoOpen] = useState(false);
+    const isFocused = useIsFocused();
+    const window = useWindowDimensions();
+    const hasPanel = useIsWide() && isInfoOpen;
+    const stage = { width: window.width - (hasPanel ? PANEL_WIDTH : 0), height: window.height };
+    const picture = fitted(tile.ratio, stage);
+
+    const pose = usePose();
+    const canZoom = !has(tile, 'undrawable');
+    const zoom = useZoom(pose, tile.id, picture, stage, canZoom);
+    const pictures = usePictures(tile, asset, picture, zoom.isZoomed);
+    const playback = usePlayback(tile, startSec, isFocused);
+    const close = useTransition(pose, tile.id, opener, onLeave);
+
+    const chosen = chooseOne(tile, filter);
+    const actions = offeredActions(chosen, opener.actions);
+    const runner = useActionRunner();
+    const run = (action: AssetAction): void => runner.run(action, chosen);
+
+    const ifOffered = (...wanted: AssetAction[]) => {
+        const action = actions.find((each) => wanted.includes(each));
+        return action && (() => run(action));
+    };
+    const toggleInfo = (): void => setIsInfoOpen(!isInfoOpen);
+
+    const gestures = useStageGestures({
+        ...{ pose, zoom, picture, slot, canZoom, onStep },
+        size: stage,
+        hasPrevious: tiles.previous !== undefined,
+        hasNext: tiles.next !== undefined,
+        onTap: () => setIsChromeShown((isShown) => !isShown),
+        onHold: isPlayableLive(tile) ? playback.toggle : undefined,
+        onClose: close,
+        onInfo: () => setIsInfoOpen(true),
+    });
+    const surface = useRef<View>(null);
+    const remove = ifOffered(moveToTrash, deleteForGood);
+    const zoomBy = (factor: number) => () => zoom.to(zoom.now().scale * factor);
+    useEscape(isFocused, () => (zoom.isZoomed ? zoom.to(1) : close()));
+    useDeskControls({
+        stage: surface,
+        isActive: isFocused,
+        zoom,
+        keys: {
+            ArrowLeft: () => (zoom.isZoomed ? zoom.panBy(80, 0) : onStep(-1)),
+            ArrowRight: () => (zoom.isZoomed ? zoom.panBy(-80, 0) : onStep(1)),
+            ArrowUp: () => zoom.panBy(0, 80),
+            ArrowDown: () => zoom.panBy(0, -80),
+            '+': zoomBy(1.5),
+            '=': zoomBy(1.5),
+            '-': zoomBy(1 / 1.5),
+            ' ': playback.toggle,
+            ',': () => playback.player.seekBy(-SKIP_SEC),
+            '.': () => playback.player.seekBy(SKIP_SEC),
+            m: playback.toggleSound,
+            i: toggleInfo,
+            f: ifOffered(favorite, unfavorite),
+            d: ifOffered(download),
+            Delete: remove,
+            Backspace: remove,
+        },
+    });
+
+    const { openness, dragY } = pose;
+    const backdrop = useAnimatedStyle(
+        () => ({ opacity: openness.get() * presence(dragY.get()) }),
+        [openness, dragY]
+    );
+    const overlay = useAnimatedStyle(
+        () => ({ opacity: openness.get() * presence(dragY.get() * 5) }),
+        [openness, dragY]
+    );
+    const fading = useAnimatedStyle(
+        () => ({ opacity: withTiming(isChromeShown ? 1 : 0, motion.quick) }),
+        [isChromeShown]
+    );
+
+    return (
+        <View className="flex-1 flex-row">
+            {isFocused && <StatusBar style="light" />}
+            <View className="flex-1 overflow-hidden">
+                <Animated.View
+                    style={[StyleSheet.absoluteFill, { backgroundColor: '#000000' }, backdrop]}
+                />
+                <GestureDetector gesture={gestures}>
+                    <View
+                        ref={surface}
+                        accessible
+                        role="img"
+                        tabIndex={-1}
+                        aria-label={spokenTile(tile)}
+                        accessibilityActions={[
+                            { name: 'next', label: 'Next' },
+                            { name: 'previous', label: 'Previous' },
+                        ]}
+                        onAccessibilityAction={({ nativeEvent }) =>
+                            onStep(nativeEvent.actionName === 'next' ? 1 : -1)
+                        }
+                        onAccessibilityEscape={close}
+                        testID="stage"
+                        collapsable={false}
+                        className="flex-1"
+                    >
+                        <Pages {...{ tiles, slot, pose, stage, pictures, playback }} />
+                    </View>
+                </GestureDetector>
+                <Animated.View pointerEvents="box-none" style={[StyleSheet.absoluteFill, overlay]}>
+                    <Trouble
+                        {...{ tile, asset, playback }}
+                        hasPictureFailed={pictures.hasFailed}
+                        onRetry={() => {
+                            pictures.retry();
+                            playback.reload();
+                            if (details.isError) void details.refetch();
+                        }}
+                        onDownload={() => run(download)}
+                    />
+                    <Animated.View
+                        pointerEvents={isChromeShown ? 'box-none' : 'none'}
+                        onFocus={() => setIsChromeShown(true)}
+                        style={[StyleSheet.absoluteFill, fading]}
+                    >
+                        <Chrome
+                            {...{ tiles, playback, actions, onStep }}
+                            description={asset?.description}
+                            running={runner.running}
+                            onRun={run}
+                            onInfo={toggleInfo}
+                            onClose={close}
+                        />
+                    </Animated.View>
+                </Animated.View>
+            </View>
+            <InfoHolder
+                {...{ tile, details, filter }}
+                isOpen={isInfoOpen}
+                onClose={() => setIsInfoOpen(false)}
+                onEditDate={ifOffered(changeDate)}
+            />
+        </View>
+    );
+}

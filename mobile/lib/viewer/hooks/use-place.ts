@@ -1,0 +1,97 @@
+import { useEffect, useEffectEvent, useReducer, useRef, useState } from 'react';
+import { rankedList } from '@/components/media/model/tile-list';
+import type { GridTile } from '@/components/media/types';
+import { useLibraryChange } from '@/lib/sync';
+import { useIsOffline } from '@/stores/connection';
+import type { Opener, ViewerParams } from '../open';
+import { findPlace, loadAround, type Place, refindPlace } from '../utils/places';
+
+export interface Neighbours {
+    previous?: GridTile;
+    current: GridTile;
+    next?: GridTile;
+}
+
+export interface Whereabouts {
+    place?: Place;
+    /** Absent until the list is there, and once it is empty. */
+    tiles?: Neighbours;
+    /** Counts the steps taken, so that pages keep their places when the list shifts under them. */
+    slot: number;
+    error?: unknown;
+    step(direction: number): void;
+    retry(): void;
+}
+
+function lentPlace(
+    { id, filter = {} }: ViewerParams,
+    { tiles, list: lent }: Opener
+): Place | undefined {
+    const list = lent ?? (tiles && rankedList(tiles));
+    const photo = list?.find(id);
+    if (!list || photo === undefined) return undefined;
+    const all = () => Array.from({ length: list.index.total }, (_, at) => list.at(at) ?? []).flat();
+    return { list, photo, filter, ranked: list.isDated ? undefined : all() };
+}
+
+function neighboursAt({ list, photo }: Place): Neighbours | undefined {
+    const current = list.at(photo);
+    if (!current) return undefined;
+    // Pages that were loaded before and after a change may overlap.
+    const other = (at: number) => (list.at(at)?.id === current.id ? undefined : list.at(at));
+    return { previous: other(photo - 1), current, next: other(photo + 1) };
+}
+
+/** Follows one list through swipes and through changes in the library. */
+export function usePlace(params: ViewerParams, opener: Opener): Whereabouts {
+    const [state, setState] = useState(() => ({ place: lentPlace(params, opener), slot: 0 }));
+    const [error, setError] = useState<unknown>();
+    const [tries, retry] = useReducer((count: number) => count + 1, 0);
+    const [, redraw] = useReducer((count: number) => count + 1, 0);
+    const revision = useLibraryChange((change) => change.revision);
+    const isOffline = useIsOffline();
+    const { place, slot } = state;
+    const shownRevision = useRef(place && revision);
+
+    const find = useEffectEvent(() =>
+        place ? refindPlace(place) : findPlace(params.id, params.filter ?? {})
+    );
+    // A step starts it anew, so that a late answer never takes the user back.
+    // biome-ignore lint/correctness/useExhaustiveDependencies: each is a reason to try again
+    useEffect(() => {
+        if (shownRevision.current === revision) return;
+        let isWanted = true;
+        setError(undefined);
+        find().then(
+            (found) => {
+                if (!isWanted) return;
+                shownRevision.current = revision;
+                setState({ place: found, slot });
+            },
+            (failure) => isWanted && setError(failure)
+        );
+        return () => {
+            isWanted = false;
+        };
+    }, [revision, slot, tries, isOffline]);
+
+    // biome-ignore lint/correctness/useExhaustiveDependencies: what failed offline is loaded on return
+    useEffect(() => {
+        // Without them the photo still shows, and the swipe stops at what is loaded.
+        if (place) loadAround(place).then(redraw, () => {});
+    }, [place, isOffline]);
+
+    return {
+        place,
+        tiles: place && neighboursAt(place),
+        slot,
+        error,
+        retry,
+        step: (direction) =>
+            setState((now) => {
+                const photo = (now.place?.photo ?? 0) + direction;
+                if (!now.place?.list.at(photo)) return now;
+                return { place: { ...now.place, photo }, slot: now.slot + direction };
+            }),
+    };
+}

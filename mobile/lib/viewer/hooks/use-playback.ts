@@ -1,0 +1,112 @@
+import {
+    useVideoPlayer,
+    type VideoPlayer,
+    type VideoPlayerStatus,
+    type VideoSource,
+    type VideoView,
+} from 'expo-video';
+import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { create } from 'zustand';
+import type { GridTile } from '@/components/media/types';
+import { isPhoneTile, phoneUri } from '@/lib/sync';
+import { assetSource } from '@/services/api';
+import { play } from '../utils/play';
+import { has } from '../utils/tiles';
+
+/** Kept from one video to the next. */
+const useIsMuted = create(() => false);
+
+export interface Playback {
+    player: VideoPlayer;
+    view: RefObject<VideoView | null>;
+    /** A video always, and a Live Photo while it moves. */
+    isShown: boolean;
+    isPlaying: boolean;
+    isMuted: boolean;
+    status: VideoPlayerStatus;
+    toggle(): void;
+    toggleSound(): void;
+    /** Loads it afresh, after an error. */
+    reload(): void;
+}
+
+export const isPlayableLive = (tile: GridTile): boolean =>
+    has(tile, 'live') && !isPhoneTile(tile.id);
+
+function sourceOf(id: string, attempt: number): VideoSource {
+    if (isPhoneTile(id)) return { uri: phoneUri(id) };
+    const { uri, headers } = assetSource(id, 'playback');
+    return { uri: attempt > 0 ? `${uri}?try=${attempt}` : uri, headers };
+}
+
+const AT_REST = { isPlaying: false, status: 'loading' as VideoPlayerStatus };
+
+/** Plays the tile in view: a video at once, and a Live Photo when asked. */
+export function usePlayback(
+    tile: GridTile,
+    startSec: number | undefined,
+    isFocused: boolean
+): Playback {
+    const isVideo = has(tile, 'video') && !has(tile, 'undrawable');
+    const [movingId, setMovingId] = useState<string>();
+    const [attempt, setAttempt] = useState(0);
+    const [heard, setHeard] = useState<{ player?: VideoPlayer } & typeof AT_REST>(AT_REST);
+    const isMuted = useIsMuted();
+    const isShown = isVideo || movingId === tile.id;
+    const player = useVideoPlayer(isShown ? sourceOf(tile.id, attempt) : null);
+    const view = useRef<VideoView>(null);
+    const { isPlaying, status } = heard.player === player ? heard : AT_REST;
+
+    const onReady = useEffectEvent(() => {
+        if (startSec) player.currentTime = startSec;
+    });
+    useEffect(() => {
+        if (!isShown) return setMovingId(undefined);
+        let wasReady = false;
+        const hear = (news: Partial<typeof AT_REST>): void =>
+            setHeard((known) => ({
+                ...(known.player === player ? known : AT_REST),
+                ...news,
+                player,
+            }));
+        function onStatus(now: VideoPlayerStatus): void {
+            hear({ status: now });
+            if (now === 'readyToPlay' && !wasReady) onReady();
+            wasReady ||= now === 'readyToPlay';
+        }
+        const listeners = [
+            player.addListener('statusChange', (event) => onStatus(event.status)),
+            player.addListener('playingChange', (event) => hear({ isPlaying: event.isPlaying })),
+            player.addListener('playToEnd', () => setMovingId(undefined)),
+        ];
+        if (player.status !== 'idle') onStatus(player.status);
+        play(player, view.current);
+        return () => {
+            for (const listener of listeners) listener.remove();
+        };
+    }, [player, isShown]);
+    useEffect(() => {
+        player.muted = isMuted;
+        if (!isFocused) player.pause();
+    }, [player, isMuted, isFocused]);
+
+    function toggle(): void {
+        if (!isVideo) setMovingId(!isShown && isPlayableLive(tile) ? tile.id : undefined);
+        else if (isPlaying) player.pause();
+        else {
+            if (player.currentTime >= player.duration - 0.05) player.currentTime = 0;
+            play(player, view.current);
+        }
+    }
+    return {
+        player,
+        view,
+        isShown,
+        isPlaying,
+        isMuted,
+        status,
+        toggle,
+        toggleSound: () => useIsMuted.setState(!isMuted),
+        reload: () => setAttempt(attempt + 1),
+    };
+}

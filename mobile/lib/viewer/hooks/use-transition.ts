@@ -1,0 +1,39 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { Easing, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { Opener } from '../open';
+import type { Pose } from './use-pose';
+
+const FLIGHT = { duration: 240, easing: Easing.out(Easing.cubic) };
+
+/** A grid that has to scroll first is not waited for any longer. */
+const MEASURE_MS = 200;
+
+/** Flies the picture out of its tile, and gives the function that flies it back and leaves. */
+export function useTransition(
+    pose: Pose,
+    id: string,
+    { frameOf }: Opener,
+    leave: () => void
+): () => void {
+    const isClosing = useRef(false);
+
+    async function measure(): Promise<void> {
+        const tooLate = new Promise<null>((resolve) => setTimeout(resolve, MEASURE_MS, null));
+        const frame = frameOf && (await Promise.race([frameOf(id).catch(() => null), tooLate]));
+        pose.tile.set(frame?.width ? frame : null);
+    }
+
+    const open = useEffectEvent(async () => {
+        await measure();
+        if (!isClosing.current) pose.openness.set(withTiming(1, FLIGHT));
+    });
+    useEffect(() => void open(), []);
+
+    return async () => {
+        if (isClosing.current) return;
+        isClosing.current = true;
+        await measure();
+        pose.openness.set(withTiming(0, FLIGHT, () => scheduleOnRN(leave)));
+    };
+}

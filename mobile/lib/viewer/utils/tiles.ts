@@ -1,0 +1,31 @@
+import { type Asset, type Tile, TileFlag, wallClockMs } from '@gallery/api';
+
+/** For a photo that was opened by its address and is in no list. */
+export function tileOf(asset: Asset, userId: string): Tile {
+    const flags = [
+        asset.type === 'video' && TileFlag.video,
+        asset.isFavorite && TileFlag.favorite,
+        asset.isLive && TileFlag.live,
+        asset.problem && asset.width === 0 && TileFlag.undrawable,
+        asset.ownerId !== userId && TileFlag.shared,
+    ];
+    return {
+        id: asset.id,
+        takenAtMs: wallClockMs(asset.takenAt),
+        flags: flags.reduce<number>((sum, flag) => sum + (flag || 0), 0),
+        color: 0,
+        ratio: asset.width / asset.height || 1,
+        durationSec: asset.durationSec,
+        city: asset.city,
+    };
+}
+
+/** A ranked list is not reloaded after an edit, so what can be edited is taken from the details. */
+export function withEdits<Shown extends Tile>(tile: Shown, asset?: Asset): Shown {
+    if (!asset) return tile;
+    const flags = (tile.flags & ~TileFlag.favorite) | (asset.isFavorite ? TileFlag.favorite : 0);
+    return { ...tile, flags, takenAtMs: wallClockMs(asset.takenAt) };
+}
+
+export const has = (tile: Tile, flag: keyof typeof TileFlag): boolean =>
+    (tile.flags & TileFlag[flag]) !== 0;
