@@ -15,6 +15,8 @@ export async function editPerson(
         .set({ name, isHidden: flag(isHidden) })
         .where('id', '=', person.id)
         .execute();
+    // Search keeps the names that it knows until the version moves.
+    await nextVersion(tx);
     return { ...person, name, isHidden };
 }
 
