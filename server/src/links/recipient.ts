@@ -9,6 +9,7 @@ import type { Context } from '../platform/context';
 import type { App } from '../platform/http/app';
 import { answerError } from '../platform/http/errors';
 import { sendStored } from '../platform/http/send-stored';
+import { cleanPlaybackKey } from '../processing/videos';
 import { admit, type LiveLink, unlock } from './gate';
 import { linkPath } from './manage';
 import { sendPage } from './page/document';
@@ -44,7 +45,8 @@ function answerRefusal(error: FastifyError, request: FastifyRequest, reply: Fast
 }
 
 /** The pages and files that the holder of a link may get, with no account. */
-export async function recipientRoutes(app: App, { db, storage }: Context): Promise<void> {
+export async function recipientRoutes(app: App, context: Context): Promise<void> {
+    const { db, storage } = context;
     await app.register(formBody);
     app.setErrorHandler(answerRefusal);
 
@@ -82,8 +84,12 @@ export async function recipientRoutes(app: App, { db, storage }: Context): Promi
             { summary: `Get the ${file}, which holds no metadata` },
             async (link, { params }, reply) => {
                 const asset = await findShown(db.read, link, params.id);
-                const key = asset[keyColumnOf(file)];
-                if (!key || key.startsWith('originals/')) throw notFound(`The ${file}`);
+                // A video's own playback file may be its original.
+                const key =
+                    file === 'playback'
+                        ? await cleanPlaybackKey(context, asset.id)
+                        : asset[keyColumnOf(file)];
+                if (!key) throw notFound(`The ${file}`);
                 return sendStored(reply, storage, {
                     ...storedFile(file, key),
                     headers: FILE_CACHING,

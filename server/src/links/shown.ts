@@ -88,9 +88,14 @@ export async function itemOf(db: Queries, link: LiveLink, id: string): Promise<S
         sql`(day, "takenAt", "assetId") > (${day}, ${takenAt}, ${id})`
     );
     const near = (await listAssets(db, link, Math.max(0, newer - 1), 3)).map((asset) => asset.id);
+    const encoding = await db
+        .selectFrom('jobs')
+        .select('state')
+        .where((eb) => eb.and({ assetId: id, name: 'playback' }))
+        .executeTakeFirst();
     return {
         asset: { id, type, color, durationSec },
-        isPlayable: type === 'video' && playbackKey !== null,
+        isPlayable: type === 'video' && playbackKey !== null && !encoding,
         position: newer + 1,
         total: await countEntries(db, link),
         page: Math.floor(newer / PAGE_SIZE) + 1,
