@@ -75,7 +75,7 @@ test('by default, nothing that a link serves holds a position, date, path or fil
 
 test('a video is served in ranges, from a copy without its metadata', async () => {
     const anna = await server.addAccount();
-    // FFmpeg's test pattern in H.264, with a date, a position and a title.
+    // Two seconds of a moving square in H.264, with a date, a position and a title.
     const video = await readFile(join(import.meta.dirname, 'fixtures', 'located.mp4'));
     const { id } = await anna.api.upload(video, { fileName: 'hideout.mp4' });
     await server.jobsDone();
