@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import type { ExpoConfig } from 'expo/config';
-import { version } from '../package.json';
+import { version } from './package.json';
 
 const APP_ID = process.env.GALLERY_APP_ID ?? 'org.selfhosted.gallery';
 const FIREBASE_FILES = { ios: './GoogleService-Info.plist', android: './google-services.json' };

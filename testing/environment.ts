@@ -36,10 +36,32 @@ export const baseSettings: Settings = {
     GALLERY_LOG_LEVEL: 'error',
 };
 
-/** An empty place for one library: on PostgreSQL when `postgresUrl` is given. Models are off. */
+/** A folder of its own in the bucket of the server that `.ci/service` starts. */
+export async function s3Settings(endpoint: string): Promise<Settings> {
+    const { S3 } = await import('@aws-sdk/client-s3');
+    const credentials = { accessKeyId: 'test', secretAccessKey: 'test-secret' };
+    process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
+    const s3 = new S3({ endpoint, credentials, region: 'us-east-1', forcePathStyle: true });
+    await s3.createBucket({ Bucket: 'gallery' }).catch((error) => {
+        if (!error.name.startsWith('BucketAlready')) throw error;
+    });
+    return {
+        GALLERY_S3_ENDPOINT: endpoint,
+        GALLERY_S3_BUCKET: 'gallery',
+        GALLERY_S3_PREFIX: randomUUID(),
+        GALLERY_S3_ACCESS_KEY_ID: credentials.accessKeyId,
+        GALLERY_S3_SECRET_ACCESS_KEY: credentials.secretAccessKey,
+    };
+}
+
+/**
+ * An empty place for one library, with the models off: on SQLite and disk, or when `postgresUrl` is
+ * given on PostgreSQL, and then on S3 too if there is one.
+ */
 export async function createSandbox(
     settings: Settings = {},
-    postgresUrl = process.env.GALLERY_TEST_DATABASE_URL
+    postgresUrl = process.env.GALLERY_TEST_DATABASE_URL,
+    s3Endpoint = process.env.GALLERY_TEST_S3_ENDPOINT
 ): Promise<Sandbox> {
     const dataDir = await mkdtemp(join(tmpdir(), 'gallery-'));
     const env = { ...baseSettings, ...settings };
@@ -47,6 +69,7 @@ export async function createSandbox(
     if (postgresUrl) {
         await onPostgres(postgresUrl, `create database ${database}`);
         env.GALLERY_DATABASE_URL = new URL(database, postgresUrl).href;
+        if (s3Endpoint) Object.assign(env, await s3Settings(s3Endpoint));
     }
     return {
         dataDir,

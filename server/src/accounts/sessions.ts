@@ -51,6 +51,7 @@ export async function endSession({ db, serverId }: Context, reply: FastifyReply)
     const { tokenHash } = reply.request.user;
     await db.write((tx) => tx.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute());
     setCookie(reply, serverId, '', 0);
+    reply.header('clear-site-data', '"cache"');
 }
 
 /** SameSite alone would trust a page on another port or subdomain of the same host. */

@@ -21,6 +21,8 @@ export const storedFile = (file: AssetFile, key: string): StoredFile => ({
     key,
     mimeType: lookup(key) || 'application/octet-stream',
     isSmall: file === 'thumbnail' || file === 'preview',
+    // The original stands in until a copy that plays everywhere is made.
+    mayChange: file === 'playback',
 });
 
 export function fileRoutes(app: App, { db, storage }: Context): void {

@@ -29,7 +29,8 @@ Settings, from the environment:
   GALLERY_MODELS            the folder of the models (default: your user cache folder)
   GALLERY_DATABASE_URL      use PostgreSQL: postgres://user:password@host/database
   GALLERY_S3_BUCKET         keep media in S3, with GALLERY_S3_ENDPOINT, GALLERY_S3_REGION,
-                            GALLERY_S3_ACCESS_KEY_ID and GALLERY_S3_SECRET_ACCESS_KEY
+                            GALLERY_S3_PREFIX, GALLERY_S3_ACCESS_KEY_ID and
+                            GALLERY_S3_SECRET_ACCESS_KEY
   GALLERY_TRUSTED_PROXIES   addresses whose X-Forwarded-For is believed (default: loopback)
   GALLERY_LOG_LEVEL         debug, info (default), warn or error`;
 const SAME_SETTINGS = '\nOn PostgreSQL or S3, give it the same GALLERY_ settings as the server.';

@@ -9,6 +9,8 @@ export type Role = 'all' | 'api' | 'worker';
 
 export interface S3Settings {
     bucket: string;
+    /** Empty, or a folder in the bucket with its closing slash. */
+    prefix: string;
     endpoint?: string;
     region: string;
     /** Unset, the AWS SDK looks in its usual places. */
@@ -59,7 +61,8 @@ function readS3(setting: Setting): S3Settings | undefined {
     if (!bucket) return undefined;
     const credentials =
         accessKeyId && secretAccessKey ? { accessKeyId, secretAccessKey } : undefined;
-    return { bucket, endpoint, region: setting('S3_REGION') ?? 'us-east-1', credentials };
+    const prefix = setting('S3_PREFIX')?.replace(/\/*$/, '/') ?? '';
+    return { bucket, prefix, endpoint, region: setting('S3_REGION') ?? 'us-east-1', credentials };
 }
 
 const userFolders = envPaths('gallery', { suffix: '' });

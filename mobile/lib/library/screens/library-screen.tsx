@@ -1,6 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import BookImage from 'lucide-react-native/icons/book-image';
+import Link from 'lucide-react-native/icons/link';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import ScanFace from 'lucide-react-native/icons/scan-face';
+import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { Page } from '@/components/ui/page';
+import { Row, RowGroup } from '@/components/ui/row';
+
+const GROUPS = [
+    [
+        {
+            screen: 'People',
+            title: 'People',
+            subtitle: 'Everyone in your photos',
+            icon: ScanFace,
+            tint: 'pink',
+        },
+        {
+            screen: 'Map',
+            title: 'Map',
+            subtitle: 'Where they were taken',
+            icon: MapPin,
+            tint: 'green',
+        },
+        {
+            screen: 'Albums',
+            title: 'Albums',
+            subtitle: 'Yours, and those shared with you',
+            icon: BookImage,
+            tint: 'blue',
+        },
+    ],
+    [
+        {
+            screen: 'ShareLinks',
+            title: 'Share Links',
+            subtitle: 'For people without an account',
+            icon: Link,
+            tint: 'purple',
+        },
+        {
+            screen: 'Trash',
+            title: 'Trash',
+            subtitle: 'Kept for 30 days',
+            icon: Trash,
+            tint: 'grey',
+        },
+    ],
+] as const;
 
 export function LibraryScreen(): ReactElement {
-    return <Page title="Library">{null}</Page>;
+    const { navigate } = useNavigation();
+    return (
+        <Page title="Library">
+            {GROUPS.map((rows) => (
+                <RowGroup key={rows[0].screen}>
+                    {rows.map(({ screen, ...row }) => (
+                        <Row key={screen} {...row} hasChevron onPress={() => navigate(screen)} />
+                    ))}
+                </RowGroup>
+            ))}
+        </Page>
+    );
 }

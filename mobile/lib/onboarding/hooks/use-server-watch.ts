@@ -1,11 +1,13 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { showToast } from '@/components/ui/toast';
 import { api } from '@/services/api';
 import { NetInfo } from '@/services/network';
 import { queryClient } from '@/services/query-client';
 import { useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
+import { tooOldNotice } from '../utils/versions';
 
 const RETRY_MS = 3000;
 
@@ -25,6 +27,11 @@ async function checkIn(): Promise<void> {
 /** Notices the server going and coming, and reloads what failed meanwhile. */
 export function useServerWatch(): void {
     const isReachable = useConnection((connection) => connection.isReachable);
+    const notice = useSession(({ server, user }) => user && server && tooOldNotice(server.version));
+
+    useEffect(() => {
+        if (notice) showToast(notice);
+    }, [notice]);
 
     useEffect(() => {
         const stopNetwork = NetInfo.addEventListener(() => void checkIn());

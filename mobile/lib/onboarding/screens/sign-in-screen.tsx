@@ -8,6 +8,7 @@ import { beginSession, type Server, useSession } from '@/stores/session';
 import { Hint, PillField, StageButton } from '../components/controls';
 import { Stage } from '../components/stage';
 import { isEncrypted } from '../utils/server-address';
+import { tooOldNotice } from '../utils/versions';
 
 const schema = z.object({ email, password: z.string().min(1, 'Enter your password') });
 
@@ -29,6 +30,7 @@ export function SignInScreen({ server, onChangeServer }: Props): ReactElement {
             title="Sign in"
             line={`${server.url.replace(/^\w+:\/\//, '')} · Version ${server.version}`}
         >
+            <Hint text={tooOldNotice(server.version)} isError />
             {expiredEmail && <Hint text="Your session has ended. Sign in again to go on." />}
             <PillField
                 label="E-mail"

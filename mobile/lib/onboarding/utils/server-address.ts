@@ -13,6 +13,14 @@ function isPrivateIpv4(host: string): boolean {
     );
 }
 
+const isPrivateHost = (host: string): boolean => PRIVATE_HOST.test(host) || isPrivateIpv4(host);
+
+/** Whether the address leads anywhere only on its owner's own network. */
+export function isHomeAddress(url: string): boolean {
+    const host = url.toLowerCase().match(/\/\/(\[.*?\]|[^/:]+)/)?.[1] ?? '';
+    return isPrivateHost(host) || !/[.:]/.test(host);
+}
+
 export const isEncrypted = (url: string): boolean => url.startsWith('https:');
 
 /**
@@ -26,7 +34,7 @@ export function candidateUrls(typed: string): string[] {
         .match(/^(?:(https?):\/\/)?(\[[\da-f:]+\]|[^\s/:?#@\\[\]]+)(:\d{1,5})?(?:[/?#].*)?$/);
     if (!parts) throw new Error('Enter an address such as photos.example.com');
     const [, scheme, host = '', port = ''] = parts;
-    const isPrivate = PRIVATE_HOST.test(host) || isPrivateIpv4(host);
+    const isPrivate = isPrivateHost(host);
     if (scheme === 'http' && !isPrivate) {
         throw new Error('Use https. Plain http would send your password over the internet');
     }

@@ -1,6 +1,79 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Users from 'lucide-react-native/icons/users';
+import { type ReactElement, useState } from 'react';
+import { Avatar } from '@/components/ui/avatar';
+import { confirm } from '@/components/ui/confirm';
 import { Page } from '@/components/ui/page';
+import { Row, RowGroup } from '@/components/ui/row';
+import { Text } from '@/components/ui/text';
+import { useAction } from '@/hooks/use-action';
+import { BackupRows } from '@/lib/backup';
+import { APP_VERSION } from '@/lib/onboarding/utils/versions';
+import { credentials } from '@/services/credentials';
+import { useUser } from '@/stores/session';
+import { AddressSheet } from '../components/address-sheet';
+import { DeviceRows } from '../components/device-rows';
+import { PasswordSheet } from '../components/password-sheet';
+import { ServerRows } from '../components/server-rows';
+import { signOut } from '../utils/sign-out';
 
 export function SettingsScreen(): ReactElement {
-    return <Page title="Settings">{null}</Page>;
+    const user = useUser();
+    const { navigate } = useNavigation();
+    const [sheet, setSheet] = useState<'password' | 'address'>();
+    const close = (): void => setSheet(undefined);
+    const leave = useAction(signOut);
+
+    async function askToSignOut(): Promise<void> {
+        const message =
+            'Your photos stay on the server. The copies that Gallery keeps on this device are removed.';
+        if (await confirm({ title: 'Sign out?', message, action: 'Sign out' })) leave.mutate();
+    }
+    return (
+        <Page title="Settings">
+            <RowGroup>
+                <Row left={<Avatar name={user.name} />} title={user.name} subtitle={user.email} />
+                <Row
+                    icon={KeyRound}
+                    tint="grey"
+                    title="Change password"
+                    hasChevron
+                    onPress={() => setSheet('password')}
+                />
+            </RowGroup>
+            <BackupRows />
+            <ServerRows
+                onChangeAddress={credentials.homeUrl ? undefined : () => setSheet('address')}
+            />
+            {user.isAdmin && (
+                <RowGroup title="Admin">
+                    <Row
+                        icon={Users}
+                        tint="purple"
+                        title="Users"
+                        hasChevron
+                        onPress={() => navigate('AdminUsers')}
+                    />
+                    <Row
+                        icon={ListChecks}
+                        tint="orange"
+                        title="Jobs"
+                        hasChevron
+                        onPress={() => navigate('AdminJobs')}
+                    />
+                </RowGroup>
+            )}
+            <DeviceRows />
+            <RowGroup>
+                <Row title="Sign out" tone="danger" onPress={askToSignOut} />
+            </RowGroup>
+            <Text variant="note" tone="soft" className="text-center">
+                Gallery {APP_VERSION}
+            </Text>
+            <PasswordSheet isOpen={sheet === 'password'} onClose={close} />
+            <AddressSheet isOpen={sheet === 'address'} onClose={close} />
+        </Page>
+    );
 }

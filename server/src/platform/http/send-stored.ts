@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { ApiError } from '@gallery/api';
 import type { FastifyReply } from 'fastify';
 import parseRange from 'range-parser';
@@ -8,6 +9,8 @@ export interface StoredFile {
     mimeType: string;
     /** Read in one go, which is quicker for a thumbnail or a preview. */
     isSmall?: boolean;
+    /** The same address may later serve another key, so clients must ask each time. */
+    mayChange?: boolean;
     headers?: Record<string, string>;
 }
 
@@ -15,8 +18,9 @@ export interface StoredFile {
 export async function sendStored(
     reply: FastifyReply,
     storage: Storage,
-    { key, mimeType, isSmall, headers }: StoredFile
+    { key, mimeType, isSmall, mayChange, headers }: StoredFile
 ): Promise<FastifyReply> {
+    const etag = mayChange ? `"${hash('sha1', key, 'base64url')}"` : undefined;
     const describe = (): FastifyReply =>
         reply.headers({
             'content-type': mimeType,
@@ -27,9 +31,11 @@ export async function sendStored(
             // Whatever was uploaded, it must never run as a page.
             'x-content-type-options': 'nosniff',
             'content-security-policy': 'sandbox',
+            ...(etag && { etag, 'cache-control': 'private, no-cache' }),
             ...headers,
         });
-    const asked = reply.request.headers.range;
+    const { range: wanted, 'if-range': ifRange = etag } = reply.request.headers;
+    const asked = ifRange === etag ? wanted : undefined;
     if (isSmall && !asked) {
         const bytes = await storage.read(key);
         return describe().send(bytes);
@@ -42,6 +48,8 @@ export async function sendStored(
     }
     const range = Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
     const content = await storage.stream(key, range);
+    // The client may have left while the storage was answering.
+    if (reply.raw.destroyed) content.destroy();
     if (range) reply.code(206).header('content-range', `bytes ${range.start}-${range.end}/${size}`);
     return describe()
         .header('content-length', range ? range.end - range.start + 1 : size)

@@ -28,7 +28,7 @@ function translate(error: Error): never {
 const checked = (Body: Uint8Array) => ({ Body, ContentMD5: hash('md5', Body, 'base64') });
 
 export function openS3Storage(
-    { bucket: Bucket, ...connection }: S3Settings,
+    { bucket: Bucket, prefix, ...connection }: S3Settings,
     scratchDir: string
 ): Storage {
     // The version is pinned for Node 20, so the SDK's notice about later ones does not apply.
@@ -48,13 +48,15 @@ export function openS3Storage(
         },
     });
 
-    const put: Storage['put'] = async (Key, bytes) => {
-        await s3.putObject({ Bucket, Key, ...checked(bytes) }).catch(translate);
+    const at = (key: string) => ({ Bucket, Key: prefix + key });
+
+    const put: Storage['put'] = async (key, bytes) => {
+        await s3.putObject({ ...at(key), ...checked(bytes) }).catch(translate);
     };
 
-    async function putInParts(Key: string, path: string, size: number): Promise<void> {
-        const { UploadId } = await s3.createMultipartUpload({ Bucket, Key });
-        const upload = { Bucket, Key, UploadId };
+    async function putInParts(key: string, path: string, size: number): Promise<void> {
+        const { UploadId } = await s3.createMultipartUpload(at(key));
+        const upload = { ...at(key), UploadId };
         const file = await open(path);
         const limit = pLimit(PARTS_AT_ONCE);
         async function putPart(index: number) {
@@ -81,9 +83,9 @@ export function openS3Storage(
         }
     }
 
-    const stream: Storage['stream'] = async (Key, range) => {
+    const stream: Storage['stream'] = async (key, range) => {
         const Range = range && `bytes=${range.start}-${range.end}`;
-        return (await s3.getObject({ Bucket, Key, Range }).catch(translate)).Body as Readable;
+        return (await s3.getObject({ ...at(key), Range }).catch(translate)).Body as Readable;
     };
 
     return {
@@ -97,8 +99,7 @@ export function openS3Storage(
             await rm(path);
         },
         read: async (key) => buffer(await stream(key)).catch(translate),
-        size: async (Key) =>
-            (await s3.headObject({ Bucket, Key }).catch(translate)).ContentLength ?? 0,
+        size: async (key) => (await s3.headObject(at(key)).catch(translate)).ContentLength ?? 0,
         async withFile(key, use) {
             const path = join(scratchDir, `${randomUUID()}-${basename(key)}`);
             try {
@@ -110,7 +111,9 @@ export function openS3Storage(
         },
         async remove(keys) {
             for (let start = 0; start < keys.length; start += KEYS_PER_DELETE) {
-                const Objects = keys.slice(start, start + KEYS_PER_DELETE).map((Key) => ({ Key }));
+                const Objects = keys
+                    .slice(start, start + KEYS_PER_DELETE)
+                    .map((key) => ({ Key: prefix + key }));
                 const { Errors } = await s3
                     .deleteObjects({ Bucket, Delete: { Objects, Quiet: true } })
                     .catch(translate);
@@ -119,8 +122,12 @@ export function openS3Storage(
             }
         },
         async *keys() {
-            for await (const page of paginateListObjectsV2({ client: s3 }, { Bucket })) {
-                yield* page.Contents?.flatMap((object) => object.Key ?? []) ?? [];
+            for await (const page of paginateListObjectsV2(
+                { client: s3 },
+                { Bucket, Prefix: prefix }
+            )) {
+                yield* page.Contents?.flatMap((object) => object.Key?.slice(prefix.length) ?? []) ??
+                    [];
             }
         },
     };

@@ -1,0 +1,99 @@
+import type { Queue } from '@gallery/api';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { confirm } from '@/components/ui/confirm';
+import { Text } from '@/components/ui/text';
+import { useAction } from '@/hooks/use-action';
+import { api } from '@/services/api';
+import { formatNumber } from '@/utils/format';
+import { JOBS } from '../hooks/queries';
+
+const TITLES: Record<string, string> = {
+    thumbnail: 'Thumbnails',
+    metadata: 'Dates and places',
+    smartSearch: 'Smart search',
+    faceDetect: 'Face detection',
+    faceCluster: 'Face grouping',
+    playback: 'Video copies',
+    textReading: 'Text in pictures',
+};
+
+const COUNTS = { queued: 'Queued', active: 'Active', done: 'Done', failed: 'Failed' } as const;
+
+interface Props {
+    queue: Queue;
+    failures: { reason: string; count: number }[];
+}
+
+export function QueueCard({ queue, failures }: Props): ReactElement {
+    const title = TITLES[queue.name] ?? queue.name;
+    const run = useAction(
+        (which: 'missing' | 'all') => api.admin.runJobs({ name: queue.name, which }),
+        { refresh: [JOBS] }
+    );
+
+    async function askToRunAll(): Promise<void> {
+        const message =
+            'Every photo is done again, which takes hours in a large library. Edits and names are kept.';
+        if (await confirm({ title: `Run all of “${title}”?`, message, action: 'Run all' }))
+            run.mutate('all');
+    }
+    return (
+        <View role="group" aria-label={title} className="gap-2 rounded-[10px] bg-surface px-4 py-3">
+            <Text variant="strong">{queue.isOn ? title : `${title} · Off`}</Text>
+            {queue.notice && (
+                <Text variant="note" tone="soft">
+                    {queue.notice}
+                </Text>
+            )}
+            {queue.isOn && (
+                <View className="flex-row">
+                    {(Object.keys(COUNTS) as (keyof typeof COUNTS)[]).map((state) => (
+                        <View
+                            key={state}
+                            accessible
+                            aria-label={`${COUNTS[state]}: ${queue[state]}`}
+                            className="flex-1"
+                        >
+                            <Text tone={state === 'failed' && queue.failed > 0 ? 'danger' : 'ink'}>
+                                {formatNumber(queue[state])}
+                            </Text>
+                            <Text variant="note" tone="soft">
+                                {COUNTS[state]}
+                            </Text>
+                        </View>
+                    ))}
+                </View>
+            )}
+            {failures.map(({ reason, count }) => (
+                <Text
+                    key={reason}
+                    variant="note"
+                    tone="danger"
+                    className="rounded-lg bg-danger/10 p-2.5"
+                >
+                    {formatNumber(count)} × {reason}
+                </Text>
+            ))}
+            {queue.isOn && (
+                <View className="flex-row gap-2.5">
+                    <Button
+                        size="small"
+                        kind="tinted"
+                        label="Run missing"
+                        isDisabled={run.isPending}
+                        onPress={() => run.mutate('missing')}
+                    />
+                    <Button
+                        size="small"
+                        kind="quiet"
+                        label="Run all"
+                        isDisabled={run.isPending}
+                        onPress={askToRunAll}
+                    />
+                </View>
+            )}
+        </View>
+    );
+}

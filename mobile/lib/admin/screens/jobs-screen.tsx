@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { Loaded } from '@/components/ui/notice';
+import { Page } from '@/components/ui/page';
+import { QueueCard } from '../components/queue-card';
+import { useJobs } from '../hooks/queries';
+
+export function JobsScreen(): ReactElement {
+    return (
+        <Page>
+            <Loaded query={useJobs()}>
+                {({ queues, failures }) =>
+                    queues.map((queue) => (
+                        <QueueCard
+                            key={queue.name}
+                            queue={queue}
+                            failures={failures.filter(({ name }) => name === queue.name)}
+                        />
+                    ))
+                }
+            </Loaded>
+        </Page>
+    );
+}

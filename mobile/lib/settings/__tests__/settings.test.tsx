@@ -1,0 +1,67 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addUser, fake, openApp, press, type } from '@/__tests__/support/app';
+import { pictureCache } from '@/services/picture-cache';
+
+jest.mock('@/services/picture-cache', () => {
+    let bytes = 12e6;
+    const clear = jest.fn(async () => {
+        bytes = 0;
+    });
+    return { pictureCache: { byteSize: async () => bytes, clear } };
+});
+
+const confirmWith = async (name) => {
+    await screen.findByRole('button', { name: 'Cancel' });
+    fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+};
+
+test('a member changes their password, clears the cache and signs out', async () => {
+    const anna = addUser();
+    await openApp(anna);
+    await press('Settings', 'tab');
+    await screen.findByText(anna.email);
+    expect(screen.queryByText('Users')).toBeNull();
+
+    await press('Change password');
+    await type('Current password', 'wrong');
+    await type('New password', 'a better one');
+    await press('Save');
+    await screen.findByText('That is not your password');
+    await type('Current password', 'open sesame');
+    await press('Save');
+    await waitFor(() => expect(anna.password).toBe('a better one'));
+
+    await press(/Thumbnail cache.*12 MB/);
+    await confirmWith('Clear');
+    await screen.findByText('0 bytes');
+
+    await press('Sign out');
+    await confirmWith('Sign out');
+    await screen.findByLabelText('Password');
+    expect([...fake.world.sessions.values()]).not.toContain(anna.id);
+    await waitFor(() => expect(pictureCache.clear).toHaveBeenCalledTimes(2));
+});
+
+test('an admin adds a user, sets their quota and deletes them, but not the last admin', async () => {
+    await openApp(addUser({ name: 'Root', isAdmin: true }));
+    await press('Settings', 'tab');
+    await press('Users');
+    await press('Add user');
+    await type('Name', 'Cleo');
+    await type('E-mail', 'cleo@example.com');
+    await type('Password', 'open sesame');
+    await press('Create user');
+
+    await press(/cleo@example/);
+    await press('Set quota');
+    await type('Quota in GB', '2,5');
+    await press('Save');
+    await press(/0 bytes of 2.5 GB/);
+    await press('Delete user');
+    await confirmWith('Delete');
+    await waitFor(() => expect(screen.queryByText('Cleo')).toBeNull());
+
+    await press(/Root · Admin/);
+    await screen.findByText('Reset password');
+    expect(screen.queryByText('Delete user')).toBeNull();
+});

@@ -1,0 +1,38 @@
+import Server from 'lucide-react-native/icons/server';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Row, RowGroup } from '@/components/ui/row';
+import { isEncrypted } from '@/lib/onboarding/utils/server-address';
+import { useIsOffline } from '@/stores/connection';
+import { useSession } from '@/stores/session';
+import { classes } from '@/utils/classes';
+
+export function ServerRows({ onChangeAddress }: { onChangeAddress?(): void }): ReactElement | null {
+    const server = useSession((session) => session.server);
+    const isOffline = useIsOffline();
+    if (!server) return null;
+    return (
+        <RowGroup
+            title="Server"
+            footer={isEncrypted(server.url) ? undefined : 'This link is not encrypted.'}
+        >
+            <Row
+                icon={Server}
+                tint="teal"
+                title={server.url}
+                subtitle={
+                    isOffline ? 'Server not reachable' : `Connected · Version ${server.version}`
+                }
+                onPress={onChangeAddress}
+                right={
+                    <View
+                        className={classes(
+                            'mr-1 h-2 w-2 rounded-full',
+                            isOffline ? 'bg-danger' : 'bg-good'
+                        )}
+                    />
+                }
+            />
+        </RowGroup>
+    );
+}

@@ -1,0 +1,70 @@
+import { afterEach, beforeEach, expect, test } from 'vitest';
+import { createSandbox } from '../../../../testing/environment';
+import { seedAssets } from '../../../../testing/seed';
+import { prepareFirstAdmin } from '../../accounts/first-admin';
+import { readConfig } from '../config';
+import { openContext } from '../context';
+import { claimJobs, finishJob, recoverLapsedJobs } from '../jobs/leases';
+import { runJobs } from '../jobs/runner';
+
+let [sandbox, context, ids, stop] = [];
+beforeEach(async () => {
+    sandbox = await createSandbox();
+    context = await openContext(readConfig({ data: sandbox.dataDir }, sandbox.env));
+    await prepareFirstAdmin(context);
+    const owner = await context.db.read.selectFrom('users').select('id').executeTakeFirstOrThrow();
+    ids = await seedAssets(
+        context,
+        owner.id,
+        [2020, 2022, 2021].map((year) => ({ takenAt: `${year}-01-01T00:00:00` }))
+    );
+});
+afterEach(async () => {
+    await stop?.();
+    await context.db.close();
+    await sandbox.remove();
+});
+
+const addKind = (name, details) =>
+    context.jobs.kinds.set(name, { name, concurrency: 1, isForUpload: () => true, ...details });
+const queue = (name, assetIds) => context.db.write((tx) => context.jobs.queue(tx, name, assetIds));
+const countsOf = async (name) => (await context.jobs.counts()).find((each) => each.name === name);
+
+test('the newest goes first; a failure is tried three times, and an outage costs no try', async () => {
+    const [runs, failures] = [[], []];
+    addKind('metadata', {
+        async run({ id }) {
+            runs.push(id);
+            if (runs.length === 1) throw Object.assign(new Error('No space'), { code: 'ENOSPC' });
+            if (id === ids[1]) throw new Error('Broken');
+        },
+        onFailed: async (_, id, reason) => failures.push([id, reason]),
+    });
+    addKind('thumbnail', {
+        after: 'metadata',
+        run: async ({ id }) => void runs.push(`then ${id}`),
+    });
+    await queue('metadata', ids);
+    await queue('thumbnail', [ids[1]]);
+    stop = runJobs(context);
+    await expect.poll(() => countsOf('thumbnail')).toMatchObject({ done: 1, queued: 0 });
+    expect(runs).toEqual([ids[1], ids[2], ids[0], ids[1], ids[1], ids[1], `then ${ids[1]}`]);
+    expect(failures).toEqual([[ids[1], 'Broken']]);
+    expect(await countsOf('metadata')).toMatchObject({ done: 2, failed: 1, active: 0 });
+});
+
+test('a job whose lease lapsed is taken over, and its late result is dropped', async () => {
+    const { db, jobs } = context;
+    const saved = [];
+    addKind('metadata', { run: async () => async () => saved.push('second') });
+    await queue('metadata', [ids[0]]);
+    const [stalled] = await db.write((tx) => claimJobs(tx, 'metadata', 1));
+    await db.write(async (tx) => {
+        await tx.updateTable('jobs').set({ notBefore: 0 }).execute();
+        await recoverLapsedJobs(tx, [...jobs.kinds.values()]);
+        await finishJob(tx, stalled, [], async () => saved.push('first'));
+    });
+    stop = runJobs(context);
+    await expect.poll(() => countsOf('metadata')).toMatchObject({ done: 1 });
+    expect(saved).toEqual(['second']);
+});
