@@ -5,6 +5,7 @@ import { search } from './004-search';
 import { people } from './005-people';
 import { sharing } from './006-sharing';
 import { sync } from './007-sync';
+import { sentences } from './008-sentences';
 import type { Migration } from './migration';
 
-export const migrations: Migration[] = [accounts, assets, jobs, search, people, sharing, sync];
+export const migrations: Migration[] = [accounts, assets, jobs, search, people, sharing, sync, sentences];

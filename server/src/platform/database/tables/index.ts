@@ -3,6 +3,7 @@ import type { AssetTables } from './assets';
 import type { JobTables } from './jobs';
 import type { PeopleTables } from './people';
 import type { SearchTables } from './search';
+import type { SentenceTables } from './sentences';
 import type { SharingTables } from './sharing';
 import type { SyncTables } from './sync';
 
@@ -14,6 +15,7 @@ export interface Tables
         SearchTables,
         PeopleTables,
         SharingTables,
-        SyncTables {
+        SyncTables,
+        SentenceTables {
     migrations: { number: number };
 }
