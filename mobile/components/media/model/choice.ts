@@ -134,6 +134,15 @@ export function pickedFrom(choice: Choice): Picked {
     };
 }
 
+/** The days to load first, so that `carryOver` can tell which of their chosen tiles are gone. */
+export const runsToCarry = (choice: Choice, before: TileList, after: TileList): Run[] =>
+    [...choice].flatMap(([day, { added }]) => {
+        const was = photosOf(before.index, day);
+        const run = photosOf(after.index, day);
+        const size = run.to - run.from;
+        return added.size > 0 && size !== was.to - was.from && size <= MOST_BY_ID ? [run] : [];
+    });
+
 /**
  * Carries a choice over a change in the library. In a day whose count changed, the offsets of a
  * span name other photos now, so its spans are let go: nothing is ever selected unasked.

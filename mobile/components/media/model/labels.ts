@@ -68,9 +68,6 @@ export function durationLabel(seconds: number): string {
     return `${lead}:${padded(whole % 60)}`;
 }
 
-export const countLabel = (count: number, noun: string): string =>
-    `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
-
 /** What a screen reader says: `Video, 0:12, 5 March 2024 at 14:02, Lisbon, favorite`. */
 export function spokenTile({ flags, takenAtMs, durationSec, city, label }: GridTile): string {
     const clock = new Date(takenAtMs).toISOString();

@@ -70,20 +70,24 @@ export function advance(track: Track, stop: number, points: number, gear: Gear, 
     return clamp(next, stop - most, stop + most);
 }
 
-export interface YearMark {
-    year: string;
+export interface Mark {
+    period: string;
     share: number;
 }
 
-/** Where each year begins, less those that would come closer than `spacing` to the one before. */
-export function yearMarks({ periods, shares }: Track, spacing: number): YearMark[] {
-    const marks: YearMark[] = [];
-    periods.forEach((period, at) => {
-        const year = period.slice(0, 4);
+/** Where each year or month begins, less those that come closer than `spacing` to the one before. */
+export function marksOf(
+    { periods, shares }: Track,
+    unit: 'year' | 'month',
+    spacing: number
+): Mark[] {
+    const marks: Mark[] = [];
+    periods.forEach((whole, at) => {
+        const period = whole.slice(0, unit === 'year' ? 4 : 7);
         const share = shares[at] ?? 0;
-        if (periods[at - 1]?.startsWith(year)) return;
+        if (periods[at - 1]?.startsWith(period)) return;
         if (share - (marks[marks.length - 1]?.share ?? -Infinity) >= spacing) {
-            marks.push({ year, share });
+            marks.push({ period, share });
         }
     });
     return marks;

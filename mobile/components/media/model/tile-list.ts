@@ -65,8 +65,12 @@ export function datedList(source: TileSource, index: DayIndex): TileList {
         }
     }
 
-    const has = ({ from, to }: Run): boolean =>
-        from >= index.total || (tiles.has(from) && tiles.has(to - 1));
+    function has({ from, to }: Run): boolean {
+        for (let photo = from; photo < Math.min(to, index.total); photo++) {
+            if (!tiles.has(photo)) return false;
+        }
+        return true;
+    }
 
     return {
         index,

@@ -1,6 +1,8 @@
 import { dayText } from '@gallery/api';
 import { MONTHS } from './labels';
 
+const NOT_A_MONTH = /^(\d+|st|nd|rd|th|of|the|(mon|tue|wed|thu|fri|sat|sun)[a-z]*)$/;
+
 const padded = (part: number): string => String(part).padStart(2, '0');
 
 function periodOf(year: number, month?: number, day?: number): string | undefined {
@@ -23,7 +25,7 @@ export interface DateHabits {
  */
 export function readTypedDate(text: string, { today, isMonthFirst }: DateHabits) {
     const tokens = text.toLowerCase().match(/\d+|\p{L}+/gu) ?? [];
-    const words = tokens.filter((token) => !/^(\d+|st|nd|rd|th|of|the)$/.test(token));
+    const words = tokens.filter((token) => !NOT_A_MONTH.test(token));
     const digits = tokens.filter((token) => /^\d+$/.test(token));
     const [word] = words;
     const named = MONTHS.findIndex((name) => word && name.toLowerCase().startsWith(word)) + 1;

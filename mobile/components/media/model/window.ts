@@ -40,11 +40,13 @@ export function hasRoom(extent: Extent, { origin, offset }: Placement, room = WI
     return isAboveFine && (origin === last || (origin < last && below >= room));
 }
 
-/** Shows the page from `top`, at the present offset if that leaves room to scroll. */
-export function place(extent: Extent, top: number, offset: number): Placement {
+/** Shows the page from `top`: by scrolling if that is near, else if it can without scrolling. */
+export function place(extent: Extent, top: number, now: Placement): Placement {
     const y = clamp(top, 0, lastTop(extent));
-    const unscrolled = { origin: y - offset, offset };
-    if (hasRoom(extent, unscrolled)) return unscrolled;
+    const scrolled = { origin: now.origin, offset: y - now.origin };
+    const unscrolled = { origin: y - now.offset, offset: now.offset };
+    const isNear = Math.abs(scrolled.offset - now.offset) < extent.viewport;
     const origin = clamp(Math.round(y - WINDOW / 2), 0, lastOrigin(extent));
-    return { origin, offset: y - origin };
+    const kept = isNear ? scrolled : unscrolled;
+    return hasRoom(extent, kept) ? kept : { origin, offset: y - origin };
 }

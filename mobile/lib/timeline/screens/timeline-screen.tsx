@@ -1,6 +1,36 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { Page } from '@/components/ui/page';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PhotoGrid } from '@/components/media/photo-grid';
+import { showToast } from '@/components/ui/toast';
+import { refreshLibrary } from '@/lib/sync';
+import { useConnection } from '@/stores/connection';
+import type { TabProps } from '@/utils/screens';
+import { zoomOf } from '../address';
+import { EmptyTimeline } from '../components/empty-timeline';
+import { TimelineControls } from '../components/timeline-controls';
+import { BAR_HEIGHT } from '../components/top-bar';
+import { goToAddress } from '../hooks/use-address';
+import { viewNamed } from '../views';
 
-export function TimelineScreen(): ReactElement {
-    return <Page title="Timeline">{null}</Page>;
+export function TimelineScreen({ route }: TabProps<'Timeline'>): ReactElement {
+    const address = route.params ?? {};
+    const view = viewNamed(address.view);
+    const { mutate, isPending } = useMutation({
+        mutationFn: refreshLibrary,
+        onSuccess: () => useConnection.getState().isReachable || showToast('Offline'),
+    });
+    const refresh = { isRefreshing: isPending, onRefresh: () => mutate() };
+    return (
+        <PhotoGrid
+            {...refresh}
+            filter={view.filter}
+            initialZoom={zoomOf(address)}
+            topInset={useSafeAreaInsets().top + BAR_HEIGHT}
+            empty={<EmptyTimeline view={view} />}
+            onShown={(grid) => goToAddress(grid, address)}
+        >
+            <TimelineControls {...refresh} address={address} />
+        </PhotoGrid>
+    );
 }

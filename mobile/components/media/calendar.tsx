@@ -1,0 +1,149 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
+import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
+import { type ReactElement, useMemo, useState } from 'react';
+import { Pressable, View } from 'react-native';
+import { IconButton } from '@/components/ui/button';
+import { Field } from '@/components/ui/field';
+import { Text } from '@/components/ui/text';
+import { classes } from '@/utils/classes';
+import { longPeriodName, periodName, today } from './model/labels';
+import { monthAfter, weeksOf } from './model/month';
+import { readTypedDate } from './model/typed-date';
+
+/** Whether this device writes 31 December with the month first. Such places begin weeks on Sunday. */
+const isMonthFirst = new Date(2000, 11, 31).toLocaleDateString().startsWith('12');
+
+const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun']
+    .slice(isMonthFirst ? 0 : 1)
+    .slice(0, 7);
+
+interface Props {
+    /** The day to open on. */
+    value?: string;
+    /** Days that have photos, newest first. The arrows then skip months that have none. */
+    marked?: string[];
+    onChoose(day: string): void;
+    /** A typed month or year, such as `2019-03`. Without this they only turn the page. */
+    onChoosePeriod?(period: string): void;
+}
+
+interface DayProps {
+    day: string;
+    isCurrent: boolean;
+    /** Absent in a calendar without marks. */
+    isMarked?: boolean;
+    onPress(): void;
+}
+
+function Day({ day, isCurrent, isMarked, onPress }: DayProps): ReactElement {
+    return (
+        <Pressable
+            role="button"
+            aria-label={periodName(day) + (isMarked ? ', has photos' : '')}
+            onPress={() => onPress()}
+            className="h-11 flex-1 items-center justify-center active:opacity-60"
+        >
+            <View
+                className={classes(
+                    'h-10 w-10 items-center justify-center rounded-full',
+                    isCurrent ? 'bg-ink' : isMarked ? 'bg-action/15' : 'web:hover:bg-wash/20'
+                )}
+            >
+                <Text
+                    variant={isMarked ? 'label' : 'detail'}
+                    tone={isCurrent ? 'inverse' : isMarked === false ? 'soft' : 'ink'}
+                    maxFontSizeMultiplier={1.5}
+                >
+                    {Number(day.slice(8))}
+                </Text>
+            </View>
+        </Pressable>
+    );
+}
+
+/** A month to tap a day in, under a field that takes a typed date. */
+export function Calendar({ value, marked, onChoose, onChoosePeriod }: Props): ReactElement {
+    const [month, setMonth] = useState((value ?? today()).slice(0, 7));
+    const [text, setText] = useState('');
+    const [isRefused, setIsRefused] = useState(false);
+    const markedDays = useMemo(() => marked && new Set(marked), [marked]);
+    const read = (typed: string) => readTypedDate(typed, { today: today(), isMonthFirst });
+    const period = read(text);
+
+    function type(typed: string): void {
+        const next = read(typed);
+        setText(typed);
+        setIsRefused(false);
+        if (next) setMonth(`${next}-12`.slice(0, 7));
+    }
+    function submit(): void {
+        if (!period) setIsRefused(true);
+        else (period.length > 7 ? onChoose : onChoosePeriod)?.(period);
+    }
+    const arrow = (icon: typeof ChevronLeft, label: string, months: number): ReactElement => {
+        const next = monthAfter(month, months, marked);
+        const turn = (): void => setMonth(next ?? month);
+        return <IconButton icon={icon} label={label} isDisabled={!next} onPress={turn} />;
+    };
+
+    return (
+        <View className="gap-2">
+            <Field
+                label="Type a date"
+                placeholder="5 March 2019"
+                value={text}
+                onChangeText={type}
+                onSubmitEditing={submit}
+                submitBehavior="submit"
+                returnKeyType="go"
+                autoCorrect={false}
+                maxLength={40}
+                hint={period ? longPeriodName(period) : 'A day, a month or a year'}
+                error={isRefused ? 'Try a date like 5 March 2019, March 2019 or 2019' : undefined}
+            />
+            <View className="flex-row items-center">
+                {arrow(ChevronsLeft, 'Earlier year', -12)}
+                {arrow(ChevronLeft, 'Earlier month', -1)}
+                <Text variant="strong" aria-live="polite" className="flex-1 text-center">
+                    {periodName(month)}
+                </Text>
+                {arrow(ChevronRight, 'Later month', 1)}
+                {arrow(ChevronsRight, 'Later year', 12)}
+            </View>
+            <View>
+                <View aria-hidden className="flex-row pb-1">
+                    {WEEKDAYS.map((name) => (
+                        <Text
+                            key={name}
+                            variant="note"
+                            tone="soft"
+                            numberOfLines={1}
+                            className="flex-1 text-center"
+                        >
+                            {name}
+                        </Text>
+                    ))}
+                </View>
+                {weeksOf(month, isMonthFirst ? 0 : 1).map((week) => (
+                    <View key={week[0]} className="h-11 flex-row">
+                        {week.map((day) =>
+                            day.startsWith(month) ? (
+                                <Day
+                                    key={day}
+                                    day={day}
+                                    isCurrent={day === (period ?? value)}
+                                    isMarked={markedDays?.has(day)}
+                                    onPress={() => onChoose(day)}
+                                />
+                            ) : (
+                                <View key={day} className="flex-1" />
+                            )
+                        )}
+                    </View>
+                ))}
+            </View>
+        </View>
+    );
+}

@@ -1,0 +1,110 @@
+import { makeMutable, type SharedValue, withTiming } from 'react-native-reanimated';
+import { motion } from '@/theme';
+import { levelOf, nextZoom, type Zoom } from '../model/measures';
+import type { Point } from '../types';
+import { type Anchor, anchorAt, anchorOfCell, arrange } from './arranging';
+import { type GridState, inSight } from './state';
+import type { Viewport } from './viewport';
+
+/** How the bands are magnified during a zoom, about a point of the window. */
+export interface Lens {
+    focal: SharedValue<Point>;
+    /** Follows the fingers between two steps. */
+    pinch: SharedValue<number>;
+    /** After a step, starts at the size that tiles had and eases to 1. */
+    easing: SharedValue<number>;
+}
+
+export interface Zooming {
+    lens: Lens;
+    /** Without a point, the keyboard's tile or the middle of the view stays in place. */
+    to(zoom: Zoom, point?: Point): void;
+    step(direction: number, point?: Point): void;
+    /** Goes one level into a month or a day, to its beginning. */
+    into(cell: number): void;
+    /** `scale` counts from the start of the gesture. */
+    pinch(scale: number, point: Point): void;
+    endPinch(): void;
+}
+
+/** Fingers that spread by this much make one step. */
+const PINCH_STEP = 1.35;
+
+export function createZooming(state: GridState, viewport: Viewport): Zooming {
+    const { scene, sight } = state;
+    const lens: Lens = {
+        focal: makeMutable({ x: 0, y: 0 }),
+        pinch: makeMutable(1),
+        easing: makeMutable(1),
+    };
+    let gesture: { anchor: Anchor; steppedAt: number } | undefined;
+
+    const focusLens = ({ x, y }: Point): void => lens.focal.set({ x, y: y + viewport.offset() });
+
+    function zoomAbout(zoom: Zoom, anchor: Anchor, stretch = 1): void {
+        const before = scene.getState();
+        const { top, change } = arrange(state, { zoom, keptPhoto: anchor.photo }, anchor);
+        const layout = change.layout ?? before.layout;
+        const focus = before.focus === undefined ? undefined : layout.outline.cellOf(anchor.photo);
+        viewport.jump(top, { ...change, focus });
+        focusLens(anchor);
+        lens.easing.set((stretch * before.layout.tileHeight) / layout.tileHeight);
+        lens.easing.set(withTiming(1, motion.quick));
+    }
+
+    function to(zoom: Zoom, point?: Point): void {
+        const { list, frame, focus, zoom: now } = scene.getState();
+        if (zoom === now) return;
+        const { top } = sight.getState();
+        if (list.index.total === 0 || (!point && focus === undefined && top <= 0)) {
+            viewport.jump(0, arrange(state, { zoom }).change);
+        } else if (!point && focus !== undefined) {
+            zoomAbout(zoom, anchorOfCell(state, focus));
+        } else {
+            zoomAbout(zoom, anchorAt(state, point ?? { x: frame.width / 2, y: frame.height / 2 }));
+        }
+    }
+
+    return {
+        lens,
+        to,
+        step(direction, point) {
+            const { zoom, list } = scene.getState();
+            to(nextZoom(zoom, direction, list.isDated) ?? zoom, point);
+        },
+        into(cell) {
+            const { layout, zoom, focus } = scene.getState();
+            const next = levelOf(zoom) === 'years' ? 'months' : 'medium';
+            const { change } = arrange(state, { zoom: next });
+            const inner = change.layout ?? layout;
+            const first = inner.outline.cellOf(layout.outline.runOf(cell).from);
+            const section = inner.sections.find(({ firstCell }) => firstCell === first);
+            const cover = inSight(state).from - sight.getState().top;
+            viewport.jump((section?.top ?? 0) - cover, {
+                ...change,
+                focus: focus === undefined ? undefined : first,
+            });
+        },
+        pinch(scale, point) {
+            const { zoom, list } = scene.getState();
+            if (list.index.total === 0) return;
+            if (!gesture) {
+                gesture = { anchor: anchorAt(state, point), steppedAt: 1 };
+                focusLens(gesture.anchor);
+            }
+            const spread = scale / gesture.steppedAt;
+            const direction = spread >= PINCH_STEP ? 1 : spread <= 1 / PINCH_STEP ? -1 : 0;
+            const next = direction === 0 ? undefined : nextZoom(zoom, direction, list.isDated);
+            if (direction !== 0 && !next) gesture.steppedAt = scale / PINCH_STEP ** direction;
+            if (next) {
+                gesture.steppedAt = scale;
+                zoomAbout(next, gesture.anchor, lens.pinch.get());
+            }
+            lens.pinch.set(Math.sqrt(scale / gesture.steppedAt));
+        },
+        endPinch() {
+            gesture = undefined;
+            lens.pinch.set(withTiming(1, motion.quick));
+        },
+    };
+}

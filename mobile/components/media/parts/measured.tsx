@@ -1,0 +1,23 @@
+import { type ReactElement, useEffectEvent, useLayoutEffect, useRef } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+export interface Size {
+    width: number;
+    height: number;
+}
+
+/** Reports its size, the first time before it is shown. A hidden screen's size of 0 is not news. */
+export function Measured({
+    onSize,
+    ...props
+}: ViewProps & { onSize(size: Size): void }): ReactElement {
+    const view = useRef<View>(null);
+    function report(size?: Size): void {
+        if (size?.width) onSize({ width: Math.round(size.width), height: Math.round(size.height) });
+    }
+    const reportFirst = useEffectEvent(report);
+    useLayoutEffect(() => reportFirst(view.current?.getBoundingClientRect?.()), []);
+    return (
+        <View ref={view} onLayout={({ nativeEvent }) => report(nativeEvent.layout)} {...props} />
+    );
+}

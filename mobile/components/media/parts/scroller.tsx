@@ -1,0 +1,71 @@
+import {
+    type ReactElement,
+    type Ref,
+    useEffect,
+    useEffectEvent,
+    useImperativeHandle,
+    useLayoutEffect,
+    useRef,
+    useState,
+} from 'react';
+import {
+    type NativeScrollEvent,
+    type NativeSyntheticEvent,
+    ScrollView,
+    type ScrollViewProps,
+} from 'react-native';
+import { useGrid } from '../control/grid';
+
+type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
+
+/** On a phone, events from before a jump may still arrive for this long. */
+const STALE_MS = 300;
+
+/** FlashList's scroll view, through which the grid's viewport scrolls and hears of scrolling. */
+export function Scroller({
+    ref,
+    onScroll,
+    ...props
+}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
+    const { viewport, scene } = useGrid();
+    const view = useRef<ScrollView>(null);
+    const [order, setOrder] = useState<{ y: number; at: number }>();
+    useImperativeHandle(ref, () => view.current as ScrollView, []);
+
+    const scrollTo = useEffectEvent((y: number) => {
+        // FlashList learns the offset now, not a frame later, or that frame would be blank.
+        onScroll?.({ nativeEvent: { contentOffset: { x: 0, y } } } as ScrollEvent);
+        setOrder({ y, at: Date.now() });
+    });
+    useEffect(() => {
+        viewport.attach({ scrollTo: (y) => scrollTo(y) });
+        return () => viewport.attach(undefined);
+    }, [viewport]);
+    useLayoutEffect(() => {
+        if (order) view.current?.scrollTo({ y: order.y, animated: false });
+    }, [order]);
+
+    const isFresh = (): boolean => Date.now() - (order?.at ?? 0) < STALE_MS;
+
+    function scrolled(event: ScrollEvent): void {
+        const { contentOffset, layoutMeasurement } = event.nativeEvent;
+        const isFar = Math.abs(contentOffset.y - viewport.offset()) > scene.getState().frame.height;
+        // A browser reports an offset of 0 for a screen that it has just hidden.
+        if (layoutMeasurement?.height === 0 || (isFar && isFresh())) return;
+        onScroll?.(event);
+        viewport.scrolled(contentOffset.y);
+    }
+
+    return (
+        <ScrollView
+            {...props}
+            ref={view}
+            onScroll={scrolled}
+            scrollEventThrottle={1}
+            onContentSizeChange={() => {
+                // Android scrolls before it mounts, so a jump may have met the old content's end.
+                if (isFresh()) view.current?.scrollTo({ y: viewport.offset(), animated: false });
+            }}
+        />
+    );
+}

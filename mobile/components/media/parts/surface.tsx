@@ -1,0 +1,36 @@
+import { type ReactElement, useMemo } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useGrid } from '../control/grid';
+import { LONG_PRESS_MS, type SurfaceProps } from './surface-props';
+
+/** Turns touches on the list into pinches and dragged selections. */
+export function Surface({ children }: SurfaceProps): ReactElement {
+    const { zooming, choosing } = useGrid();
+    const gesture = useMemo(
+        () =>
+            Gesture.Race(
+                Gesture.Pinch()
+                    .withTestId('grid-pinch')
+                    .runOnJS(true)
+                    .onUpdate(({ scale, focalX: x, focalY: y }) => zooming.pinch(scale, { x, y }))
+                    .onEnd(() => zooming.endPinch()),
+                Gesture.Pan()
+                    .withTestId('grid-drag')
+                    .runOnJS(true)
+                    .maxPointers(1)
+                    .activateAfterLongPress(LONG_PRESS_MS)
+                    .onStart(({ x, y }) => void choosing.beginDrag({ x, y }))
+                    .onUpdate(({ x, y }) => choosing.drag({ x, y }))
+                    .onFinalize(() => choosing.endDrag())
+            ),
+        [zooming, choosing]
+    );
+    return (
+        <GestureDetector gesture={gesture}>
+            <View collapsable={false} className="flex-1">
+                {children}
+            </View>
+        </GestureDetector>
+    );
+}

@@ -1,0 +1,69 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Icon } from '@/components/ui/icon';
+import { firstCellInSight } from '../control/arranging';
+import { useGrid, useSight } from '../control/grid';
+import { focusCell } from '../control/keys';
+import { listenToKeys, listenToMouse } from './browser-mouse';
+import { listenToTouches, PULL_TO_REFRESH } from './browser-touches';
+import type { SurfaceProps } from './surface-props';
+
+// The browser's own scroll anchoring would undo the grid's, and its touch menu would end a drag.
+const SURFACE =
+    'relative flex min-h-0 flex-1 select-none flex-col outline-none [-webkit-touch-callout:none] [overflow-anchor:none] [&_[data-testid=photo-grid]]:touch-pan-y [&_[data-testid=photo-grid]]:overscroll-contain';
+
+function PullIndicator({ pull }: { pull: number }): ReactElement {
+    const share = Math.min(1, pull / PULL_TO_REFRESH);
+    return (
+        <div
+            className="absolute left-1/2 z-10 -ml-5 rounded-full border border-line bg-surface p-2 shadow-md"
+            style={{
+                top: useSight((sight) => sight.barHeight) - 40 + share * 56,
+                opacity: share,
+                rotate: `${pull * 2}deg`,
+            }}
+        >
+            <Icon icon={RefreshCw} tone={share < 1 ? 'soft' : 'action'} />
+        </div>
+    );
+}
+
+/** Browsers need their own listeners: only those can keep a touch from scrolling once it drags. */
+export function Surface({ hasKeyboard, onRefresh, children }: SurfaceProps): ReactElement {
+    const grid = useGrid();
+    const element = useRef<HTMLDivElement>(null);
+    const [pull, setPull] = useState(0);
+    const pulled = useEffectEvent((distance: number, isReleased: boolean) => {
+        if (onRefresh) setPull(isReleased ? 0 : distance);
+        if (isReleased && distance >= PULL_TO_REFRESH) onRefresh?.();
+    });
+    useEffect(() => {
+        const listening = new AbortController();
+        const surface = element.current as HTMLElement;
+        listenToTouches(surface, grid, (...pulling) => pulled(...pulling), listening.signal);
+        listenToMouse(surface, grid, listening.signal);
+        if (hasKeyboard) listenToKeys(surface, grid, listening.signal);
+        return () => listening.abort();
+    }, [grid, hasKeyboard]);
+
+    return (
+        <div
+            ref={element}
+            role="toolbar"
+            aria-label="Photos"
+            // biome-ignore lint/a11y/noNoninteractiveTabindex: the one stop for Tab; arrows do the rest
+            tabIndex={0}
+            onFocus={({ target, currentTarget }) => {
+                const isByTab = target === currentTarget && target.matches(':focus-visible');
+                const { focus, layout } = grid.scene.getState();
+                if (isByTab && focus === undefined && layout.outline.cells > 0) {
+                    focusCell(grid, firstCellInSight(grid));
+                }
+            }}
+            className={SURFACE}
+        >
+            {children}
+            {pull > 0 && <PullIndicator pull={pull} />}
+        </div>
+    );
+}

@@ -1,0 +1,132 @@
+import { TileFlag } from '@gallery/api';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import CircleDotDashed from 'lucide-react-native/icons/circle-dot-dashed';
+import Cloud from 'lucide-react-native/icons/cloud';
+import Heart from 'lucide-react-native/icons/heart';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import Play from 'lucide-react-native/icons/play';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { HAS_PHONE_PHOTOS, isBackedUp } from '@/lib/sync';
+import { formatNumber } from '@/utils/format';
+import { durationLabel, shortPeriodName } from '../model/labels';
+import type { GridTile } from '../types';
+
+const PILL = 'absolute flex-row items-center gap-1 rounded-full bg-black/60 px-1.5 py-0.5';
+
+/** Tiles do not grow with the text size, so their text grows only a little. */
+function Caption({ children }: { children: ReactNode }): ReactElement {
+    return (
+        <Text
+            variant="badge"
+            tone="white"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            className="shrink"
+        >
+            {children}
+        </Text>
+    );
+}
+
+const glyph = (icon: LucideIcon, isFilled = false): ReactElement => (
+    <View className="h-4 justify-center">
+        <Icon icon={icon} size={12} strokeWidth={2.5} tone="white" isFilled={isFilled} />
+    </View>
+);
+
+export function TileBadges({ tile, isSmall }: { tile: GridTile; isSmall: boolean }): ReactElement {
+    const is = (flag: keyof typeof TileFlag): boolean => (tile.flags & TileFlag[flag]) !== 0;
+    const showsBackup = HAS_PHONE_PHOTOS && !is('shared');
+    const { durationSec, label } = tile;
+    return (
+        <>
+            {label ? (
+                <View className={`${PILL} left-1 top-1 max-w-[92%]`}>
+                    <Caption>{label}</Caption>
+                </View>
+            ) : null}
+            {(is('favorite') || showsBackup) && (
+                <View className={`${PILL} bottom-1 left-1`}>
+                    {showsBackup && glyph(isBackedUp(tile) ? Cloud : Smartphone)}
+                    {is('favorite') && glyph(Heart, true)}
+                </View>
+            )}
+            {(is('video') || is('live')) && (
+                <View className={`${PILL} bottom-1 right-1`}>
+                    {is('live') && glyph(CircleDotDashed)}
+                    {is('video') && (!isSmall || durationSec === null) && glyph(Play, true)}
+                    {is('video') && durationSec !== null && (
+                        <Caption>{durationLabel(durationSec)}</Caption>
+                    )}
+                </View>
+            )}
+        </>
+    );
+}
+
+export function PeriodCaption({ period, count }: { period: string; count: number }): ReactElement {
+    return (
+        <LinearGradient
+            colors={['#00000000', '#000000B3']}
+            style={{ position: 'absolute', left: 0, right: 0, bottom: 0 }}
+        >
+            <View className="px-2 pb-1.5 pt-5">
+                <Text variant="label" tone="white" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                    {shortPeriodName(period)}
+                </Text>
+                <Caption>{formatNumber(count)}</Caption>
+            </View>
+        </LinearGradient>
+    );
+}
+
+export function Undrawable(): ReactElement {
+    return (
+        <View className="absolute inset-0 items-center justify-center">
+            <Icon icon={ImageOff} tone="soft" strokeWidth={1.5} />
+        </View>
+    );
+}
+
+/** A round tick, or its empty ring. */
+export function Tick({
+    isOn,
+    isOverPhoto,
+}: {
+    isOn: boolean;
+    isOverPhoto?: boolean;
+}): ReactElement {
+    const ring = isOverPhoto ? 'border-white' : isOn ? 'border-action-fill' : 'border-ink-soft';
+    const fill = isOn ? 'bg-action-fill' : isOverPhoto ? 'bg-black/20' : '';
+    return (
+        <View
+            className={`h-6 w-6 items-center justify-center rounded-full border-2 ${ring} ${fill}`}
+        >
+            {isOn && <Icon icon={Check} size={14} strokeWidth={3.5} tone="white" />}
+        </View>
+    );
+}
+
+export function ChoiceVeil({ isChosen }: { isChosen: boolean }): ReactElement {
+    return (
+        <View
+            className={`pointer-events-none absolute inset-0 items-end p-2 ${isChosen ? 'bg-white/30' : ''}`}
+        >
+            <Tick isOn={isChosen} isOverPhoto />
+        </View>
+    );
+}
+
+export function FocusRing(): ReactElement {
+    return (
+        <View className="pointer-events-none absolute inset-0 border-4 border-action">
+            <View className="flex-1 border-2 border-white" />
+        </View>
+    );
+}

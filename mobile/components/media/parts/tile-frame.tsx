@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+import { ChoiceVeil, FocusRing } from './tile-badges';
+import type { TileFrameProps } from './tile-frame-props';
+
+const ACTIONS = [{ name: 'longpress', label: 'Select' }];
+const FRAME = 'absolute overflow-hidden bg-line active:opacity-80';
+
+export function TileFrame(props: TileFrameProps): ReactElement {
+    const { grid, cell, isPhoto, isChosen } = props;
+    return (
+        <Pressable
+            testID={props.id && `tile-${props.id}`}
+            role={isChosen === undefined ? 'button' : 'checkbox'}
+            aria-label={props.label}
+            aria-checked={isChosen}
+            accessibilityActions={isPhoto ? ACTIONS : undefined}
+            onAccessibilityAction={() => grid.choosing.toggle(cell)}
+            // A finger that lands to scroll should not make the tile blink.
+            unstable_pressDelay={80}
+            onPress={() => grid.press(cell)}
+            className={isPhoto ? FRAME : `${FRAME} rounded-[10px]`}
+            style={props.style}
+        >
+            {props.children}
+            {isChosen !== undefined && <ChoiceVeil isChosen={isChosen} />}
+            {props.isFocused && <FocusRing />}
+        </Pressable>
+    );
+}

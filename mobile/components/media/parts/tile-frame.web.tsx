@@ -1,0 +1,53 @@
+import { type MouseEvent, type ReactElement, useEffect, useRef, useState } from 'react';
+import { ChoiceVeil, FocusRing } from './tile-badges';
+import type { TileFrameProps } from './tile-frame-props';
+
+const FRAME =
+    'absolute cursor-pointer overflow-hidden bg-line outline-none [contain:strict] active:opacity-80';
+
+/** The corner in which a mouse finds the tick. */
+const CORNER = 44;
+
+/** A plain element, since a Pressable for each of a hundred tiles would not fit in a frame. */
+export function TileFrame(props: TileFrameProps): ReactElement {
+    const { grid, cell, isPhoto, isChosen, isFocused } = props;
+    const element = useRef<HTMLButtonElement>(null);
+    const [isHovered, setIsHovered] = useState(false);
+    useEffect(() => {
+        if (isFocused) element.current?.focus({ preventScroll: true });
+    }, [isFocused]);
+
+    function click(event: MouseEvent): void {
+        const { right, top } = event.currentTarget.getBoundingClientRect();
+        const isOnTick =
+            isHovered && event.clientX > right - CORNER && event.clientY < top + CORNER;
+        grid.scene.setState({ focus: undefined });
+        if (isPhoto && event.shiftKey) grid.choosing.extend(cell);
+        else if (isPhoto && (isOnTick || event.ctrlKey || event.metaKey))
+            grid.choosing.toggle(cell);
+        else grid.press(cell);
+    }
+
+    return (
+        <button
+            ref={element}
+            type="button"
+            tabIndex={-1}
+            data-cell={cell}
+            data-testid={props.id && `tile-${props.id}`}
+            aria-label={props.label}
+            {...(isChosen !== undefined && { role: 'checkbox', 'aria-checked': isChosen })}
+            onClick={click}
+            onPointerMove={({ pointerType }) => setIsHovered(pointerType === 'mouse')}
+            onPointerLeave={() => setIsHovered(false)}
+            className={isPhoto ? FRAME : `${FRAME} rounded-[10px] text-left`}
+            style={props.style}
+        >
+            {props.children}
+            {isPhoto && (isHovered || isChosen !== undefined) && (
+                <ChoiceVeil isChosen={isChosen ?? false} />
+            )}
+            {isFocused && <FocusRing />}
+        </button>
+    );
+}

@@ -1,0 +1,66 @@
+import { TileFlag } from '@gallery/api';
+import { memo, type ReactElement } from 'react';
+import { counted } from '@/utils/format';
+import { useGrid } from '../control/grid';
+import { periodName, spokenTile } from '../model/labels';
+import { Thumbnail } from '../thumbnail';
+import { cssColor } from '../thumbnail-source';
+import type { GridTile } from '../types';
+import { PeriodCaption, TileBadges, Undrawable } from './tile-badges';
+import { TileFrame } from './tile-frame';
+
+interface Props {
+    cell: number;
+    /** Absent until its page has loaded. */
+    tile?: GridTile;
+    left: number;
+    top: number;
+    width: number;
+    height: number;
+    /** The month or day that it stands for, and how many photos that has. */
+    period?: string;
+    count: number;
+    /** Absent unless the grid is selecting. */
+    isChosen?: boolean;
+    isFocused: boolean;
+    isHurried: boolean;
+}
+
+export const Tile = memo(function Tile(props: Props): ReactElement {
+    const { cell, tile, left, top, width, height, period, count, isHurried } = props;
+    const isDrawable = tile && !(tile.flags & TileFlag.undrawable);
+    const spoken = period
+        ? `${periodName(period)}, ${counted(count, 'item')}`
+        : tile && !isHurried
+          ? spokenTile(tile)
+          : 'Loading';
+    return (
+        <TileFrame
+            grid={useGrid()}
+            cell={cell}
+            id={tile?.id}
+            label={spoken}
+            isPhoto={!period}
+            isChosen={period ? undefined : props.isChosen}
+            isFocused={props.isFocused}
+            style={{
+                left,
+                top,
+                width,
+                height,
+                backgroundColor: isDrawable ? cssColor(tile.color) : undefined,
+            }}
+        >
+            {isDrawable && !isHurried && (
+                <Thumbnail
+                    id={tile.id}
+                    path={tile.thumbnailPath}
+                    isVideo={(tile.flags & TileFlag.video) !== 0}
+                />
+            )}
+            {tile && !isDrawable && <Undrawable />}
+            {period && <PeriodCaption period={period} count={count} />}
+            {!period && tile && !isHurried && <TileBadges tile={tile} isSmall={width < 100} />}
+        </TileFrame>
+    );
+});

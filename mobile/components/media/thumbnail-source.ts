@@ -1,0 +1,32 @@
+import { assetPath } from '@gallery/api';
+import { useEffect, useState } from 'react';
+
+import { type ServerSource, serverSource } from '@/services/api';
+import { useConnection } from '@/stores/connection';
+
+export interface ThumbnailProps {
+    id: string;
+    /** Shown until the picture is there, as 0xRRGGBB. */
+    color?: number;
+    /** A path of the API to draw in place of the asset's own thumbnail. */
+    path?: string;
+    isVideo?: boolean;
+}
+
+export const cssColor = (color: number): string => `#${color.toString(16).padStart(6, '0')}`;
+
+interface ThumbnailSource {
+    /** Absent after a failure, until the server is next found to be reachable again. */
+    source?: ServerSource;
+    onError(): void;
+}
+
+export function useThumbnailSource({ id, path }: ThumbnailProps): ThumbnailSource {
+    const [failedId, setFailedId] = useState<string>();
+    useEffect(() => {
+        if (failedId === undefined) return;
+        return useConnection.subscribe(({ isReachable }) => isReachable && setFailedId(undefined));
+    }, [failedId]);
+    const source = serverSource(path ?? assetPath(id, 'thumbnail'));
+    return { source: failedId === id ? undefined : source, onError: () => setFailedId(id) };
+}

@@ -1,0 +1,27 @@
+import { Image, type ImageProps } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { isPhoneTile, usePhonePicture } from '@/lib/sync';
+import { cssColor, type ThumbnailProps, useThumbnailSource } from './thumbnail-source';
+
+const imageProps = ({ id, path, color }: ThumbnailProps): ImageProps => ({
+    accessible: false,
+    recyclingKey: path ?? id,
+    cachePolicy: 'memory-disk',
+    contentFit: 'cover',
+    style: [StyleSheet.absoluteFill, color !== undefined && { backgroundColor: cssColor(color) }],
+});
+
+function FromPhone(props: ThumbnailProps): ReactElement {
+    return (
+        <Image {...imageProps(props)} source={usePhonePicture(props.id, props.isVideo ?? false)} />
+    );
+}
+
+function FromServer(props: ThumbnailProps): ReactElement {
+    return <Image {...imageProps(props)} {...useThumbnailSource(props)} />;
+}
+
+/** An asset's small picture. It fills its parent. */
+export const Thumbnail = (props: ThumbnailProps): ReactElement =>
+    isPhoneTile(props.id) ? <FromPhone {...props} /> : <FromServer {...props} />;

@@ -1,0 +1,62 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, useRef, useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useGrid } from '@/components/media/control/grid';
+import { ChoiceSheet } from '@/components/ui/choices';
+import type { Address } from '../address';
+import { type TimelineNavigation, useAddress } from '../hooks/use-address';
+import { useShortcut } from '../hooks/use-shortcut';
+import { useSlidingBars } from '../hooks/use-sliding-bars';
+import { VIEWS, viewNamed } from '../views';
+import { DateSheet } from './date-sheet';
+import { NewsPill } from './news-pill';
+import { BAR_HEIGHT, TopBar } from './top-bar';
+import { ZoomPill } from './zoom-pill';
+
+interface Props {
+    address: Address;
+    isRefreshing: boolean;
+    onRefresh(): void;
+}
+
+/** All that Timeline lays over its grid. */
+export function TimelineControls({ address, isRefreshing, onRefresh }: Props): ReactElement {
+    const { viewport } = useGrid();
+    const navigation = useNavigation<TimelineNavigation>();
+    const { top } = useSafeAreaInsets();
+    const areAway = useSlidingBars(top + BAR_HEIGHT, top);
+    const [sheet, setSheet] = useState<'views' | 'date'>();
+    const current = viewNamed(address.view);
+    const close = (): void => setSheet(undefined);
+    useAddress(address);
+    useShortcut('g', () => setSheet('date'));
+    useScrollToTop(useRef({ scrollToTop: () => viewport.jump(0) }));
+
+    return (
+        <>
+            <NewsPill />
+            <ZoomPill isAway={areAway} />
+            <TopBar
+                title={current.title}
+                isAway={areAway}
+                isRefreshing={isRefreshing}
+                onViews={() => setSheet('views')}
+                onCalendar={() => setSheet('date')}
+                onRefresh={onRefresh}
+            />
+            <DateSheet isOpen={sheet === 'date'} onClose={close} />
+            <ChoiceSheet
+                title="Show"
+                isOpen={sheet === 'views'}
+                onClose={close}
+                choices={VIEWS.map((view) => ({
+                    label: view.choice,
+                    icon: view.icon,
+                    isChosen: view === current,
+                    onPress: () =>
+                        navigation.setParams({ view: view.name, date: undefined, skip: undefined }),
+                }))}
+            />
+        </>
+    );
+}

@@ -1,0 +1,72 @@
+import { type NavigationProp, useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { type Grid, useGrid, useScene } from '@/components/media/control/grid';
+import { showError, showToast } from '@/components/ui/toast';
+import { api } from '@/services/api';
+import { isOffline } from '@/utils/errors';
+import { type Address, addressOf, isSamePlace, positionOf, zoomOf } from '../address';
+
+export type TimelineNavigation = NavigationProp<{ Timeline: Address }, 'Timeline'>;
+
+const POINTING_MS = 2500;
+
+export function goToAddress(grid: Grid, address: Address): void {
+    const position = positionOf(address);
+    grid.zooming.to(zoomOf(address));
+    if (position) grid.moving.toPosition(position);
+    else grid.viewport.jump(0);
+}
+
+async function pointOut(grid: Grid, id: string): Promise<void> {
+    const { scene, zooming, moving } = grid;
+    if (scene.getState().layout.outline.level !== 'days') zooming.to('medium');
+    try {
+        const photo = await scene.getState().list.locate(id);
+        moving.centrePhoto(photo);
+        scene.setState({ focus: photo });
+        setTimeout(() => {
+            if (scene.getState().focus === photo) scene.setState({ focus: undefined });
+        }, POINTING_MS);
+    } catch (error) {
+        if (isOffline(error)) throw error;
+        // It is someone else's, or in the trash. Its day is still worth seeing.
+        const { takenAt } = await api.assets.get({ id });
+        moving.toPeriod(takenAt.slice(0, 10));
+        showToast('That photo is not in your library. This is its date.');
+    }
+}
+
+/** Writes the grid's place into the route's parameters, and follows them when they are changed. */
+export function useAddress(address: Address): void {
+    const grid = useGrid();
+    const navigation = useNavigation<TimelineNavigation>();
+    const isFocused = useIsFocused();
+    const isShown = useScene(({ list }) => list.isDated);
+    const written = useRef(address);
+    const { date, skip, zoom, photo } = address;
+
+    const write = useEffectEvent(() => {
+        const next = addressOf(grid.moving.position(), grid.scene.getState().zoom);
+        if (!grid.scene.getState().list.isDated || isSamePlace(next, written.current)) return;
+        written.current = next;
+        navigation.setParams(next);
+    });
+    useEffect(() => {
+        if (!isFocused) return;
+        if (grid.sight.getState().isResting) write();
+        return grid.sight.subscribe((now, before) => now.isResting && !before.isResting && write());
+    }, [grid, isFocused]);
+
+    useEffect(() => {
+        const asked = { date, skip, zoom };
+        if (isSamePlace(asked, written.current)) return;
+        written.current = asked;
+        goToAddress(grid, asked);
+    }, [grid, date, skip, zoom]);
+
+    useEffect(() => {
+        if (!photo || !isShown || !grid.scene.getState().list.isDated) return;
+        navigation.setParams({ photo: undefined });
+        pointOut(grid, photo).catch(showError);
+    }, [grid, navigation, photo, isShown]);
+}

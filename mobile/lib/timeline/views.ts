@@ -1,0 +1,66 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Camera from 'lucide-react-native/icons/camera';
+import Heart from 'lucide-react-native/icons/heart';
+import Images from 'lucide-react-native/icons/images';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Video from 'lucide-react-native/icons/video';
+import { HAS_PHONE_PHOTOS, type ListFilter } from '@/lib/sync';
+
+export interface TimelineView {
+    /** As it stands in the address. The whole library has none. */
+    name?: string;
+    title: string;
+    choice: string;
+    icon: LucideIcon;
+    filter: ListFilter;
+    empty: string;
+}
+
+const ALL: TimelineView = {
+    title: 'Timeline',
+    choice: 'All',
+    icon: Images,
+    filter: {},
+    empty: 'No photos yet. Turn on backup.',
+};
+
+const NOT_BACKED_UP: TimelineView = {
+    name: 'not-backed-up',
+    title: 'Not backed up',
+    choice: 'Not backed up',
+    icon: Smartphone,
+    filter: { notBackedUp: true },
+    empty: 'Everything on this phone is backed up',
+};
+
+export const VIEWS: TimelineView[] = [
+    ALL,
+    {
+        name: 'favorites',
+        title: 'Favorites',
+        choice: 'Favorites',
+        icon: Heart,
+        filter: { kinds: ['favorite'] },
+        empty: 'No favorites yet',
+    },
+    {
+        name: 'videos',
+        title: 'Videos',
+        choice: 'Videos',
+        icon: Video,
+        filter: { kinds: ['video'] },
+        empty: 'No videos yet',
+    },
+    {
+        name: 'no-screenshots',
+        title: 'No screenshots',
+        choice: 'Without screenshots',
+        icon: Camera,
+        filter: { withoutKinds: ['screenshot'] },
+        empty: 'Nothing but screenshots yet',
+    },
+    ...(HAS_PHONE_PHOTOS ? [NOT_BACKED_UP] : []),
+];
+
+export const viewNamed = (name?: string): TimelineView =>
+    VIEWS.find((view) => view.name === name) ?? ALL;
