@@ -1,12 +1,14 @@
 import type { FeatureRoutes, Tab } from '@/utils/screens';
+import { LikenessOpener } from './more-like-this';
 import { SearchScreen } from './screens/search-screen';
 
 declare global {
     interface TabParams {
-        Search: undefined;
+        /** `q` is the text, and `like` the photo of "More like this". */
+        Search: { q?: string; like?: string } | undefined;
     }
 }
 
 export const searchTab: Tab<'Search'> = { component: SearchScreen, path: 'search' };
 
-export const searchRoutes: FeatureRoutes = {};
+export const searchRoutes: FeatureRoutes = { Resident: LikenessOpener };

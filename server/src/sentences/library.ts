@@ -1,6 +1,6 @@
-import { type Expression, type SqlBool, sql } from 'kysely';
+import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { collectionsOf, isInOwnLibrary, isSharedEntry, sharedAssetIds } from '../access';
+import { collectionsOf, isSharedEntry, sharedAssetIds } from '../access';
 import type { Database, Queries } from '../platform/database';
 import { currentVersion } from '../platform/database/version';
 import { type LibraryFacts, type Vocabulary, vocabularyOf } from './grammar/vocabulary';
@@ -42,7 +42,15 @@ const QUICK_SHARED_SIZE = 5000;
 const known = (part: 'city' | 'region' | 'country') =>
     sql<string>`coalesce(${sql.ref(part)}, '')`.as(part);
 
-const citiesWhere = (db: Queries, condition: Expression<SqlBool>): Promise<PlaceCount[]> =>
+const ownCities = (db: Queries, userId: string): Promise<PlaceCount[]> =>
+    db
+        .selectFrom('placeCounts')
+        .select(['city', 'region', 'country', 'total'])
+        .where('ownerId', '=', userId)
+        .where('total', '>', 0)
+        .execute();
+
+const sharedCities = (db: Queries, userId: string): Promise<PlaceCount[]> =>
     db
         .selectFrom('assets')
         .select([
@@ -51,7 +59,7 @@ const citiesWhere = (db: Queries, condition: Expression<SqlBool>): Promise<Place
             known('country'),
             sql<number>`count(*)`.as('total'),
         ])
-        .where(condition)
+        .where('id', 'in', sharedAssetIds(userId))
         .where(sql<boolean>`coalesce(city, country) is not null`)
         .groupBy(['country', 'region', 'city'])
         .execute();
@@ -88,7 +96,7 @@ async function readShared(db: Queries, userId: string): Promise<Shared> {
         size,
         days,
         people,
-        cities: await citiesWhere(db, sql`assets.id in ${sharedAssetIds(userId)}`),
+        cities: await sharedCities(db, userId),
     };
 }
 
@@ -129,7 +137,7 @@ async function reread(db: Database, userId: string, version: number, old?: Remem
     const facts: LibraryFacts = {
         ownName: user?.name ?? '',
         people: [...(await ownPeople(db.read, userId)), ...shared.people],
-        cities: [...(await citiesWhere(db.scan, isInOwnLibrary(userId))), ...shared.cities],
+        cities: [...(await ownCities(db.read, userId)), ...shared.cities],
     };
     const names = JSON.stringify(facts, [
         'ownName',

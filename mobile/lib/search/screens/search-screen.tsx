@@ -1,6 +1,121 @@
-import type { ReactElement } from 'react';
-import { Page } from '@/components/ui/page';
+import { unreachable } from '@gallery/api';
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
+import { Keyboard, type TextInput, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Failure } from '@/components/ui/notice';
+import { useEscape } from '@/hooks/use-escape';
+import { queryClient } from '@/services/query-client';
+import { useTabBarInset } from '@/stores/bars';
+import { useIsOffline } from '@/stores/connection';
+import type { Flat, TabProps } from '@/utils/screens';
+import { FilterChips } from '../components/filter-chips';
+import { Results } from '../components/results';
+import { SearchBox } from '../components/search-box';
+import { Start } from '../components/start';
+import { Suggestions } from '../components/suggestions';
+import { Summary } from '../components/summary';
+import { useSearchStatus, useSuggestions } from '../hooks/queries';
+import { useAnswer } from '../hooks/use-answer';
+import { useQuestion } from '../hooks/use-question';
+import { useRecents } from '../stores/recents';
+import { BLANK, isBlank, withText } from '../utils/query';
 
-export function SearchScreen(): ReactElement {
-    return <Page title="Search">{null}</Page>;
+export function SearchScreen({ route }: TabProps<'Search'>): ReactElement {
+    const navigation = useNavigation<BottomTabNavigationProp<Flat<TabParams>>>();
+    const [{ top }, bottom] = [useSafeAreaInsets(), useTabBarInset()];
+    const box = useRef<TextInput>(null);
+    const question = useQuestion(route.params);
+    const { draft, asked, ask } = question;
+    const status = useSearchStatus();
+    const { answer, isWaiting, error } = useAnswer(question, status);
+    const suggestions = useSuggestions(question.isTyped ? asked.text : '');
+    const failure = useIsOffline() ? unreachable() : error;
+    const recents = useRecents();
+    const editText = (): void => box.current?.focus();
+
+    function rememberFind(): void {
+        if (answer?.result.total && !answer.query.like) recents.remember(answer.query);
+    }
+    function submit(): void {
+        ask(draft);
+        if (!isBlank(draft) && !draft.like) recents.remember(draft);
+    }
+    function clear(): void {
+        rememberFind();
+        ask(BLANK);
+    }
+    const leave = useEffectEvent(() => {
+        rememberFind();
+        Keyboard.dismiss();
+    });
+    useEffect(() => navigation.addListener('blur', () => leave()), [navigation]);
+    useEffect(
+        () =>
+            navigation.addListener(
+                'tabPress',
+                () => navigation.isFocused() && box.current?.focus()
+            ),
+        [navigation]
+    );
+    useEscape(useIsFocused() && !isBlank(draft), clear);
+
+    return (
+        <View className="flex-1 bg-surface" style={{ paddingTop: top }}>
+            <SearchBox
+                ref={box}
+                text={draft.text}
+                isWaiting={isWaiting && !failure}
+                onType={question.type}
+                onSubmit={submit}
+                onClear={
+                    isBlank(draft)
+                        ? undefined
+                        : () => {
+                              clear();
+                              editText();
+                          }
+                }
+            />
+            <View className="pt-1">
+                <FilterChips
+                    draft={draft}
+                    answer={failure ? undefined : answer}
+                    onAsk={ask}
+                    onEditText={editText}
+                />
+            </View>
+            {failure ? (
+                <View className="flex-1" style={{ paddingBottom: bottom }}>
+                    <Failure
+                        error={failure}
+                        offlineMessage="Search needs the server"
+                        onRetry={() => queryClient.invalidateQueries({ queryKey: ['search'] })}
+                    />
+                </View>
+            ) : isBlank(draft) ? (
+                <Start status={status} onAsk={ask} />
+            ) : (
+                <>
+                    {/* One row for both, so that the photos stay still as suggestions come and go. */}
+                    <View className="min-h-11">
+                        {suggestions.length > 0 ? (
+                            <Suggestions
+                                suggestions={suggestions}
+                                onChoose={(text) => {
+                                    ask(withText(draft, text));
+                                    editText();
+                                }}
+                            />
+                        ) : (
+                            answer &&
+                            answer.result.total > 0 && <Summary answer={answer} onAsk={ask} />
+                        )}
+                    </View>
+                    {answer && <Results answer={answer} status={status} onAsk={ask} />}
+                </>
+            )}
+        </View>
+    );
 }

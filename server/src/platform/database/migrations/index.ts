@@ -8,4 +8,13 @@ import { sync } from './007-sync';
 import { sentences } from './008-sentences';
 import type { Migration } from './migration';
 
-export const migrations: Migration[] = [accounts, assets, jobs, search, people, sharing, sync, sentences];
+export const migrations: Migration[] = [
+    accounts,
+    assets,
+    jobs,
+    search,
+    people,
+    sharing,
+    sync,
+    sentences,
+];

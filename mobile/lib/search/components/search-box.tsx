@@ -1,0 +1,69 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, Ref } from 'react';
+import { ActivityIndicator, TextInput, View } from 'react-native';
+import { IconButton } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { useColors, useIsWide } from '@/theme';
+
+/** A longer text is set smaller on a phone, so that a whole sentence stays in sight. */
+const FITS_LARGE = 26;
+
+interface Props {
+    ref: Ref<TextInput>;
+    text: string;
+    isWaiting: boolean;
+    onType(text: string): void;
+    onSubmit(): void;
+    /** Absent when there is nothing to clear. */
+    onClear?(): void;
+}
+
+/** The query is the screen's title. */
+export function SearchBox({
+    ref,
+    text,
+    isWaiting,
+    onType,
+    onSubmit,
+    onClear,
+}: Props): ReactElement {
+    const { ink, inkSoft } = useColors();
+    const isWide = useIsWide();
+    return (
+        <View className="min-h-[52px] flex-row items-center gap-2.5 border-b border-line pl-4 pr-1">
+            <View className="w-6 items-center">
+                {isWaiting ? (
+                    <ActivityIndicator aria-label="Searching" color={inkSoft} />
+                ) : (
+                    <Icon icon={Search} />
+                )}
+            </View>
+            <TextInput
+                ref={ref}
+                role="searchbox"
+                aria-label="Search your photos"
+                placeholder="Search your photos"
+                placeholderTextColor={inkSoft}
+                value={text}
+                onChangeText={onType}
+                onSubmitEditing={onSubmit}
+                autoFocus={isWide}
+                autoCapitalize="none"
+                autoComplete="off"
+                autoCorrect={false}
+                enterKeyHint="search"
+                style={{
+                    flex: 1,
+                    minWidth: 0,
+                    minHeight: 44,
+                    padding: 0,
+                    color: ink,
+                    fontSize: isWide || text.length <= FITS_LARGE ? 20 : 16,
+                    fontWeight: 'bold',
+                }}
+            />
+            {onClear && <IconButton icon={X} label="Clear search" tone="soft" onPress={onClear} />}
+        </View>
+    );
+}

@@ -1,0 +1,108 @@
+import { assetKind, type Chip, type ChipType, kindChip } from '@gallery/api';
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/components/ui/button';
+import { ChoiceRow } from '@/components/ui/choices';
+import { Loaded } from '@/components/ui/notice';
+import { Sheet } from '@/components/ui/sheet';
+import { useChoices } from '../../hooks/queries';
+import { chipLabel, FILTERS, KIND_ICONS, quoted } from '../../utils/labels';
+import { type Query, withChip, withoutChip, withPlain } from '../../utils/query';
+import { DateChoices } from './date-choices';
+import { OfferList } from './offer-list';
+
+export interface Editing {
+    type: ChipType;
+    /** Absent when a filter is being added. */
+    chip?: Chip;
+    query: Query;
+}
+
+interface ChoicesProps {
+    type: ChipType;
+    chip?: Chip;
+    onChoose(chip: Chip): void;
+}
+
+function LibraryChoices({ type, chip, onChoose }: ChoicesProps): ReactElement {
+    const { bottom } = useSafeAreaInsets();
+    return (
+        <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ flexGrow: 1, paddingBottom: bottom + 16 }}
+        >
+            <Loaded query={useChoices()} offlineMessage="Search needs the server">
+                {({ people, places, dates }) =>
+                    type === 'date' ? (
+                        <DateChoices offers={dates} chip={chip} onChoose={onChoose} />
+                    ) : (
+                        <OfferList
+                            type={type === 'person' ? 'person' : 'place'}
+                            offers={type === 'person' ? people : places}
+                            onChoose={onChoose}
+                        />
+                    )
+                }
+            </Loaded>
+        </BottomSheetScrollView>
+    );
+}
+
+function KindChoices({ chip, onChoose }: ChoicesProps): ReactElement[] {
+    return assetKind.options.map((kind) => (
+        <ChoiceRow
+            key={kind}
+            label={kindChip(kind).label}
+            icon={KIND_ICONS[kind]}
+            isChosen={chip?.type === 'kind' && chip.kind === kind}
+            onPress={() => onChoose(kindChip(kind))}
+        />
+    ));
+}
+
+interface Props extends Editing {
+    isOpen: boolean;
+    onClose(): void;
+    onAsk(query: Query): void;
+}
+
+/** Adds a filter, or changes, turns round or drops one. */
+export function FilterSheet({ type, chip, query, isOpen, onClose, onAsk }: Props): ReactElement {
+    function finish(next: Query): void {
+        onClose();
+        onAsk(next);
+    }
+    const choose = (chosen: Chip): void =>
+        finish(withChip(query, { ...chosen, negated: chip?.negated ?? false }, chip));
+    const isList = type !== 'kind';
+    const Choices = isList ? LibraryChoices : KindChoices;
+    const action = (label: string, next: Query, kind: 'quiet' | 'danger' = 'quiet') => (
+        <Button size="small" kind={kind} label={label} onPress={() => finish(next)} />
+    );
+    return (
+        <Sheet
+            isOpen={isOpen}
+            onClose={onClose}
+            title={chip ? chipLabel(chip) : FILTERS[type].name}
+            heights={isList ? ['80%'] : undefined}
+        >
+            {chip && (
+                <View className={`flex-row flex-wrap gap-x-2 ${isList ? 'px-4 pb-2' : ''}`}>
+                    {action(
+                        chip.negated ? 'Include' : 'Exclude',
+                        withChip(query, { ...chip, negated: !chip.negated }, chip)
+                    )}
+                    {chip.source &&
+                        action(
+                            `Just the words ${quoted(chip.source.words)}`,
+                            withPlain(query, chip.source.words)
+                        )}
+                    {action('Remove', withoutChip(query, chip), 'danger')}
+                </View>
+            )}
+            <Choices type={type} chip={chip} onChoose={choose} />
+        </Sheet>
+    );
+}

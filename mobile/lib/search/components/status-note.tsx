@@ -1,0 +1,47 @@
+import type { SearchStatus } from '@gallery/api';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Text } from '@/components/ui/text';
+import { counted } from '@/utils/format';
+
+const MEANWHILE = 'Names, places, dates and your own words are still found.';
+
+function notesOf({ state, notice, indexingLeft }: SearchStatus, hasResults: boolean): string[] {
+    if (state !== 'ready') return [notice ?? 'Pictures cannot be searched yet.', MEANWHILE];
+    const left = counted(indexingLeft, 'item');
+    return [
+        indexingLeft > 0 &&
+            `Still indexing: ${left} to go. Until then they are found by date, place and name only.`,
+        // That a weaker model is in use need not stand above every result.
+        !hasResults && notice,
+    ].filter((note) => typeof note === 'string');
+}
+
+/** What Search is waiting for, if anything. */
+export function StatusNote({
+    status,
+    hasResults = false,
+}: {
+    status?: SearchStatus;
+    hasResults?: boolean;
+}): ReactElement | null {
+    const notes = status ? notesOf(status, hasResults) : [];
+    if (!status || notes.length === 0) return null;
+    return (
+        <View className="mx-4 mb-2.5 gap-2 rounded-[10px] bg-wash/20 px-3 py-2.5">
+            {notes.map((note) => (
+                <Text
+                    key={note}
+                    variant="note"
+                    tone={status.state === 'failed' && note === status.notice ? 'danger' : 'ink'}
+                >
+                    {note}
+                </Text>
+            ))}
+            {status.progress !== null && (
+                <ProgressBar fraction={status.progress} label="Downloading the search model" />
+            )}
+        </View>
+    );
+}

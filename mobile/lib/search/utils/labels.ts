@@ -1,0 +1,88 @@
+import type { AssetKind, Chip, ChipType, SearchHit, SearchResult } from '@gallery/api';
+import { momentPath } from '@gallery/api';
+import type { LucideIcon } from 'lucide-react-native';
+import Calendar from 'lucide-react-native/icons/calendar';
+import CircleDotDashed from 'lucide-react-native/icons/circle-dot-dashed';
+import Heart from 'lucide-react-native/icons/heart';
+import Image from 'lucide-react-native/icons/image';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Shapes from 'lucide-react-native/icons/shapes';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import UserRound from 'lucide-react-native/icons/user-round';
+import Video from 'lucide-react-native/icons/video';
+import { durationLabel } from '@/components/media/model/labels';
+import type { GridTile } from '@/components/media/types';
+import { counted } from '@/utils/format';
+
+export const FILTERS: Record<ChipType, { name: string; icon: LucideIcon }> = {
+    person: { name: 'Person', icon: UserRound },
+    place: { name: 'Place', icon: MapPin },
+    date: { name: 'Date', icon: Calendar },
+    kind: { name: 'Type', icon: Shapes },
+};
+
+export const KIND_ICONS: Record<AssetKind, LucideIcon> = {
+    image: Image,
+    video: Video,
+    favorite: Heart,
+    screenshot: Smartphone,
+    live: CircleDotDashed,
+};
+
+export const chipIcon = (chip: Chip): LucideIcon =>
+    chip.type === 'kind' ? KIND_ICONS[chip.kind] : FILTERS[chip.type].icon;
+
+const NEGATIONS: Record<ChipType, string> = {
+    person: 'Without',
+    place: 'Not in',
+    date: 'Not',
+    kind: 'No',
+};
+
+export const chipLabel = ({ type, label, negated }: Chip): string =>
+    negated ? `${NEGATIONS[type]} ${label}` : label;
+
+export const quoted = (words: string): string => `“${words}”`;
+
+const WORD_SOURCES: Partial<Record<SearchHit['why'], [short: string, long: string]>> = {
+    description: ['Description', 'Its description says'],
+    album: ['Album', 'It is in the album'],
+    fileName: ['File', 'Its file is named'],
+    camera: ['Camera', 'It was taken with'],
+    text: ['Text', 'The writing in it says'],
+};
+
+const isWeaker = ({ why }: SearchHit): boolean => why === 'closest';
+
+const momentOf = ({ momentSec }: SearchHit): string | undefined =>
+    momentSec ? `At ${durationLabel(momentSec)}` : undefined;
+
+/** A match by its picture needs no label: that is what the tile shows. */
+export function tilesOf({ assets }: SearchResult): GridTile[] {
+    const isMixed = !assets.every(isWeaker);
+    return assets.map((hit) => {
+        const [source] = WORD_SOURCES[hit.why] ?? [];
+        const words = source && [source, hit.snippet].filter(Boolean).join(': ');
+        const label = words ?? (isMixed && isWeaker(hit) ? 'Closest' : momentOf(hit));
+        if (hit.momentSec === undefined) return { ...hit, label };
+        const thumbnailPath = momentPath(hit.id, hit.momentSec);
+        return { ...hit, label, thumbnailPath, startSec: hit.momentSec };
+    });
+}
+
+export function reasonOf(hit: SearchHit, { reading: { subject } }: SearchResult): string {
+    const [, says] = WORD_SOURCES[hit.why] ?? [];
+    if (says) return `${says} ${quoted(hit.snippet ?? subject)}`;
+    if (isWeaker(hit)) return 'It is no sure match, but among the closest';
+    const moment = momentOf(hit);
+    const likeness = subject ? `looks like ${quoted(subject)}` : 'looks like what you asked for';
+    return moment ? `${moment} it ${likeness}` : `It ${likeness}`;
+}
+
+export function countOf({ isDated, isLimited, total, assets }: SearchResult): string {
+    if (isDated) return counted(total, 'item');
+    const weaker = assets.filter(isWeaker).length;
+    const matches = counted(total - weaker, 'match', 'matches');
+    if (weaker === 0) return isLimited ? `Best ${matches}` : matches;
+    return weaker === total ? `No matches, ${weaker} closest` : `${matches}, ${weaker} closest`;
+}
