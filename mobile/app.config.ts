@@ -8,6 +8,12 @@ const FIREBASE_FILES = { ios: './GoogleService-Info.plist', android: './google-s
 // Firebase's plugins fail without these files, so a build that lacks them has no crash reports.
 const hasFirebase = Object.values(FIREBASE_FILES).every((path) => existsSync(path));
 
+// Google restricts a key to one platform. Without its key, a phone draws the bundled outline.
+const MAPS_KEYS = {
+    ios: process.env.GALLERY_MAPS_KEY_IOS,
+    android: process.env.GALLERY_MAPS_KEY_ANDROID,
+};
+
 const config: ExpoConfig = {
     name: 'Gallery',
     slug: 'gallery',
@@ -31,11 +37,18 @@ const config: ExpoConfig = {
         adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: '#000000' },
     },
     web: { output: 'single', favicon: './assets/icon.png' },
-    extra: { hasFirebase },
+    extra: {
+        hasMapsKey: { ios: Boolean(MAPS_KEYS.ios), android: Boolean(MAPS_KEYS.android) },
+        hasFirebase,
+    },
     plugins: [
         [
             'expo-splash-screen',
             { image: './assets/mark.png', imageWidth: 200, backgroundColor: '#000000' },
+        ],
+        [
+            'react-native-maps',
+            { iosGoogleMapsApiKey: MAPS_KEYS.ios, androidGoogleMapsApiKey: MAPS_KEYS.android },
         ],
         ['expo-secure-store', { faceIDPermission: false }],
         [

@@ -12,6 +12,8 @@ const light = {
     danger: '#BA1A1A',
     good: '#66CC66',
     caution: '#F1C40F',
+    sea: '#D3E3F0',
+    land: '#F7F7F4',
 };
 
 export type Palette = typeof light;
@@ -27,6 +29,8 @@ const dark: Palette = {
     wash: '#464649',
     action: '#0385FF',
     danger: '#FE4336',
+    sea: '#0A1119',
+    land: '#1F1F23',
 };
 
 /** Also Tailwind's colours, in kebab case: `bg-surface`, `text-ink-soft`. */

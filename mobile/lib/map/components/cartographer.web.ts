@@ -1,0 +1,4 @@
+import type { Cartographer } from '../types';
+import { outline } from './outline';
+
+export const cartographer = (): Cartographer => outline;

@@ -1,0 +1,14 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Measured, type Size } from '@/components/media/parts/measured';
+
+/** Fills its parent, and tells its content how large that is: the window, until it is measured. */
+export function Sized({ children }: { children(size: Size): ReactNode }): ReactElement {
+    const { width, height } = useWindowDimensions();
+    const [size, setSize] = useState({ width, height });
+    return (
+        <Measured className="flex-1" onSize={setSize}>
+            {children(size)}
+        </Measured>
+    );
+}

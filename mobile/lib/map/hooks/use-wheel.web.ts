@@ -1,0 +1,26 @@
+import { type RefObject, useEffect, useEffectEvent } from 'react';
+import type { View } from 'react-native';
+import type { Point } from '@/components/media/types';
+
+const PIXELS_PER_STEP = 200;
+
+/** A trackpad's pinch arrives as a wheel with Control held, in much smaller moves. */
+const PINCH_PIXELS_PER_STEP = 60;
+
+export function useWheel(
+    view: RefObject<View | null>,
+    onZoom: (steps: number, at: Point) => void
+): void {
+    const zoom = useEffectEvent(onZoom);
+    useEffect(() => {
+        const element = view.current as unknown as HTMLElement;
+        function onWheel(event: WheelEvent): void {
+            event.preventDefault();
+            const { left, top } = element.getBoundingClientRect();
+            const steps = -event.deltaY / (event.ctrlKey ? PINCH_PIXELS_PER_STEP : PIXELS_PER_STEP);
+            zoom(steps, { x: event.clientX - left, y: event.clientY - top });
+        }
+        element.addEventListener('wheel', onWheel, { passive: false });
+        return () => element.removeEventListener('wheel', onWheel);
+    }, [view]);
+}
