@@ -99,7 +99,8 @@ export function passwordPage(key: string, problem: string): Page {
     const title = 'This link has a password';
     const form = html`<form method="post" action="${linkPath(key)}">
         <label for="password">Password</label>
-        <input id="password" name="password" type="password" maxlength="1024" required autofocus>
+        <input id="password" name="password" type="password" maxlength="1024"
+            autocomplete="current-password" required autofocus>
         ${problem && html`<p role="alert">${problem}</p>`}
         <button class="button">Open</button>
     </form>`;
