@@ -1,7 +1,7 @@
 import { withDeviceOffset } from '@gallery/api';
 import type { LocalAsset } from '../../../stores/db/local-assets';
 import type { LocalFile } from './phone';
-import { updateItem } from './queue';
+import { type ItemChange, updateItem } from './queue';
 import type { Run } from './run';
 import { transfer } from './transfer';
 import { askServer, doneAs, holds, verdict } from './verify';
@@ -13,7 +13,7 @@ export async function backUp(
     onProgress: (share: number) => void
 ): Promise<void> {
     const { db, phone } = run;
-    const record = (change: Partial<LocalAsset>) => updateItem(db.sql, item, change);
+    const record = (change: ItemChange) => updateItem(db.sql, item, change);
 
     // An earlier try may have arrived unheard, and a slow-motion video never exports the same twice.
     const earlier = item.checksum && verdict(item, await askServer(run, [item]));

@@ -1,4 +1,4 @@
-import type { Sql, SqlValue } from '../../../stores/db/database';
+import type { Sql } from '../../../stores/db/database';
 import { type BackupState, FRESH_START, type LocalAsset } from '../../../stores/db/local-assets';
 
 const MAX_ATTEMPTS = 5;
@@ -13,20 +13,36 @@ export interface QueueSummary {
     failures: Failure[];
 }
 
-/** Does nothing if the photo was edited since `item` was read: the news is about other bytes. */
-export async function updateItem(
-    sql: Sql,
-    item: LocalAsset,
-    change: Partial<LocalAsset>
-): Promise<void> {
-    const columns = Object.keys(change).map((name) => `${name} = ?`);
+const CHANGEABLE = [
+    'checksum',
+    'motionChecksum',
+    'assetId',
+    'backupState',
+    'isUnderMark',
+    'attempts',
+    'notBefore',
+    'lastError',
+] as const;
+
+export type ItemChange = Partial<Pick<LocalAsset, (typeof CHANGEABLE)[number]>>;
+
+/** Passes over a photo that was edited since it was read: the news is about other bytes. */
+export async function updateItems(sql: Sql, changes: [LocalAsset, ItemChange][]): Promise<void> {
+    const columns = CHANGEABLE.map(
+        (name) =>
+            `${name} = iif(json_type(value, '$[2].${name}') is null, ${name}, value ->> '$[2].${name}')`
+    );
     await sql(
-        `update localAssets set ${columns.join(', ')} where deviceAssetId = ? and modifiedAt = ?`,
-        ...(Object.values(change) as SqlValue[]),
-        item.deviceAssetId,
-        item.modifiedAt
+        `update localAssets set ${columns.join(', ')} from json_each(?)
+        where deviceAssetId = value ->> 0 and modifiedAt = value ->> 1`,
+        JSON.stringify(
+            changes.map(([item, change]) => [item.deviceAssetId, item.modifiedAt, change])
+        )
     );
 }
+
+export const updateItem = (sql: Sql, item: LocalAsset, change: ItemChange): Promise<void> =>
+    updateItems(sql, [[item, change]]);
 
 export async function newestDue(sql: Sql, now: number): Promise<LocalAsset | undefined> {
     const [item] = await sql<LocalAsset>(

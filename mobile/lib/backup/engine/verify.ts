@@ -1,7 +1,7 @@
 import { readFact, writeFact } from '../../../stores/db/facts';
 import { doubtBackups, type LocalAsset } from '../../../stores/db/local-assets';
 import { inBatches } from '../../sync/batches';
-import { updateItem } from './queue';
+import { type ItemChange, updateItems } from './queue';
 import type { Run } from './run';
 
 const PHOTOS_PER_CHECK = 1000;
@@ -19,7 +19,7 @@ export async function askServer({ api, signal }: Run, items: LocalAsset[]): Prom
 export const holds = ({ assets, deleted }: Holdings, checksum: string): boolean =>
     checksum in assets || deleted.has(checksum);
 
-export const doneAs = (assetId: string): Partial<LocalAsset> => ({
+export const doneAs = (assetId: string): ItemChange => ({
     backupState: 'done',
     assetId,
     attempts: 0,
@@ -28,13 +28,26 @@ export const doneAs = (assetId: string): Partial<LocalAsset> => ({
 });
 
 /** How a photo stands, if the server needs no more of it. */
-export function verdict(item: LocalAsset, held: Holdings): Partial<LocalAsset> | undefined {
+export function verdict(item: LocalAsset, held: Holdings): ItemChange | undefined {
     const { checksum, motionChecksum } = item;
     if (checksum === null) return undefined;
     if (held.deleted.has(checksum)) return { backupState: 'skipped', attempts: 0, lastError: null };
     const assetId = held.assets[checksum];
     const isWhole = assetId && (motionChecksum === null || holds(held, motionChecksum));
     return isWhole ? doneAs(assetId) : undefined;
+}
+
+const isNews = ([item, change]: [LocalAsset, ItemChange]): boolean =>
+    Object.entries(change).some(([name, value]) => item[name as keyof ItemChange] !== value);
+
+function reassess(item: LocalAsset, held: Holdings): ItemChange {
+    const change: ItemChange = verdict(item, held) ?? {
+        backupState: item.backupState === 'failed' ? 'failed' : 'pending',
+        assetId: held.assets[item.checksum ?? ''] ?? null,
+    };
+    // Only what was done before the mark was taken lies under it.
+    const isUnderMark = item.backupState === 'done' && change.backupState === 'done';
+    return { ...change, isUnderMark: isUnderMark ? 1 : 0 };
 }
 
 /**
@@ -55,20 +68,7 @@ export async function verifyBackups(run: Run): Promise<void> {
     );
     for (const items of inBatches(uncertain, PHOTOS_PER_CHECK)) {
         const held = await askServer(run, items);
-        await db.write(async (sql) => {
-            for (const item of items) {
-                const change: Partial<LocalAsset> = verdict(item, held) ?? {
-                    backupState: item.backupState === 'failed' ? 'failed' : 'pending',
-                    assetId: held.assets[item.checksum ?? ''] ?? null,
-                };
-                // Only what was done before the mark was taken lies under it.
-                const wasDone = item.backupState === 'done';
-                change.isUnderMark = wasDone && change.backupState === 'done' ? 1 : 0;
-                const names = Object.keys(change) as (keyof LocalAsset)[];
-                if (names.some((name) => change[name] !== item[name])) {
-                    await updateItem(sql, item, change);
-                }
-            }
-        });
+        const changes = items.map((item): [LocalAsset, ItemChange] => [item, reassess(item, held)]);
+        await updateItems(db.sql, changes.filter(isNews));
     }
 }
