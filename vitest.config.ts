@@ -15,7 +15,10 @@ export default defineConfig({
                 test: {
                     name: 'sqlite',
                     include: ['{api,server}/src/**/*.test.ts'],
-                    env: { GALLERY_TEST_DATABASE_URL: '' },
+                    env: {
+                        GALLERY_TEST_DATABASE_URL: '',
+                        GALLERY_TEST_OTHER_DATABASE_URL: postgres ?? '',
+                    },
                 },
             },
             // A `.db.test.ts` file starts a server, so it runs on both databases.

@@ -18,6 +18,7 @@ const STAGES = {
         await buildWeb();
         run('npx playwright test');
     },
+    package: () => run('npx tsx testing/check-package.ts'),
 };
 
 await install();

@@ -1,18 +1,12 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
 import type { LaunchOptions } from '@playwright/test';
+import { onPath } from './tools';
 
 /** A name for loopback that browsers do not treat as secure, like a server on a home network. */
 export const PLAIN_HOST = 'gallery.local';
 
-const chromiumOnPath = (process.env.PATH ?? '')
-    .split(delimiter)
-    .map((folder) => join(folder, 'chromium'))
-    .find(existsSync);
-
 /** Without a Chromium on PATH or in the setting, Playwright uses its own. */
 export const launchOptions: LaunchOptions = {
-    executablePath: process.env.GALLERY_TEST_CHROMIUM ?? chromiumOnPath,
+    executablePath: process.env.GALLERY_TEST_CHROMIUM ?? onPath('chromium'),
     args: [
         '--disable-quic',
         `--host-resolver-rules=MAP ${PLAIN_HOST} 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1`,

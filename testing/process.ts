@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { packagePath } from '../server/src/platform/package';
 import type { Sandbox, Settings } from './environment';
 
-const COMMAND = packagePath('dist', 'gallery.js');
+export const COMMAND = packagePath('dist', 'gallery.js');
 
 export interface ServerProcess {
     /** Empty for a process that only runs jobs. */
@@ -16,13 +16,12 @@ export interface ServerProcess {
 /** The built `gallery serve`, as users run it, on a free loopback port unless `args` name one. */
 export function spawnServer(
     { dataDir, env }: Pick<Sandbox, 'dataDir' | 'env'>,
-    args: string[] = []
+    args: string[] = [],
+    [program = '', ...command] = [process.execPath, COMMAND]
 ): Promise<ServerProcess> {
-    const child = spawn(
-        process.execPath,
-        [COMMAND, 'serve', '--data', dataDir, '--port', '0', ...args],
-        { env: { ...process.env, NODE_OPTIONS: '', ...env } }
-    );
+    const child = spawn(program, [...command, 'serve', '--data', dataDir, '--port', '0', ...args], {
+        env: { ...process.env, NODE_OPTIONS: '', ...env },
+    });
     const exited = once(child, 'exit');
     let output = '';
     child.stderr.on('data', (text) => {

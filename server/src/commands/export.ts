@@ -63,6 +63,24 @@ async function download({ baseUrl, token }: Session, asset: Asset, path: string)
     }
 }
 
+/** Gives each asset the first name that is free or already holds it, so nothing is overwritten. */
+function createSaver(session: Session): (asset: Asset, folder: string) => Promise<string> {
+    const checksums = new Map<string, string>();
+    return async (asset, folder) => {
+        await mkdir(folder, { recursive: true });
+        for (const nextName = distinctNames(); ; ) {
+            const path = join(folder, nextName(asset.originalFileName));
+            const slot = path.toLowerCase();
+            const found = checksums.get(slot) ?? (await checksumAt(path));
+            if (!checksums.has(slot)) {
+                checksums.set(slot, found ?? asset.checksum);
+                if (found === undefined) await download(session, asset, path);
+            }
+            if (checksums.get(slot) === asset.checksum) return path;
+        }
+    };
+}
+
 function sidecarOf(
     { takenAt, latitude, longitude, description, isFavorite }: Asset,
     albums: string[]
@@ -85,21 +103,8 @@ export function exportLibrary(destination: string, { server }: { server: string 
             throw new Problem(`Cannot write to ${destination}: ${reasonOf(error)}`);
         });
         const [ids, albums] = [await idsOf(client, {}), await albumTitlesByAsset(client)];
-        const namers = new Map<string, (wanted: string) => string>();
+        const save = createSaver(session);
         const failures: string[] = [];
-
-        /** Takes the first name that is free or already holds this file: nothing is overwritten. */
-        async function save(asset: Asset, folder: string): Promise<string> {
-            const nameOf = namers.get(folder) ?? distinctNames();
-            namers.set(folder, nameOf);
-            await mkdir(folder, { recursive: true });
-            for (;;) {
-                const path = join(folder, nameOf(asset.originalFileName));
-                const found = await checksumAt(path);
-                if (found === undefined) await download(session, asset, path);
-                if (found === undefined || found === asset.checksum) return path;
-            }
-        }
 
         async function exportOne(id: string): Promise<void> {
             const asset = await client.assets.get({ id });

@@ -27,9 +27,12 @@ async function queuePictures(tx: Transaction): Promise<void> {
         and "assetId" in (select "assetId" from jobs where name = 'thumbnail' and state <> 'failed')`.execute(
         tx
     );
-    await sql`update assets set "playbackKey" = null where "playbackKey" like 'playback/%'`.execute(
-        tx
-    );
+    await sql`delete from jobs where name = 'playback'`.execute(tx);
+    // A still plays its companion's original again; a motion photo has its clip cut out again.
+    const companion = sql`from assets as video where video."companionOf" = assets.id`;
+    await sql`update assets set "playbackKey" = (select min("storageKey") ${companion}),
+        "isLive" = case when exists (select 1 ${companion}) then 1 else 0 end
+        where "playbackKey" like 'playback/%'`.execute(tx);
 }
 
 /**

@@ -1,0 +1,130 @@
+import { spawn } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
+import { readFile, rename, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { Agent, fetch } from 'undici';
+import { expect, onTestFinished, test } from 'vitest';
+import { signIn } from '../../../../testing/accounts';
+import { ADMIN, createSandbox } from '../../../../testing/environment';
+import { makeJpeg } from '../../../../testing/pictures';
+import { gallery, spawnServer } from '../../../../testing/process';
+import { exec, freePort, onPath } from '../../../../testing/tools';
+import { packagePath } from '../../platform/package';
+
+async function place(settings) {
+    const sandbox = await createSandbox(settings);
+    onTestFinished(sandbox.remove);
+    return sandbox;
+}
+
+async function running(sandbox, args) {
+    const server = await spawnServer(sandbox, args);
+    onTestFinished(() => server.stop());
+    return server;
+}
+
+/** A certificate for loopback, and a fetch that trusts it alone. */
+async function certificate(folder) {
+    const [cert, key] = [join(folder, 'cert.pem'), join(folder, 'key.pem')];
+    const request =
+        'req -x509 -newkey rsa:2048 -nodes -days 1 -subj /CN=gallery -addext subjectAltName=IP:127.0.0.1';
+    await exec('openssl', [...request.split(' '), '-out', cert, '-keyout', key]);
+    const dispatcher = new Agent({ connect: { ca: await readFile(cert) } });
+    return { cert, key, secureFetch: (url, init) => fetch(url, { ...init, dispatcher }) };
+}
+
+test('says plainly why it cannot start, and disturbs nothing', async () => {
+    const [first, second] = [await place(), await place()];
+    const server = await running(first);
+    expect(server.output()).toContain('--host 0.0.0.0');
+    const refusal = async (args, env = second.env) => {
+        const { code, output } = await gallery(args, env);
+        expect([code, output.includes('    at ')]).toEqual([1, false]);
+        return output;
+    };
+    const serve = (dataDir, port = '0') => ['serve', '--data', dataDir, '--port', port];
+
+    const { port } = new URL(server.url);
+    expect(await refusal(serve(second.dataDir, port))).toContain(`Port ${port} is taken`);
+    expect(await refusal(serve(join(first.dataDir, 'gallery.sqlite', 'x')))).toContain(
+        'Cannot write to the data folder'
+    );
+    expect(await refusal(['check', '--data', join(second.dataDir, 'typo')])).toContain(
+        'There is no library'
+    );
+    expect(await refusal(['backup', first.dataDir, '--data', second.dataDir])).toContain(
+        'holds other files'
+    );
+    expect((await fetch(`${server.url}/api/health`)).status).toBe(200);
+
+    await rename(join(second.dataDir, 'media'), join(second.dataDir, 'unmounted'));
+    expect(await refusal(serve(second.dataDir))).toContain('Is its volume mounted');
+}, 120_000);
+
+test('a forgotten password is reset from the shell', async () => {
+    const sandbox = await place();
+    const { url } = await running(sandbox);
+    const before = await signIn(url, ADMIN);
+    const { output } = await gallery(
+        ['users', '--data', sandbox.dataDir, '--reset-password', ADMIN.email],
+        sandbox.env
+    );
+    const [, password] = output.match(/password is (\S+)/);
+    expect((await signIn(url, { ...ADMIN, password })).id).toBe(before.id);
+    await expect(before.api.accounts.me()).rejects.toMatchObject({ status: 401 });
+});
+
+test('serves HTTPS from a certificate', async () => {
+    const sandbox = await place();
+    const { cert, key, secureFetch } = await certificate(sandbox.dataDir);
+    const { url } = await running(sandbox, ['--cert', cert, '--key', key]);
+    expect(url).toMatch(/^https:/);
+    expect(await (await secureFetch(`${url}/api/ping`)).json()).toMatchObject({ version: '0.1.0' });
+});
+
+test.skipIf(!onPath('nginx'))('works behind the example proxy, and logs no secret', async () => {
+    const sandbox = await place({ GALLERY_LOG_LEVEL: 'trace' });
+    const { dataDir } = sandbox;
+    const server = await running(sandbox);
+    const { secureFetch } = await certificate(dataDir);
+    const origin = `https://127.0.0.1:${await freePort()}`;
+    const site = (await readFile(packagePath('deploy', 'nginx.conf'), 'utf8'))
+        .replace('listen 443', `listen ${new URL(origin).host}`)
+        .replaceAll('/etc/ssl/gallery', dataDir)
+        .replace('http://127.0.0.1:2380', server.url);
+    const folders = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi'].map(
+        (name) => `${name}_temp_path ${dataDir}/${name};`
+    );
+    const settings = `daemon off; master_process off; pid ${dataDir}/pid; events {} http { ${folders.join('')} ${site} }`;
+    await writeFile(join(dataDir, 'nginx.conf'), settings);
+    const nginx = spawn('nginx', ['-e', 'stderr', '-c', join(dataDir, 'nginx.conf')], {
+        stdio: 'inherit',
+    });
+    onTestFinished(() => void nginx.kill());
+    await expect.poll(async () => (await secureFetch(`${origin}/api/ping`)).status).toBe(200);
+
+    const headers = { origin, 'content-type': 'application/json' };
+    const post = (path, body) => secureFetch(origin + path, { method: 'POST', headers, body });
+    const signedIn = await post('/api/sessions', JSON.stringify(ADMIN));
+    expect(signedIn.headers.get('set-cookie')).toContain('Secure');
+    [headers.cookie] = signedIn.headers.get('set-cookie').split(';');
+
+    const photo = Buffer.concat([await makeJpeg(), randomBytes(5e6)]);
+    const { id } = await (await post('/api/assets?fileName=a.jpg', photo)).json();
+    const part = await secureFetch(`${origin}/api/assets/${id}/original`, {
+        headers: { ...headers, range: 'bytes=-100' },
+    });
+    expect(Buffer.from(await part.arrayBuffer())).toEqual(photo.subarray(-100));
+    await expect
+        .poll(
+            async () =>
+                (await secureFetch(`${origin}/api/timeline/position/${id}`, { headers })).status
+        )
+        .toBe(200);
+    const { url } = await (await post('/api/links', JSON.stringify({ assetIds: [id] }))).json();
+    expect([new URL(url).origin, (await secureFetch(url)).status]).toEqual([origin, 200]);
+
+    for (const secret of [(await signedIn.json()).token, ADMIN.password, url.split('/').at(-1)]) {
+        expect(server.output()).not.toContain(secret);
+    }
+});
