@@ -1,3 +1,12 @@
 import type { FeatureRoutes } from '@/utils/screens';
+import { TrashScreen } from './screens/trash-screen';
 
-export const trashRoutes: FeatureRoutes = {};
+declare global {
+    interface ScreenParams {
+        Trash: undefined;
+    }
+}
+
+export const trashRoutes: FeatureRoutes = {
+    screens: { Trash: { component: TrashScreen, path: 'trash' } },
+};

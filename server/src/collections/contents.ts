@@ -9,7 +9,7 @@ import { sql } from 'kysely';
 import { isListed, isListedEntry, mayShare } from '../access';
 import { anyOf, type Transaction } from '../platform/database';
 import { nextVersion } from '../platform/database/version';
-import { idsOfSelection, onlyAllowed } from '../timeline/selection';
+import { idsOfSelection, isAllowedAmong, onlyAllowed } from '../timeline/selection';
 import { requireRole, type Visit } from './members';
 
 /** The one way into an album, a space or a link. `skipped` are not the user's to share. */
@@ -19,16 +19,18 @@ export async function shareInto(
     selection: ParsedSelection
 ): Promise<{ added: number; skipped: number; sampleAssetId?: string }> {
     const named = await idsOfSelection(tx, userId, selection);
-    const own = await onlyAllowed(tx, named, mayShare(userId));
-    if (own.length === 0 && named.length > 0) throw onwardRefusal();
     await nextVersion(tx);
     const { rows } = await sql<{ assetId: string }>`
         insert into "collectionAssets"
             ("assetId", "collectionId", "ownerId", "isListed", day, "takenAt", "addedAt")
         select id, ${id}, "ownerId", case when ${isListed} then 1 else 0 end, day, "takenAt",
             ${sql.val(Date.now())}
-        from assets where id in ${anyOf(own)}
+        from assets where ${isAllowedAmong(named, mayShare(userId))}
         on conflict do nothing returning "assetId"`.execute(tx);
+    // Usually all were added, and then there is nothing to look up.
+    const own =
+        rows.length === named.length ? named : await onlyAllowed(tx, named, mayShare(userId));
+    if (own.length === 0 && named.length > 0) throw onwardRefusal();
     return {
         added: rows.length,
         skipped: named.length - own.length,

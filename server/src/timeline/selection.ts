@@ -31,7 +31,10 @@ export async function idsOfSelection(
     return [...chosen];
 }
 
-/** The ids that meet `allowed`, a condition of the access rule. */
+/** `allowed` is a condition of the access rule. "Is true" keeps SQLite off the owner's whole index. */
+export const isAllowedAmong = (ids: string[], allowed: Expression<SqlBool>): Expression<SqlBool> =>
+    sql`assets.id in ${anyOf(ids)} and (${allowed}) is true`;
+
 export async function onlyAllowed(
     db: Queries,
     ids: string[],
@@ -40,9 +43,7 @@ export async function onlyAllowed(
     const rows = await db
         .selectFrom('assets')
         .select('id')
-        .where('id', 'in', anyOf(ids))
-        // Tested row by row: otherwise SQLite may walk the owner's whole library instead.
-        .where(sql<boolean>`(${allowed}) is true`)
+        .where(isAllowedAmong(ids, allowed))
         .execute();
     return rows.map((row) => row.id);
 }

@@ -1,0 +1,35 @@
+import BookImage from 'lucide-react-native/icons/book-image';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useLayoutEffect, useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/components/ui/button';
+import { CollectionList } from '@/lib/collections/components/collection-list';
+import type { ScreenProps } from '@/utils/screens';
+
+export function AlbumsScreen({ navigation }: ScreenProps<'Albums'>): ReactElement {
+    const [isCreating, setIsCreating] = useState(false);
+    useLayoutEffect(() => {
+        navigation.setOptions({
+            headerRight: () => (
+                <IconButton
+                    icon={Plus}
+                    label="New album"
+                    className="web:mr-2"
+                    onPress={() => setIsCreating(true)}
+                />
+            ),
+        });
+    }, [navigation]);
+    return (
+        <CollectionList
+            kind="album"
+            empty={{
+                icon: BookImage,
+                detail: 'Gather photos under a title, for yourself or to share.',
+            }}
+            bottomInset={useSafeAreaInsets().bottom}
+            isCreating={isCreating}
+            setIsCreating={setIsCreating}
+        />
+    );
+}

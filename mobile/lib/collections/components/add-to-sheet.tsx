@@ -1,0 +1,93 @@
+import { mayContribute } from '@gallery/api';
+import { useQuery } from '@tanstack/react-query';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { create } from 'zustand';
+import { Button } from '@/components/ui/button';
+import { Field } from '@/components/ui/field';
+import { Loaded } from '@/components/ui/notice';
+import { Sheet } from '@/components/ui/sheet';
+import { useAction } from '@/hooks/use-action';
+import type { ActionTarget } from '@/lib/selection/types';
+import { listQuery } from '../hooks/queries';
+import type { Kind, Titled } from '../types';
+import { addTo } from '../utils/contents';
+import { CollectionRow } from './collection-row';
+import { CreateSheet } from './name-sheets';
+
+const MOST_ROWS = 20;
+
+const useAdding = create<{ kind: Kind; step?: 'choose' | 'create'; target?: ActionTarget }>(() => ({
+    kind: 'album',
+}));
+
+export const chooseWhereToAdd = (kind: Kind, target: ActionTarget): void =>
+    useAdding.setState({ kind, target, step: 'choose' });
+
+const close = (step: 'choose' | 'create') => (): void =>
+    useAdding.setState((now) => (now.step === step ? { step: undefined } : now));
+
+function Places({ kind, onChoose }: { kind: Kind; onChoose(chosen: Titled): void }): ReactElement {
+    const [typed, setTyped] = useState('');
+    const open = useQuery({
+        ...listQuery(kind),
+        select: (all) => all.filter(({ role }) => mayContribute(role)),
+    });
+    return (
+        <Loaded query={open}>
+            {(all) => (
+                <>
+                    <Button
+                        label={`New ${kind}`}
+                        icon={Plus}
+                        kind="tinted"
+                        onPress={() => useAdding.setState({ step: 'create' })}
+                    />
+                    {all.length > MOST_ROWS && (
+                        <Field
+                            label={`Find among ${all.length} ${kind}s`}
+                            value={typed}
+                            onChangeText={setTyped}
+                        />
+                    )}
+                    <View className="-mx-4">
+                        {all
+                            .filter(({ title }) =>
+                                title.toLowerCase().includes(typed.trim().toLowerCase())
+                            )
+                            .slice(0, MOST_ROWS)
+                            .map((each) => (
+                                <CollectionRow
+                                    key={each.id}
+                                    collection={each}
+                                    onPress={() => onChoose(each)}
+                                />
+                            ))}
+                    </View>
+                </>
+            )}
+        </Loaded>
+    );
+}
+
+export function AddToSheet(): ReactElement {
+    const { kind, step, target } = useAdding();
+    const add = useAction(async (collection: Titled) => {
+        close('choose')();
+        if (target) await addTo(collection, target).then(target.done);
+    });
+    return (
+        <>
+            <Sheet isOpen={step === 'choose'} onClose={close('choose')} title={`Add to ${kind}`}>
+                <Places kind={kind} onChoose={add.mutate} />
+            </Sheet>
+            <CreateSheet
+                kind={kind}
+                isOpen={step === 'create'}
+                onClose={close('create')}
+                onCreated={add.mutate}
+            />
+        </>
+    );
+}

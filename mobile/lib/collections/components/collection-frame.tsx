@@ -1,0 +1,95 @@
+import { isLastOwner, mayContribute, mayManage } from '@gallery/api';
+import { useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { type ReactElement, type ReactNode, useLayoutEffect, useState } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui/button';
+import { type Choice, ChoiceSheet } from '@/components/ui/choices';
+import { confirm } from '@/components/ui/confirm';
+import { useAction } from '@/hooks/use-action';
+import { useUser } from '@/stores/session';
+import type { Titled } from '../types';
+import { callsOf } from '../utils/kinds';
+import { RenameSheet } from './name-sheets';
+
+interface Props {
+    collection: Titled;
+    /** For the top of the menu. */
+    choices?: Choice[];
+    children: ReactNode;
+}
+
+/** The title, the add button and the menu of an album or a space, as far as the role allows. */
+export function CollectionFrame({ collection, choices = [], children }: Props): ReactElement {
+    const { kind, id, title, role, members } = collection;
+    const navigation = useNavigation();
+    const userId = useUser().id;
+    const [isMenuOpen, setIsMenuOpen] = useState(false);
+    const [isRenaming, setIsRenaming] = useState(false);
+
+    useLayoutEffect(() => {
+        const headerRight = (): ReactElement => (
+            <View className="flex-row web:pr-2">
+                {mayContribute(role) && (
+                    <IconButton
+                        icon={Plus}
+                        label="Add photos"
+                        onPress={() => navigation.navigate('AddPhotos', { kind, id })}
+                    />
+                )}
+                <IconButton
+                    icon={Ellipsis}
+                    label={`More for this ${kind}`}
+                    onPress={() => setIsMenuOpen(true)}
+                />
+            </View>
+        );
+        navigation.setOptions({ title, headerRight });
+        return () => navigation.setOptions({ headerRight: undefined });
+    }, [navigation, kind, id, title, role]);
+
+    const end = useAction(async (action: 'Delete' | 'Leave') => {
+        const message =
+            action === 'Delete'
+                ? `The ${kind} is gone for every member. Its photos stay in their owners' libraries.`
+                : `You lose access to this ${kind}, and the photos you added leave it.`;
+        if (!(await confirm({ title: `${action} ${title}?`, message, action }))) return;
+        await (action === 'Delete'
+            ? callsOf(kind).delete({ id })
+            : callsOf(kind).removeMember({ id, userId }));
+        navigation.goBack();
+    });
+    const ending = (action: 'Delete' | 'Leave', icon: Choice['icon']): Choice => ({
+        label: `${action} ${kind}`,
+        icon,
+        isDanger: true,
+        onPress: () => end.mutate(action),
+    });
+    const menu = [
+        ...choices,
+        mayManage(role) && { label: 'Rename', icon: Pencil, onPress: () => setIsRenaming(true) },
+        !isLastOwner(members, userId) && ending('Leave', LogOut),
+        mayManage(role) && ending('Delete', Trash),
+    ].filter((choice) => choice !== false);
+
+    return (
+        <View className="flex-1 bg-surface">
+            {children}
+            <ChoiceSheet
+                isOpen={isMenuOpen}
+                onClose={() => setIsMenuOpen(false)}
+                title={title}
+                choices={menu}
+            />
+            <RenameSheet
+                collection={collection}
+                isOpen={isRenaming}
+                onClose={() => setIsRenaming(false)}
+            />
+        </View>
+    );
+}

@@ -1,0 +1,48 @@
+import { showToast } from '@/components/ui/toast';
+import { type ResolvedSelection, refreshLibrary } from '@/lib/sync';
+import { counted, formatNumber } from '@/utils/format';
+import { refreshSharing } from '../hooks/queries';
+import type { Titled } from '../types';
+import { callsOf } from './kinds';
+
+/** For after a change to what an album or a space holds. */
+export const refreshContents = (): Promise<unknown> =>
+    Promise.all([refreshSharing(), refreshLibrary()]);
+
+const total = <Name extends string>(results: Record<Name, number>[], name: Name): number =>
+    results.reduce((sum, result) => sum + result[name], 0);
+
+const leftOut = (count: number, why: string): string =>
+    count > 0 ? `. Left out ${formatNumber(count)} ${why}` : '';
+
+export async function addTo(
+    { kind, id, title }: Titled,
+    { onServer, phoneIds }: ResolvedSelection
+): Promise<void> {
+    const results = await Promise.all(
+        onServer.map((selection) => callsOf(kind).addAssets({ id, selection }))
+    );
+    const [added, skipped] = [total(results, 'added'), total(results, 'skipped')];
+    await refreshContents();
+    const outcome =
+        added > 0 ? `Added ${counted(added, 'item')} to ${title}` : `Nothing new for ${title}`;
+    showToast(
+        outcome +
+            leftOut(skipped, 'that others own') +
+            leftOut(phoneIds.length, 'not yet backed up')
+    );
+}
+
+export async function removeFrom(
+    { kind, id, title }: Titled,
+    { onServer }: ResolvedSelection
+): Promise<void> {
+    const results = await Promise.all(
+        onServer.map((selection) => callsOf(kind).removeAssets({ id, selection }))
+    );
+    const [removed, skipped] = [total(results, 'removed'), total(results, 'skipped')];
+    await refreshContents();
+    showToast(
+        `Removed ${counted(removed, 'item')} from ${title}${leftOut(skipped, 'that others added')}`
+    );
+}

@@ -1,0 +1,48 @@
+import type { ShareLink } from '@gallery/api';
+import type { ReactElement } from 'react';
+import { create } from 'zustand';
+import { Sheet } from '@/components/ui/sheet';
+import { refreshSharing } from '@/lib/collections/hooks/queries';
+import { termsOf } from '../utils/terms';
+import { LinkDetails } from './link-details';
+import { LinkForm, type LinkSubject } from './link-form';
+
+interface Offer {
+    isOpen: boolean;
+    subject?: LinkSubject;
+    link?: ShareLink;
+    onDone?(): void;
+}
+
+const useOffer = create<Offer>(() => ({ isOpen: false }));
+
+export const offerLink = (subject: LinkSubject, onDone?: () => void): void =>
+    useOffer.setState({ isOpen: true, subject, onDone }, true);
+
+const scopeOf = (subject: LinkSubject): string =>
+    'albumId' in subject
+        ? 'Anyone with the link sees your own photos in this album, also those you add later.'
+        : 'Anyone with the link sees these photos, and needs no account.';
+
+export function NewLinkSheet(): ReactElement {
+    const { isOpen, subject, link, onDone } = useOffer();
+    function show(created: ShareLink): void {
+        useOffer.setState({ link: created });
+        onDone?.();
+        void refreshSharing();
+    }
+    return (
+        <Sheet
+            isOpen={isOpen}
+            onClose={() => useOffer.setState({ isOpen: false })}
+            title={link ? 'Your link is ready' : 'Share link'}
+            explanation={link ? termsOf(link) : subject && scopeOf(subject)}
+        >
+            {link ? (
+                <LinkDetails link={link} />
+            ) : (
+                subject && <LinkForm subject={subject} onCreated={show} />
+            )}
+        </Sheet>
+    );
+}

@@ -1,0 +1,23 @@
+import type { Activity } from '@gallery/api';
+import { type UseInfiniteQueryResult, useInfiniteQuery } from '@tanstack/react-query';
+import { SHARING } from '@/lib/collections/hooks/queries';
+import { api } from '@/services/api';
+
+/** A space, or one photo in it. */
+export interface Subject {
+    id: string;
+    assetId?: string;
+}
+
+export const useActivity = (
+    subject: Subject,
+    options?: object
+): UseInfiniteQueryResult<Activity[]> =>
+    useInfiniteQuery({
+        queryKey: [...SHARING, 'activity', subject],
+        queryFn: ({ pageParam: before }) => api.spaces.activity({ ...subject, before }),
+        initialPageParam: undefined as number | undefined,
+        getNextPageParam: (page) => page.next,
+        select: ({ pages }) => pages.flatMap((page) => page.activities),
+        ...options,
+    });

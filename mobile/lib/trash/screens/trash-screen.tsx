@@ -1,0 +1,59 @@
+import type { AssetFilter } from '@gallery/api';
+import { useQuery } from '@tanstack/react-query';
+import Trash from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { PhotoGrid } from '@/components/media/photo-grid';
+import { Button } from '@/components/ui/button';
+import { confirm } from '@/components/ui/confirm';
+import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+import { useAction } from '@/hooks/use-action';
+import { refreshLibrary, useLibraryChange } from '@/lib/sync';
+import { api } from '@/services/api';
+import { counted } from '@/utils/format';
+
+const filter: AssetFilter = { scope: 'trash' };
+const RULE = 'Items are deleted for good after 30 days.';
+
+async function emptyTrash(): Promise<void> {
+    const { days, counts } = await api.timeline.days({ filter });
+    const items = counted(
+        counts.reduce((sum, count) => sum + count, 0),
+        'item'
+    );
+    const message = `${items} will be deleted from the server for good. This cannot be undone.`;
+    if (!(await confirm({ title: 'Empty the trash?', message, action: 'Delete' }))) return;
+    await api.assets.purgeMany({ selection: { filter, spans: days.map((day) => ({ day })) } });
+    await refreshLibrary();
+}
+
+export function TrashScreen(): ReactElement {
+    const empty = useAction(emptyTrash);
+    const { data: hasItems } = useQuery({
+        queryKey: ['trash', useLibraryChange((change) => change.revision)],
+        queryFn: async () => (await api.timeline.page({ filter, limit: 1 })).id.length > 0,
+        placeholderData: (last) => last,
+    });
+    const header = hasItems && (
+        <View className="flex-row items-center gap-3 px-4 pt-2">
+            <Text variant="detail" tone="soft" className="flex-1">
+                {RULE} Open or select them to restore.
+            </Text>
+            <Button
+                label="Empty trash"
+                kind="danger"
+                size="small"
+                isBusy={empty.isPending}
+                onPress={empty.mutate}
+            />
+        </View>
+    );
+    return (
+        <PhotoGrid
+            filter={filter}
+            header={header}
+            empty={<Notice icon={Trash} message="The trash is empty" detail={RULE} />}
+        />
+    );
+}
