@@ -12,16 +12,18 @@ import { chooseWhereToAdd } from './components/add-to-sheet';
 
 const isShareable = ({ isOwn, filter }: Chosen): boolean => isOwn && filter.scope !== 'trash';
 
+export const likesAndComments: AssetAction = {
+    label: 'Likes and comments',
+    icon: MessageCircle,
+    isOffered: ({ filter, count, tiles }) =>
+        Boolean(filter.spaceId) && count === 1 && tiles.length === 1,
+    run: ({ filter, tiles: [tile] }) =>
+        showComments({ id: filter.spaceId ?? '', assetId: tile?.id ?? '' }),
+};
+
 /** For the selection's bar and the Viewer. */
 export const sharingActions: AssetAction[] = [
-    {
-        label: 'Likes and comments',
-        icon: MessageCircle,
-        isOffered: ({ filter, count, tiles }) =>
-            Boolean(filter.spaceId) && count === 1 && tiles.length === 1,
-        run: ({ filter, tiles: [tile] }) =>
-            showComments({ id: filter.spaceId ?? '', assetId: tile?.id ?? '' }),
-    },
+    likesAndComments,
     {
         label: 'Add to album',
         icon: FolderPlus,
