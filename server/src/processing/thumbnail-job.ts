@@ -68,7 +68,8 @@ export function thumbnailJob(context: Context): JobKind {
         name: 'thumbnail',
         // So that a photo appears on its own day, and does not jump there.
         after: 'metadata',
-        concurrency: CONCURRENCY.thumbnail,
+        // One more than the decoders, so that none idles while its last pictures are stored.
+        concurrency: CONCURRENCY.thumbnail + 1,
         isForUpload: () => true,
         isMissing: (eb) => eb('assets.thumbKey', 'is', null),
         run: (asset, signal) =>

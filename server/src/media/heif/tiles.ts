@@ -12,7 +12,7 @@ import { allocated, decode, openCodec } from '../av/codec';
 import { isHdr, toPlainColor } from '../av/color';
 import { createFilters, filterToRaster } from '../av/filter';
 import { assertDrawableSize, MAX_PIXELS } from '../limits';
-import { type Size, scaled } from '../pictures/geometry';
+import type { Size } from '../pictures/geometry';
 import type { Raster } from '../pictures/raster';
 import type { Item } from './container';
 import { type Layout, propertyOf } from './layout';
@@ -72,20 +72,18 @@ function paste(canvas: Raster, tile: Raster, left: number, top: number): void {
     }
 }
 
-/** Tiles shrink by a whole factor, or their edges would show. */
-function shrunkTile({ tiles, tileSize }: Layout, scale: number): Size {
-    if (tiles.length === 1) return scaled(tileSize, scale);
-    let factor = Math.floor(1 / scale);
-    while (tileSize.width % factor !== 0 || tileSize.height % factor !== 0) factor--;
-    return scaled(tileSize, 1 / factor);
+/** Every tile becomes the same whole, even number of pixels, so that no edge shows. */
+function shrunkTile({ width, height }: Size, scale: number): Size {
+    const side = (length: number): number => Math.min(length, 2 * Math.ceil((length * scale) / 2));
+    return { width: side(width), height: side(height) };
 }
 
-/** The whole grid, at `scale` or somewhat more. No more than one tile is ever held at full size. */
+/** The whole grid, at `scale` or a little more. No more than one tile is ever held at full size. */
 export function decodeTiles(layout: Layout, scale: number, channels: 1 | 3): Raster {
     const { tiles, columns, tileSize } = layout;
     const rows = Math.ceil(tiles.length / columns);
     assertDrawableSize({ width: tileSize.width * columns, height: tileSize.height * rows });
-    const cell = shrunkTile(layout, scale);
+    const cell = shrunkTile(tileSize, scale);
     const [width, height] = [cell.width * columns, cell.height * rows];
     const canvas = { width, height, channels, data: Buffer.alloc(width * height * channels, GREY) };
 

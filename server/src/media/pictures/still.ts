@@ -13,7 +13,10 @@ export async function decodeStill(file: Buffer, orientation?: number): Promise<D
     const convertsLate = isRgbProfile(header.icc);
     const { width, height } = previewSize(header);
     const small = await toRaster(
-        sharp(file, { ...LENIENT, ignoreIcc: convertsLate }).resize(width, height, { fit: 'fill' })
+        sharp(file, { ...LENIENT, ignoreIcc: convertsLate }).resize(width, height, {
+            fit: 'fill',
+            kernel: 'cubic',
+        })
     );
     const turn = exifTurn(orientation ?? header.orientation);
     return {
