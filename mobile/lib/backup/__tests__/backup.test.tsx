@@ -19,6 +19,10 @@ jest.mock('expo-linking', () => ({
     ...jest.requireActual('expo-linking'),
     openSettings: jest.fn(),
 }));
+jest.mock('expo-battery', () => ({
+    ...jest.requireActual('expo-battery'),
+    addBatteryStateListener: () => ({ remove() {} }),
+}));
 jest.mock('expo-crypto', () => ({
     ...jest.requireActual('expo-crypto'),
     digest: async (_, bytes) => require('./phone-files').sha1(bytes),
@@ -158,7 +162,7 @@ test('the background task sends a large video in parts and a Live Photo whole', 
 
 test('offline, the library opens from the index and a new photo joins it at once', async () => {
     const user = addUser();
-    addFakeAsset(fake.world, { ownerId: user.id, takenAt: '2020-01-01T10:00:00' });
+    const { id } = addFakeAsset(fake.world, { ownerId: user.id, takenAt: '2020-01-01T10:00:00' });
     await openApp(user);
     await press('Start backup');
     await waitFor(async () => expect(await clouds()).toEqual([true]));
@@ -171,6 +175,8 @@ test('offline, the library opens from the index and a new photo joins it at once
     await act(async () => Promise.all([...library.listeners].map((listener) => listener())));
     await screen.findByText('Waiting for the server');
     expect(await clouds()).toEqual([false, true]);
+    expect(await screen.findByTestId('tile-phone:ph://IMG_1.jpg')).toBeOnTheScreen();
+    expect(screen.getByTestId(`tile-${id}`)).toBeOnTheScreen();
 
     await forgetLibrary();
     expect(await clouds()).toEqual([false]);
