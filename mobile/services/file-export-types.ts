@@ -5,7 +5,8 @@ export interface ServerFile {
     byteSize: number;
 }
 
-export type OutgoingFile = ServerFile | { phoneUri: string };
+/** `localUri` is the `file://` address of an original on this phone. */
+export type OutgoingFile = ServerFile | { localUri: string };
 
 /** Hands originals to the device and its other apps. */
 export interface FileExport {

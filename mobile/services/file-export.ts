@@ -22,10 +22,11 @@ function newCopy(name: string): File {
 }
 
 async function copyOf(file: OutgoingFile): Promise<File> {
-    if ('phoneUri' in file) {
-        const asset = new Asset(file.phoneUri);
-        const copy = newCopy(await asset.getFilename());
-        await new File(await asset.getUri()).copy(copy);
+    if ('localUri' in file) {
+        // Other apps may not read the photo library's own files.
+        const original = new File(file.localUri);
+        const copy = newCopy(original.name);
+        await original.copy(copy);
         return copy;
     }
     if (file.byteSize > Paths.availableDiskSpace)

@@ -1,6 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
+import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import { showError } from '@/components/ui/toast';
 import { tileSource } from '@/lib/sync';
+import { showInTimeline } from '@/lib/timeline/show-in-timeline';
 import {
     changeDate,
     deleteForGood,
@@ -11,6 +13,18 @@ import {
 } from './edit-actions';
 import { download, downloadLive, share } from './file-actions';
 import type { AssetAction, Chosen } from './types';
+import { isInTrash } from './utils/chosen';
+
+const goToDay: AssetAction = {
+    label: 'Show in Timeline',
+    icon: CalendarSearch,
+    isOffered: (chosen) =>
+        chosen.isOwn && chosen.count === 1 && chosen.tiles.length === 1 && !isInTrash(chosen),
+    run({ tiles: [tile], done }) {
+        done();
+        if (tile) showInTimeline(tile.id);
+    },
+};
 
 /** The actions that the user may take, a screen's own `extra` among them. The likeliest come first. */
 export function offeredActions(chosen: Chosen, extra: AssetAction[] = []): AssetAction[] {
@@ -23,6 +37,7 @@ export function offeredActions(chosen: Chosen, extra: AssetAction[] = []): Asset
         download,
         downloadLive,
         changeDate,
+        goToDay,
         moveToTrash,
         deleteForGood,
     ].filter((action) => action.isOffered?.(chosen) ?? chosen.isOnServer);

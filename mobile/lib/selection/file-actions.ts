@@ -3,7 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import Share from 'lucide-react-native/icons/share';
 import { showToast } from '@/components/ui/toast';
-import { isPhoneTile, phoneUri, tileSource } from '@/lib/sync';
+import { phoneFileUri, tileSource } from '@/lib/sync';
 import { api } from '@/services/api';
 import { fileExport } from '@/services/file-export';
 import type { OutgoingFile, ServerFile } from '@/services/file-export-types';
@@ -17,6 +17,11 @@ const MOST_TO_SHARE = 30;
 async function originalOf(id: string): Promise<ServerFile> {
     const { originalFileName, mimeType, byteSize } = await api.assets.get({ id });
     return { path: assetPath(id, 'original'), name: originalFileName, mimeType, byteSize };
+}
+
+async function outgoing(id: string): Promise<OutgoingFile> {
+    const localUri = await phoneFileUri(id);
+    return localUri ? { localUri } : originalOf(id);
 }
 
 async function idsOf({ selection, filter }: ActionTarget): Promise<string[]> {
@@ -45,8 +50,6 @@ export const share: AssetAction = {
         if (target.count > MOST_TO_SHARE) {
             throw new Error(`Share up to ${MOST_TO_SHARE} files at once, or share a link`);
         }
-        const outgoing = async (id: string): Promise<OutgoingFile> =>
-            isPhoneTile(id) ? { phoneUri: phoneUri(id) } : originalOf(id);
         await fileExport.share(await Promise.all((await idsOf(target)).map(outgoing)));
         target.done();
     },

@@ -1,9 +1,10 @@
-import { Image } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { GridTile } from '@/components/media/types';
-import { isPhoneTile, phoneUri } from '@/lib/sync';
+import { isPhoneTile, usePhonePicture } from '@/lib/sync';
 import { assetSource } from '@/services/api';
+import { has } from '../utils/tiles';
 
 export type PictureState = 'loaded' | 'failed';
 
@@ -17,8 +18,42 @@ interface Props {
     onState(id: string, state: PictureState): void;
 }
 
+const LAYER = {
+    style: StyleSheet.absoluteFill,
+    contentFit: 'contain',
+    cachePolicy: 'memory-disk',
+    loading: 'eager',
+    accessible: false,
+    alt: '',
+} satisfies ImageProps;
+
+/** Originals would push every thumbnail out of the cache that serves offline. */
+const DETAIL = {
+    ...LAYER,
+    cachePolicy: 'none',
+    allowDownscaling: false,
+    testID: 'detail',
+} satisfies ImageProps;
+
+function PhonePicture({ tile, hasDetail, attempt, onState }: Props): ReactElement {
+    const source = usePhonePicture(tile.id, has(tile, 'video'));
+    return (
+        <>
+            <Image
+                {...LAYER}
+                key={attempt}
+                source={source}
+                cachePolicy="memory"
+                testID="preview"
+                onError={() => onState(tile.id, 'failed')}
+            />
+            {hasDetail && <Image {...DETAIL} source={source} />}
+        </>
+    );
+}
+
 /** The thumbnail at once, the preview over it, and over that the original when it is wanted. */
-export function Picture({
+function ServerPicture({
     tile: { id },
     isCurrent,
     hasDetail,
@@ -26,26 +61,21 @@ export function Picture({
     onState,
 }: Props): ReactElement {
     const [isSharp, setIsSharp] = useState(false);
-    const isOnPhone = isPhoneTile(id);
-    const layer = { style: StyleSheet.absoluteFill, accessible: false, alt: '' };
     return (
         <>
-            {!isOnPhone && !isSharp && (
+            {!isSharp && (
                 <Image
-                    {...layer}
+                    {...LAYER}
                     source={assetSource(id, 'thumbnail')}
-                    cachePolicy="memory-disk"
+                    contentFit="cover"
                     testID="thumbnail"
                 />
             )}
             <Image
-                {...layer}
+                {...LAYER}
                 key={attempt}
-                source={isOnPhone ? { uri: phoneUri(id) } : assetSource(id, 'preview')}
-                contentFit="contain"
-                cachePolicy="memory-disk"
+                source={assetSource(id, 'preview')}
                 priority={isCurrent ? 'high' : 'low'}
-                loading="eager"
                 testID="preview"
                 onDisplay={() => {
                     setIsSharp(true);
@@ -53,17 +83,10 @@ export function Picture({
                 }}
                 onError={() => onState(id, 'failed')}
             />
-            {hasDetail && (
-                <Image
-                    {...layer}
-                    source={isOnPhone ? { uri: phoneUri(id) } : assetSource(id, 'original')}
-                    contentFit="contain"
-                    // Originals would push every thumbnail out of the cache that serves offline.
-                    cachePolicy="none"
-                    allowDownscaling={false}
-                    testID="detail"
-                />
-            )}
+            {hasDetail && <Image {...DETAIL} source={assetSource(id, 'original')} />}
         </>
     );
 }
+
+export const Picture = (props: Props): ReactElement =>
+    isPhoneTile(props.tile.id) ? <PhonePicture {...props} /> : <ServerPicture {...props} />;

@@ -1,0 +1,103 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Page } from '@playwright/test';
+import { DESKTOP } from '../testing/browser';
+import { makeJpeg } from '../testing/pictures';
+import { expect, test } from './fixtures';
+
+async function drop(page: Page, files: string[]): Promise<void> {
+    const browser = await page.context().newCDPSession(page);
+    const drag = { x: 600, y: 400, data: { items: [], files, dragOperationsMask: 1 } };
+    await browser.send('Input.dispatchDragEvent', { ...drag, type: 'dragEnter' });
+    await browser.send('Input.dispatchDragEvent', { ...drag, type: 'dragOver' });
+    await expect(page.getByText('Drop to add to your library')).toBeVisible();
+    await browser.send('Input.dispatchDragEvent', { ...drag, type: 'drop' });
+}
+
+test('picked photos are added, and a refusal gives its reason', async ({ page, member: _ }) => {
+    await page.goto('/');
+    const choosing = page.waitForEvent('filechooser');
+    await page.getByRole('button', { name: 'Add photos' }).first().tap();
+    await (await choosing).setFiles([
+        {
+            name: 'a.jpg',
+            mimeType: 'image/jpeg',
+            buffer: await makeJpeg({ takenAt: '2019-03-21T11:04:22' }),
+        },
+        { name: '<b>text.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('hello') },
+    ]);
+    await expect(page.getByRole('region', { name: 'Upload' })).toContainText(
+        'Added 1 item1 not added'
+    );
+    await expect(page.getByLabel('Photo, 21 March 2019 at 11:04')).toBeVisible();
+    await page.getByRole('button', { name: 'See why' }).tap();
+    await expect(page.getByRole('dialog')).toContainText(/<b>text\.jpg.*not a photo/);
+});
+
+test.describe('with a mouse', () => {
+    test.use(DESKTOP);
+
+    test('a dropped Takeout folder keeps its facts, and undoes no deletion unasked', async ({
+        page,
+        member,
+    }, info) => {
+        const root = info.outputPath('Takeout');
+        const files = {
+            'a.jpg': await makeJpeg(),
+            'A.JPG.supplemental-me.json': JSON.stringify({
+                photoTakenTime: { timestamp: '1560000000' },
+                favorited: true,
+            }),
+            'metadata.json': JSON.stringify({ title: 'Rome' }),
+            '._a.jpg': 'litter',
+        };
+        await mkdir(join(root, 'Rome'), { recursive: true });
+        for (const [name, content] of Object.entries(files))
+            await writeFile(join(root, 'Rome', name), content);
+        const strip = page.getByRole('region', { name: 'Upload' });
+        const photo = page.getByLabel(/^Photo, 8 June 2019.*favorite/);
+
+        await page.goto('/');
+        await expect(page.getByText('No photos yet')).toBeVisible();
+        await drop(page, [root]);
+        await expect(strip).toHaveText('Added 1 item1 album');
+        await expect(photo).toBeVisible();
+
+        await member.api.assets.trashMany({
+            selection: { ids: (await member.api.timeline.page()).id },
+        });
+        await drop(page, [root]);
+        await expect(strip).toContainText('Nothing new to add');
+        await page.getByRole('button', { name: 'See why' }).click();
+        await page.getByRole('button', { name: 'Bring back' }).click();
+        await expect(strip).toContainText('Added 1 item');
+        expect((await member.api.albums.list()).albums).toMatchObject([
+            { title: 'Rome', count: 1 },
+        ]);
+    });
+
+    test("an import from elsewhere shows as the server's progress", async ({
+        page,
+        gallery,
+        member,
+    }) => {
+        const ids = await gallery.seed(
+            member,
+            Array.from({ length: 12 }, () => ({}))
+        );
+        const mark = (status: 'processing' | 'ready', some: string[]) =>
+            gallery.context.db.write((tx) =>
+                tx.updateTable('assets').set({ status }).where('id', 'in', some).execute()
+            );
+        await mark('processing', ids);
+        await page.goto('/');
+        await expect(page.getByRole('progressbar', { name: 'Preparing 12 items' })).toBeVisible();
+        await mark('ready', ids.slice(0, 9));
+        await expect(page.getByRole('progressbar', { name: 'Preparing 3 items' })).toHaveAttribute(
+            'aria-valuenow',
+            '75'
+        );
+        await mark('ready', ids);
+        await expect(page.getByRole('region', { name: 'Upload' })).toBeHidden();
+    });
+});

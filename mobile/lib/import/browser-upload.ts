@@ -1,0 +1,116 @@
+import {
+    type ImportFile,
+    importFiles,
+    isLitter,
+    type Note,
+    newReport,
+} from '@gallery/api/importing';
+import { sidecarKind } from '@gallery/api/sidecars';
+import { sha1 } from '@noble/hashes/legacy';
+import { bytesToHex } from '@noble/hashes/utils';
+import { api } from '@/services/api';
+import { useUpload } from './store';
+
+const PART_BYTES = 2 ** 20;
+const UNREADABLE = 'The browser cannot read it';
+
+const bytesOf = (blob: Blob): Promise<Uint8Array> =>
+    blob.arrayBuffer().then(
+        (buffer) => new Uint8Array(buffer),
+        () => Promise.reject(new Error(UNREADABLE))
+    );
+
+function importFile(file: File, folder = ''): ImportFile {
+    return {
+        folder,
+        name: file.name,
+        byteSize: file.size,
+        createdAt: new Date(file.lastModified),
+        bytes: () => bytesOf(file),
+        // The browser's own SHA-1 needs HTTPS, and the whole file in memory.
+        async checksum(signal) {
+            const hash = sha1.create();
+            for (let start = 0; start < file.size; start += PART_BYTES) {
+                signal?.throwIfAborted();
+                hash.update(await bytesOf(file.slice(start, start + PART_BYTES)));
+            }
+            return bytesToHex(hash.digest());
+        },
+        body: async () => file,
+    };
+}
+
+async function gather(entry: FileSystemEntry, files: ImportFile[], failed: Note[]): Promise<void> {
+    if (isLitter(entry.name)) return;
+    const path = entry.fullPath.slice(1);
+    try {
+        if (entry.isFile) {
+            const file = await new Promise<File>((...ends) =>
+                (entry as FileSystemFileEntry).file(...ends)
+            );
+            files.push(importFile(file, path.slice(0, -entry.name.length - 1)));
+            return;
+        }
+        const reader = (entry as FileSystemDirectoryEntry).createReader();
+        for (;;) {
+            // It gives a hundred at a time.
+            const some = await new Promise<FileSystemEntry[]>((...ends) =>
+                reader.readEntries(...ends)
+            );
+            if (some.length === 0) return;
+            await Promise.all(some.map((each) => gather(each, files, failed)));
+        }
+    } catch {
+        failed.push({ path, reason: UNREADABLE });
+    }
+}
+
+type Find = (failed: Note[]) => Promise<ImportFile[]>;
+
+let waiting: [find: Find, restoreDeleted: boolean][] = [];
+
+/** Files that are added during an upload join it. */
+async function upload(find: Find, restoreDeleted: boolean): Promise<void> {
+    if (waiting.push([find, restoreDeleted]) > 1) return;
+    const report = newReport();
+    const cancelling = new AbortController();
+    const { signal } = cancelling;
+    const ending = new AbortController();
+    addEventListener('beforeunload', (event) => event.preventDefault(), { signal: ending.signal });
+    useUpload.setState({ report: { ...report }, cancel: () => cancelling.abort() }, true);
+    const timer = setInterval(
+        () => signal.aborted || useUpload.setState({ report: { ...report } }),
+        250
+    );
+
+    const sidecars: ImportFile[][] = [];
+    for (const [findFiles, isWanted] of waiting) {
+        const files = await findFiles(report.failed);
+        if (signal.aborted || report.stoppedBy) break;
+        sidecars.push(files.filter((file) => sidecarKind(file.name)));
+        await importFiles(api, files, report, { restoreDeleted: isWanted, signal });
+    }
+
+    clearInterval(timer);
+    ending.abort();
+    waiting = [];
+    // Signing out has put it away.
+    if (!useUpload.getState().report) return;
+    if (signal.aborted) report.stoppedBy = 'You stopped it';
+    const bringBack = () => upload(async () => [...report.deleted, ...sidecars.flat()], true);
+    useUpload.setState({ report, bringBack }, true);
+}
+
+/** Choosing a file by itself is deliberate, so it comes back even if it was deleted. */
+export const uploadFiles = (files: File[]): Promise<void> =>
+    upload(
+        async () => files.filter((file) => !isLitter(file.name)).map((file) => importFile(file)),
+        true
+    );
+
+export const uploadFolders = (entries: FileSystemEntry[]): Promise<void> =>
+    upload(async (failed) => {
+        const files: ImportFile[] = [];
+        for (const entry of entries) await gather(entry, files, failed);
+        return files;
+    }, false);

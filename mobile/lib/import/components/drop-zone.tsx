@@ -1,0 +1,2 @@
+/** Only a browser has files dropped on it. */
+export const DropZone = (): null => null;

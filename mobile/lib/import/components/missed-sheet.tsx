@@ -1,0 +1,60 @@
+import type { ImportReport } from '@gallery/api/importing';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Sheet, type SheetProps } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { counted, formatNumber } from '@/utils/format';
+
+const MOST_LISTED = 200;
+
+interface Props extends Pick<SheetProps, 'isOpen' | 'onClose'> {
+    report: ImportReport;
+    onBringBack?(): void;
+}
+
+export function MissedSheet({
+    report: { failed, foreign, deleted },
+    onBringBack,
+    ...sheet
+}: Props): ReactElement {
+    const notes = [...failed, ...foreign];
+    return (
+        <Sheet {...sheet} title="Not added">
+            {deleted.length > 0 && (
+                <View className="flex-row items-center gap-2 rounded-lg bg-wash/20 py-1 pl-4 pr-2">
+                    <Text variant="detail" className="flex-1">
+                        {counted(deleted.length, 'item')} that you had deleted
+                    </Text>
+                    {onBringBack && (
+                        <Button
+                            label="Bring back"
+                            kind="bare"
+                            onPress={() => {
+                                sheet.onClose();
+                                onBringBack();
+                            }}
+                        />
+                    )}
+                </View>
+            )}
+            {notes.slice(0, MOST_LISTED).map(({ path, reason }, at) => (
+                // biome-ignore lint/suspicious/noArrayIndexKey: a path may come twice, and the list only grows
+                <View key={at} className="py-1">
+                    <Text variant="label" selectable>
+                        {path}
+                    </Text>
+                    <Text variant="note" tone={at < failed.length ? 'danger' : 'soft'}>
+                        {reason}
+                    </Text>
+                </View>
+            ))}
+            {notes.length > MOST_LISTED && (
+                <Text variant="detail" tone="soft">
+                    And {formatNumber(notes.length - MOST_LISTED)} more. The gallery import command
+                    lists them all.
+                </Text>
+            )}
+        </Sheet>
+    );
+}

@@ -1,0 +1,169 @@
+import { useNavigation } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, useEffect, useState, useSyncExternalStore } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, IconButton } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Text } from '@/components/ui/text';
+import { useBars, useTabBarInset } from '@/stores/bars';
+import { useIsWide } from '@/theme';
+import { classes } from '@/utils/classes';
+import { counted, formatNumber } from '@/utils/format';
+import { useProcessing } from '../hooks/use-processing';
+import { useTimeLeft } from '../hooks/use-time-left';
+import { endUpload, useUpload } from '../store';
+import { asides, missedCount, outcome } from '../utils/status';
+import { MissedSheet } from './missed-sheet';
+
+/** Fewer than this from elsewhere, such as a phone's backup, are done before the strip could be read. */
+const WORTH_SHOWING = 10;
+const LINGER_MS = 5000;
+
+interface Status {
+    icon: LucideIcon;
+    title: string;
+    timeLeft?: string;
+    fraction?: number;
+}
+
+function useIsOnTabs(): boolean {
+    const navigation = useNavigation();
+    return useSyncExternalStore(
+        (onChange) => navigation.addListener('state', onChange),
+        () => !navigation.getState()?.index
+    );
+}
+
+function useStatus(): { status?: Status; putAway(): void } {
+    const { report, cancel } = useUpload();
+    const processing = useProcessing(report?.added ?? 0);
+    const uploadLeft = useTimeLeft(report ? report.totalBytes - report.doneBytes : 0);
+    const processingLeft = useTimeLeft(processing.left);
+    const [isPutAway, setIsPutAway] = useState(false);
+    if (isPutAway && processing.left === 0) setIsPutAway(false);
+
+    function statusNow(): Status | undefined {
+        if (report && cancel) {
+            const { doneFiles, totalFiles, doneBytes, totalBytes } = report;
+            const count = `${formatNumber(Math.min(doneFiles + 1, totalFiles))} of ${formatNumber(totalFiles)}`;
+            const title = totalFiles === 0 ? 'Looking for photos' : `Uploading ${count}`;
+            return {
+                icon: CloudUpload,
+                title,
+                timeLeft: uploadLeft,
+                fraction: doneBytes / totalBytes,
+            };
+        }
+        const isWatched = report
+            ? !report.stoppedBy
+            : processing.most >= WORTH_SHOWING && !isPutAway;
+        if (processing.left > 0 && isWatched) {
+            const fraction = 1 - processing.left / Math.max(processing.most, report?.added ?? 0);
+            return {
+                icon: Hourglass,
+                title: `Preparing ${counted(processing.left, 'item')}`,
+                timeLeft: processingLeft,
+                fraction,
+            };
+        }
+        return (
+            report && {
+                icon: report.stoppedBy || report.failed.length > 0 ? TriangleAlert : Check,
+                title: outcome(report),
+            }
+        );
+    }
+    return {
+        status: statusNow(),
+        putAway() {
+            setIsPutAway(true);
+            endUpload();
+        },
+    };
+}
+
+/** The upload from this browser, then the server's work on it or on an import from elsewhere. */
+export function UploadStrip(): ReactElement | null {
+    const { report, cancel, bringBack } = useUpload();
+    const { status, putAway } = useStatus();
+    const [isListOpen, setIsListOpen] = useState(false);
+    const { areAway, isTabBarCovered } = useBars();
+    const isOnTabs = useIsOnTabs();
+    const isWide = useIsWide();
+    const [aboveTabs, { bottom }] = [useTabBarInset(), useSafeAreaInsets()];
+    const hasMissed = report !== undefined && missedCount(report) > 0;
+    const isAllWell = status?.icon === Check && !hasMissed;
+    useEffect(() => {
+        if (!isAllWell) return;
+        const timer = setTimeout(endUpload, LINGER_MS);
+        return () => clearTimeout(timer);
+    }, [isAllWell]);
+    if (!status || isTabBarCovered || !isOnTabs) return null;
+
+    const detail = [status.timeLeft, ...(report ? asides(report) : [])].filter(Boolean).join(' · ');
+    return (
+        <View
+            role="region"
+            aria-label="Upload"
+            className={classes(
+                'absolute overflow-hidden border-edge bg-surface',
+                isWide ? 'left-20 mb-4 w-[420px] rounded-2xl border' : 'inset-x-0 border-t'
+            )}
+            style={{ bottom: areAway ? bottom : aboveTabs }}
+        >
+            <View className="min-h-[66px] flex-row items-center gap-3 py-2 pl-3 pr-1">
+                <View className="h-11 w-11 items-center justify-center rounded-[10px] bg-wash/20">
+                    <Icon
+                        icon={status.icon}
+                        tone={status.icon === TriangleAlert ? 'danger' : 'ink'}
+                    />
+                </View>
+                <View className="flex-1">
+                    <Text
+                        variant="strong"
+                        aria-live={status.fraction === undefined ? 'polite' : 'off'}
+                    >
+                        {status.title}
+                    </Text>
+                    {detail ? (
+                        <Text variant="note" tone="soft">
+                            {detail}
+                        </Text>
+                    ) : null}
+                </View>
+                {hasMissed && (
+                    <Button
+                        label="See why"
+                        kind="tinted"
+                        size="small"
+                        className="-mr-2"
+                        onPress={() => setIsListOpen(true)}
+                    />
+                )}
+                <IconButton
+                    icon={X}
+                    label={cancel ? 'Stop uploading' : 'Dismiss'}
+                    onPress={cancel ?? putAway}
+                />
+            </View>
+            {status.fraction !== undefined && (
+                <ProgressBar fraction={status.fraction} label={status.title} />
+            )}
+            {report && (
+                <MissedSheet
+                    report={report}
+                    isOpen={isListOpen}
+                    onClose={() => setIsListOpen(false)}
+                    onBringBack={bringBack}
+                />
+            )}
+        </View>
+    );
+}

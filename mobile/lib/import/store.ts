@@ -1,0 +1,18 @@
+import type { ImportReport } from '@gallery/api/importing';
+import { create } from 'zustand';
+
+export interface Upload {
+    /** Stays after the upload, until the user puts it away. */
+    report?: ImportReport;
+    /** Present while it runs. */
+    cancel?(): void;
+    /** Sends the photos that were passed over because the user had deleted them. */
+    bringBack?(): void;
+}
+
+export const useUpload = create<Upload>(() => ({}));
+
+export function endUpload(): void {
+    useUpload.getState().cancel?.();
+    useUpload.setState({}, true);
+}
