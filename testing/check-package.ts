@@ -34,7 +34,7 @@ const sandbox = await createSandbox(SMALL_SEARCH, '');
 const server = await spawnServer(sandbox, [], [join(folder, 'node_modules/.bin/gallery')]);
 try {
     const login = { GALLERY_EMAIL: ADMIN.email, GALLERY_PASSWORD: ADMIN.password };
-    console.log(run(`npx gallery import photos --server ${server.url}`, folder, login));
+    run(`npx gallery import photos --server ${server.url}`, folder, login);
     const admin = await signIn(server.url, ADMIN);
     await jobsDone(admin);
     assert.deepEqual((await admin.api.admin.failures()).failures, []);

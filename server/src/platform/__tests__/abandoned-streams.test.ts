@@ -19,11 +19,11 @@ test.skipIf(!s3)('when clients abandon downloads from S3, the upstream sockets c
 
     const sockets = [];
     const { stream } = context.storage;
-    let whileAnswering;
+    let whileAnswering = async () => {};
     context.storage.stream = async (...args) => {
         const upstream = await stream(...args);
         sockets.push(upstream.socket);
-        await whileAnswering?.();
+        await whileAnswering();
         return upstream;
     };
     const download = () =>
