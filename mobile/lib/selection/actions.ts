@@ -1,6 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import { showError } from '@/components/ui/toast';
+import { sharingActions } from '@/lib/collections/actions';
+import { moreLikeThis } from '@/lib/search/more-like-this';
 import { tileSource } from '@/lib/sync';
 import { showInTimeline } from '@/lib/timeline/show-in-timeline';
 import {
@@ -34,10 +36,12 @@ export function offeredActions(chosen: Chosen, extra: AssetAction[] = []): Asset
         favorite,
         unfavorite,
         ...extra,
+        ...sharingActions,
         download,
         downloadLive,
         changeDate,
         goToDay,
+        moreLikeThis,
         moveToTrash,
         deleteForGood,
     ].filter((action) => action.isOffered?.(chosen) ?? chosen.isOnServer);

@@ -16,6 +16,7 @@ import type { GridTile } from '@/components/media/types';
 import { IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { likesAndComments } from '@/lib/collections/actions';
 import { MoreActions } from '@/lib/selection/components/more-actions';
 import {
     deleteForGood,
@@ -34,7 +35,16 @@ import { isPlayableLive, type Playback } from '../hooks/use-playback';
 import { has } from '../utils/tiles';
 import { VideoControls } from './video-controls';
 
-const WITH_BUTTONS = [restore, share, favorite, unfavorite, download, moveToTrash, deleteForGood];
+const WITH_BUTTONS = [
+    restore,
+    share,
+    favorite,
+    unfavorite,
+    likesAndComments,
+    download,
+    moveToTrash,
+    deleteForGood,
+];
 const [SHADE, CLEAR] = ['rgba(0,0,0,0.7)', 'rgba(0,0,0,0)'];
 
 interface Props {

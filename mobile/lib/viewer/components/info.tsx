@@ -17,7 +17,9 @@ import type { GridTile } from '@/components/media/types';
 import { Button, IconButton } from '@/components/ui/button';
 import { Loading } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
-import { isBackedUp, isPhoneTile, type ListFilter } from '@/lib/sync';
+import { PlaceSnapshot } from '@/lib/map/components/place-snapshot';
+import { FacesFound } from '@/lib/people/components/faces-found';
+import { isBackedUp, isPhoneTile } from '@/lib/sync';
 import { isOffline, messageOf } from '@/utils/errors';
 import { cameraName, coordinates, DATE_SOURCES, fileFacts, placeName } from '../utils/facts';
 import { has } from '../utils/tiles';
@@ -26,14 +28,13 @@ import { Description } from './description';
 export interface InfoProps {
     tile: GridTile;
     details: UseQueryResult<Asset>;
-    filter: ListFilter;
     /** Absent when the user may not edit the photo. */
     onEditDate?(): void;
     /** Called before going to another screen. */
     onLeave(): void;
 }
 
-function ServerFacts({ tile, details }: InfoProps): ReactElement {
+function ServerFacts({ tile, details, onLeave }: InfoProps): ReactElement {
     const { data: asset, error, refetch } = details;
     if (!asset) {
         if (!error) return <Loading />;
@@ -62,21 +63,23 @@ function ServerFacts({ tile, details }: InfoProps): ReactElement {
             {(place || position) && (
                 <Row icon={MapPin} title={place || 'Position'} subtitle={position} />
             )}
+            <PlaceSnapshot asset={asset} onLeave={onLeave} />
         </>
     );
 }
 
 export function Info(props: InfoProps): ReactElement {
-    const { tile, details, onEditDate } = props;
+    const { tile, details, onEditDate, onLeave } = props;
     const asset = details.data;
     const time = wallClockText(tile.takenAtMs).slice(11, 16);
     const zone =
-        asset?.timezone && asset.dateSource !== 'edit' && `${asset.timezone.replaceAll('_', ' ')}`;
+        asset?.timezone && asset.dateSource !== 'edit' && asset.timezone.replaceAll('_', ' ');
     return (
         <View>
             {asset && (
                 <Description key={asset.id} asset={asset} mayEdit={onEditDate !== undefined} />
             )}
+            {asset && <FacesFound asset={asset} onLeave={onLeave} />}
             <Row
                 icon={Calendar}
                 title={`${longPeriodName(dayText(tile.takenAtMs))}, ${time}`}

@@ -195,7 +195,7 @@ export function Viewer({
                 </Animated.View>
             </View>
             <InfoHolder
-                {...{ tile, details, filter }}
+                {...{ tile, details }}
                 isOpen={isInfoOpen}
                 onClose={() => setIsInfoOpen(false)}
                 onEditDate={ifOffered(changeDate)}
