@@ -55,6 +55,8 @@ async function startBackup() {
 }
 
 beforeEach(() => {
+    // The engine works by itself, outside any `act`.
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     jest.clearAllMocks();
     Object.assign(library, { access: 'all', answer: 'all', assets: [] });
     Object.assign(wire, { refusal: undefined, hold: undefined, partSizes: [] });
@@ -173,7 +175,7 @@ test('offline, the library opens from the index and a new photo joins it at once
     await waitFor(() => expect(library.listeners.size).toBe(1));
     take('IMG_1.jpg');
     await act(async () => Promise.all([...library.listeners].map((listener) => listener())));
-    await screen.findByText('Waiting for the server');
+    await screen.findByRole('button', { name: 'Backup status: Waiting for the server' });
     expect(await clouds()).toEqual([false, true]);
     expect(await screen.findByTestId('tile-phone:ph://IMG_1.jpg')).toBeOnTheScreen();
     expect(screen.getByTestId(`tile-${id}`)).toBeOnTheScreen();
