@@ -20,14 +20,14 @@ const read = (path) => readFileSync(new URL(`../${path}`, import.meta.url));
 
 const project = ([longitude, latitude]) => [longitudeToX(longitude), latitudeToY(latitude)];
 
-/** A ring that crosses the date line goes on past it. Antarctica's is closed along the bottom. */
+/** A ring that crosses the date line goes on past it. Antarctica's is closed far below the world. */
 function unbroken(ring) {
     const points = [];
     for (const [x, y] of ring.map(project)) {
         points.push([x + Math.round((points.at(-1)?.[0] ?? x) - x), y]);
     }
     const [first, last] = [points[0][0], points.at(-1)[0]];
-    return Math.abs(first - last) < 0.5 ? points : [...points, [last, 1], [first, 1]];
+    return Math.abs(first - last) < 0.5 ? points : [...points, [last, 2], [first, 2]];
 }
 
 function areaAndCentre(points) {
@@ -54,7 +54,9 @@ const countries = feature(atlas, atlas.objects.countries).features.map(
 const countryLabels = countries
     .map(({ name, rings }) => ({
         name,
-        ...rings.map(areaAndCentre).sort((a, b) => b.area - a.area)[0],
+        ...rings
+            .map((ring) => areaAndCentre(ring.map(([x, y]) => [x, Math.min(1, y)])))
+            .sort((a, b) => b.area - a.area)[0],
     }))
     .sort((a, b) => b.area - a.area)
     // A country is named once it is about as wide as a short word.

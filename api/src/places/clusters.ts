@@ -125,7 +125,7 @@ function joinNeighbours(cluster: Cluster, clusters: Set<Cluster>, markerSize: nu
 
 /** No two markers' bounds meet, so the assets within a marker's bounds are exactly its own. */
 export function clusterMarkers(assets: Iterable<Located>, { bounds, zoom }: Viewport): MapMarker[] {
-    let grid = gridFor(bounds, (WORLD_POINTS * 2 ** Math.floor(zoom)) / MARKER_POINTS);
+    let grid = gridFor(bounds, (WORLD_POINTS * 2 ** Math.ceil(zoom)) / MARKER_POINTS);
     while (grid.columns * grid.rows > MOST_CELLS) grid = gridFor(bounds, grid.cellsAcross / 2);
     const markerSize = MARKER_POINTS / (WORLD_POINTS * 2 ** zoom);
     const clusters = new Set(clusterByCell(assets, grid).sort((a, b) => b.count - a.count));

@@ -10,7 +10,7 @@ import { labelsInView, landPath } from '../utils/world';
 /** The coast is right to a few kilometres, so from here on it fades out over two steps of zoom. */
 const LAST_TRUE_ZOOM = 10;
 
-const FONT = 'system-ui';
+const FONT = '-apple-system, Roboto, Helvetica, Arial, sans-serif';
 
 export const WorldDrawing = memo(function WorldDrawing({
     camera,
