@@ -8,16 +8,14 @@ import { IconButton } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { Text } from '@/components/ui/text';
 import { classes } from '@/utils/classes';
-import { longPeriodName, periodName, today } from './model/labels';
+import { longPeriodName, periodName, today, WEEKDAYS } from './model/labels';
 import { monthAfter, weeksOf } from './model/month';
-import { readTypedDate } from './model/typed-date';
+import { isMonthFirst, readTypedDate } from './model/typed-date';
 
-/** Whether this device writes 31 December with the month first. Such places begin weeks on Sunday. */
-const isMonthFirst = new Date(2000, 11, 31).toLocaleDateString().startsWith('12');
+/** Places that write the month first begin their weeks on Sunday. */
+const FIRST_WEEKDAY = isMonthFirst ? 0 : 1;
 
-const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun']
-    .slice(isMonthFirst ? 0 : 1)
-    .slice(0, 7);
+const COLUMNS = [...WEEKDAYS.slice(FIRST_WEEKDAY), ...WEEKDAYS.slice(0, FIRST_WEEKDAY)];
 
 interface Props {
     /** The day to open on. */
@@ -25,6 +23,8 @@ interface Props {
     /** Days that have photos, newest first. The arrows then skip months that have none. */
     marked?: string[];
     onChoose(day: string): void;
+    /** Begins with the cursor in the field. */
+    isTyping?: boolean;
     /** A typed month or year, such as `2019-03`. Without this they only turn the page. */
     onChoosePeriod?(period: string): void;
 }
@@ -64,7 +64,8 @@ function Day({ day, isCurrent, isMarked, onPress }: DayProps): ReactElement {
 }
 
 /** A month to tap a day in, under a field that takes a typed date. */
-export function Calendar({ value, marked, onChoose, onChoosePeriod }: Props): ReactElement {
+export function Calendar(props: Props): ReactElement {
+    const { value, marked, onChoose, onChoosePeriod } = props;
     const [month, setMonth] = useState((value ?? today()).slice(0, 7));
     const [text, setText] = useState('');
     const [isRefused, setIsRefused] = useState(false);
@@ -99,6 +100,7 @@ export function Calendar({ value, marked, onChoose, onChoosePeriod }: Props): Re
                 submitBehavior="submit"
                 returnKeyType="go"
                 autoCorrect={false}
+                autoFocus={props.isTyping}
                 maxLength={40}
                 hint={period ? longPeriodName(period) : 'A day, a month or a year'}
                 error={isRefused ? 'Try a date like 5 March 2019, March 2019 or 2019' : undefined}
@@ -114,7 +116,7 @@ export function Calendar({ value, marked, onChoose, onChoosePeriod }: Props): Re
             </View>
             <View>
                 <View aria-hidden className="flex-row pb-1">
-                    {WEEKDAYS.map((name) => (
+                    {COLUMNS.map((name) => (
                         <Text
                             key={name}
                             variant="note"
@@ -126,7 +128,7 @@ export function Calendar({ value, marked, onChoose, onChoosePeriod }: Props): Re
                         </Text>
                     ))}
                 </View>
-                {weeksOf(month, isMonthFirst ? 0 : 1).map((week) => (
+                {weeksOf(month, FIRST_WEEKDAY).map((week) => (
                     <View key={week[0]} className="h-11 flex-row">
                         {week.map((day) =>
                             day.startsWith(month) ? (

@@ -9,13 +9,19 @@ import type { GridState, Scene } from './state';
 const MOST_AT_ONCE = 4;
 const RETRY_MS = 3000;
 
+/** The cover of a day with this few photos comes in a page, which brings its neighbours' too. */
+const FEW_PHOTOS = 40;
+
 /** What must be loaded to draw a stretch of the page. */
 export function runsToDraw({ layout, keptPhoto }: Scene, from: number, to: number): Run[] {
     const cells = cellsBetween(layout, from, to);
     if (layout.outline.level === 'days') return pagesOf(cells);
-    return range(cells.from, cells.to)
-        .map((cell) => coverOf(layout.outline, cell, keptPhoto))
-        .map((photo) => ({ from: photo, to: photo + 1 }));
+    return range(cells.from, cells.to).flatMap((cell) => {
+        const photo = coverOf(layout.outline, cell, keptPhoto);
+        const cover = { from: photo, to: photo + 1 };
+        const whole = layout.outline.runOf(cell);
+        return whole.to - whole.from <= FEW_PHOTOS ? pagesOf(cover) : [cover];
+    });
 }
 
 export interface Loading {

@@ -72,8 +72,9 @@ export function createScrubbing(
             const { track, length } = scale();
             const gear = gearAt(finger.startX - point.x);
             const ends = gear === 'full' ? finger.ends : undefined;
-            const y = ends ? clamp(point.y, ...ends) : point.y;
-            const points = gear === finger.gear ? y - finger.y : 0;
+            const { y } = point;
+            const onTrack = (at: number): number => (ends ? clamp(at, ...ends) : at);
+            const points = onTrack(y) - onTrack(finger.y);
             const stop = points ? advance(track, finger.stop, points, gear, length) : finger.stop;
             const [was, is] = [finger.stop, stop]
                 .map((at) => periodOfStop(track, at))

@@ -32,6 +32,7 @@ export interface Sight {
     /** The user scrolled here, as opposed to a jump or a change of layout. */
     isScrolled: boolean;
     isResting: boolean;
+    isScrubbing: boolean;
     /** How much of the viewport's top a bar covers just now. */
     barHeight: number;
     /** Photos that came by themselves, and the newest day of those that came last. */
@@ -61,6 +62,7 @@ export function createState(frame: Frame, zoom: Zoom, isPicker: boolean): GridSt
             top: 0,
             isScrolled: false,
             isResting: true,
+            isScrubbing: false,
             barHeight: frame.topInset,
         })),
     };

@@ -17,7 +17,7 @@ export interface Viewport {
     /** Likewise, but leaves the scroll view alone until it rests: a fling goes on undisturbed. */
     slide(top: number, change?: Partial<Scene>): void;
     offset(): number;
-    /** While held, as by the scrubber, the viewport does not come to rest. */
+    /** While the scrubber holds it, the viewport does not come to rest. */
     hold(isHeld: boolean): void;
 }
 
@@ -29,13 +29,13 @@ const LEAST_ROOM = 2000;
 export function createViewport({ scene, sight }: GridState): Viewport {
     let scroller: Scroller | undefined;
     let offset = 0;
-    let isHeld = false;
+
     let restTimer: ReturnType<typeof setTimeout> | undefined;
 
     function moved(isScrolled: boolean): void {
         sight.setState({ top: scene.getState().origin + offset, isScrolled, isResting: false });
         clearTimeout(restTimer);
-        if (scroller && !isHeld) restTimer = setTimeout(rest, REST_MS);
+        if (scroller && !sight.getState().isScrubbing) restTimer = setTimeout(rest, REST_MS);
     }
 
     function settle(top: number, change?: Partial<Scene>): void {
@@ -80,7 +80,7 @@ export function createViewport({ scene, sight }: GridState): Viewport {
         },
         scrolled(reported) {
             // A scroll view rounds what it is told to whole pixels, which is no move of the user's.
-            if (Math.abs(reported - offset) < 1) return;
+            if (reported === offset || (reported > 0 && Math.abs(reported - offset) < 1)) return;
             offset = reported;
             makeRoom(LEAST_ROOM);
             moved(true);
@@ -88,9 +88,9 @@ export function createViewport({ scene, sight }: GridState): Viewport {
         jump,
         slide,
         offset: () => offset,
-        hold(next) {
-            isHeld = next;
-            if (!next) makeRoom();
+        hold(isScrubbing) {
+            sight.setState({ isScrubbing });
+            if (!isScrubbing) makeRoom();
             moved(false);
         },
     };

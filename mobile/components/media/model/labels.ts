@@ -19,7 +19,7 @@ export const MONTHS = [
     'December',
 ];
 
-const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+export const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 
 export const today = (): string => dayText(deviceWallClockMs(new Date()));
 

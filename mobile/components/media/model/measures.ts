@@ -71,7 +71,7 @@ export function measure(frame: Frame, zoom: Zoom, isDated: boolean): Measures {
         tileHeight: Math.max(1, Math.round((width + gap) / columns - gap)),
         titleHeight: isDated ? lineOf(32) + 20 : 0,
         headingHeight: hasHeadings ? lineOf(20) + 24 : 0,
-        sharedDayWidth: hasHeadings && isWide ? lineOf(160) : undefined,
+        sharedDayWidth: hasHeadings && isWide ? lineOf(184) : undefined,
         above: frame.topInset + frame.headerHeight,
         below: frame.footerHeight + frame.bottomInset,
     };

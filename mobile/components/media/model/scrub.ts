@@ -75,21 +75,20 @@ export interface Mark {
     share: number;
 }
 
-/** Where each year or month begins, less those that come closer than `spacing` to the one before. */
+/** Where each year or month begins, less those that end within `spacing` of the track. */
 export function marksOf(
     { periods, shares }: Track,
     unit: 'year' | 'month',
     spacing: number
 ): Mark[] {
     const marks: Mark[] = [];
-    periods.forEach((whole, at) => {
-        const period = whole.slice(0, unit === 'year' ? 4 : 7);
+    for (let at = periods.length - 1; at >= 0; at--) {
+        const period = periods[at]?.slice(0, unit === 'year' ? 4 : 7) ?? '';
         const share = shares[at] ?? 0;
-        if (periods[at - 1]?.startsWith(period)) return;
-        if (share - (marks[marks.length - 1]?.share ?? -Infinity) >= spacing) {
-            marks.push({ period, share });
-        }
-    });
+        const isFirst = !periods[at - 1]?.startsWith(period);
+        if (isFirst && (marks[0]?.share ?? Infinity) - share >= spacing)
+            marks.unshift({ period, share });
+    }
     return marks;
 }
 

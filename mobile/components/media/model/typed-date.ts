@@ -13,6 +13,9 @@ function periodOf(year: number, month?: number, day?: number): string | undefine
     return dayText(Date.UTC(year, month - 1, day ?? 1)).startsWith(period) ? period : undefined;
 }
 
+/** Whether this device writes 31 December with the month first. */
+export const isMonthFirst = new Date(2000, 11, 31).toLocaleDateString().startsWith('12');
+
 export interface DateHabits {
     today: string;
     /** Decides `3/5/2024`. A number above 12 is the day in any case. */
@@ -23,7 +26,8 @@ export interface DateHabits {
  * Reads a year, a month or a day, as in `2019`, `mar 2019`, `5th of March`, `5/3/2019` or
  * `2019-03-05`. Without a year it is the latest that has passed.
  */
-export function readTypedDate(text: string, { today, isMonthFirst }: DateHabits) {
+export function readTypedDate(text: string, habits: DateHabits): string | undefined {
+    const { today } = habits;
     const tokens = text.toLowerCase().match(/\d+|\p{L}+/gu) ?? [];
     const words = tokens.filter((token) => !NOT_A_MONTH.test(token));
     const digits = tokens.filter((token) => /^\d+$/.test(token));
@@ -43,7 +47,7 @@ export function readTypedDate(text: string, { today, isMonthFirst }: DateHabits)
     if (named) parts.unshift(named);
     else if (yearAt !== 0 && parts.length === 2) {
         const [first = 0, second = 0] = parts;
-        if (first > 12 || (second <= 12 && !isMonthFirst)) parts.reverse();
+        if (first > 12 || (second <= 12 && !habits.isMonthFirst)) parts.reverse();
     }
     if (parts.length > 2 || (year === undefined && !named && parts.length < 2)) return undefined;
     if (year !== undefined) return periodOf(year, parts[0], parts[1]);

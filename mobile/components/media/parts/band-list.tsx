@@ -76,6 +76,6 @@ export function BandList({ header, footer, refreshControl }: Props): ReactElemen
 }
 
 const styles = StyleSheet.create({
-    margins: { ...StyleSheet.absoluteFill, zIndex: 1, pointerEvents: 'box-none' },
+    margins: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
     margin: { position: 'absolute', left: 0, right: 0 },
 });

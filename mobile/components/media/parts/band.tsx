@@ -68,7 +68,7 @@ function draw(scene: Scene, from: number, to: number): ReactElement[] {
         ) : (
             <DayHeading
                 key={key}
-                day={section.period}
+                period={section.period}
                 today={today()}
                 places={placesOf(scene, section)}
                 left={section.left}

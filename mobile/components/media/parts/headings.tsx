@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { useGrid, useScene } from '../control/grid';
@@ -7,84 +7,81 @@ import { photosOf } from '../model/day-index';
 import { dayHeading, periodName } from '../model/labels';
 import { Tick } from './tile-badges';
 
-/** Selects a whole day or month. It is there while the grid is selecting. */
-function PeriodTick({ period }: { period: string }): ReactElement | null {
-    const grid = useGrid();
-    const isOn = useScene(({ choice, list, isPicker }) =>
-        isPicker || choice.size > 0
-            ? isAllChosen(choice, list, photosOf(list.index, period))
-            : undefined
-    );
-    if (isOn === undefined) return null;
-    return (
-        <Pressable
-            role="checkbox"
-            aria-label={`Select ${periodName(period)}`}
-            aria-checked={isOn}
-            onPress={() => grid.choosing.togglePeriod(period)}
-            className="-mr-2.5 h-11 w-11 items-center justify-center active:opacity-60"
-        >
-            <Tick isOn={isOn} />
-        </Pressable>
-    );
-}
-
 interface Box {
+    period: string;
     left: number;
     top: number;
     width: number;
     height: number;
 }
 
-/** Text keeps clear of the screen's edge, which tiles on a phone do not. */
-const boxStyle = ({ left, top, width, height }: Box) => ({
-    left,
-    top,
-    width,
-    height,
-    paddingHorizontal: left === 0 ? 16 : 0,
-});
-
-interface TitleProps extends Box {
-    period: string;
-    /** The sticky copy of a title is not a second heading. */
-    isCopy?: boolean;
+/** A heading's line. While selecting, or under a mouse, it has a tick for its whole day or month. */
+function Line({ period, children, ...box }: Box & { children: ReactNode }): ReactElement {
+    const { choosing } = useGrid();
+    const [isHovered, setIsHovered] = useState(false);
+    const isOn = useScene(({ choice, list, isPicker }) =>
+        isPicker || isHovered || choice.size > 0
+            ? isAllChosen(choice, list, photosOf(list.index, period))
+            : undefined
+    );
+    return (
+        <View
+            onPointerEnter={({ nativeEvent }) => setIsHovered(nativeEvent.pointerType === 'mouse')}
+            onPointerLeave={() => setIsHovered(false)}
+            // Text keeps clear of the screen's edge, which tiles on a phone do not.
+            className={`pointer-events-auto absolute flex-row items-center ${box.left === 0 ? 'px-4' : ''}`}
+            style={box}
+        >
+            {children}
+            {isOn !== undefined && (
+                <Pressable
+                    role="checkbox"
+                    aria-label={`Select ${periodName(period)}`}
+                    aria-checked={isOn}
+                    onPress={() => choosing.togglePeriod(period)}
+                    className="h-11 w-11 items-center justify-center active:opacity-60"
+                >
+                    <Tick isOn={isOn} />
+                </Pressable>
+            )}
+        </View>
+    );
 }
 
-export const Title = memo(function Title({ period, isCopy, ...box }: TitleProps): ReactElement {
+/** The sticky copy of a title is not a second heading. */
+export const Title = memo(function Title({
+    isCopy,
+    ...box
+}: Box & { isCopy?: boolean }): ReactElement {
     return (
-        <View className="absolute flex-row items-center" style={boxStyle(box)}>
+        <Line {...box}>
             <Text
                 variant="title"
                 role={isCopy ? undefined : 'heading'}
                 numberOfLines={1}
-                className="flex-1"
+                className="shrink"
             >
-                {periodName(period)}
+                {periodName(box.period)}
             </Text>
-            <PeriodTick period={period} />
-        </View>
+        </Line>
     );
 });
 
-interface DayHeadingProps extends Box {
-    day: string;
-    today: string;
-    places: string;
-}
-
-export const DayHeading = memo(function DayHeading(props: DayHeadingProps): ReactElement {
+export const DayHeading = memo(function DayHeading({
+    today,
+    places,
+    ...box
+}: Box & { today: string; places: string }): ReactElement {
     return (
-        <View className="absolute flex-row items-center" style={boxStyle(props)}>
-            <Text variant="label" role="heading" numberOfLines={1} className="flex-1">
-                {dayHeading(props.day, props.today)}
-                {props.places ? (
+        <Line {...box}>
+            <Text variant="label" role="heading" numberOfLines={1} className="shrink">
+                {dayHeading(box.period, today)}
+                {places ? (
                     <Text variant="detail" tone="soft" className="font-normal">
-                        {` · ${props.places}`}
+                        {` · ${places}`}
                     </Text>
                 ) : null}
             </Text>
-            <PeriodTick period={props.day} />
-        </View>
+        </Line>
     );
 });

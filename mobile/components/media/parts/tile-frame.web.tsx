@@ -3,7 +3,7 @@ import { ChoiceVeil, FocusRing } from './tile-badges';
 import type { TileFrameProps } from './tile-frame-props';
 
 const FRAME =
-    'absolute cursor-pointer overflow-hidden bg-line outline-none [contain:strict] active:opacity-80';
+    'pointer-events-auto absolute cursor-pointer overflow-hidden bg-line outline-none [contain:strict] active:opacity-80';
 
 /** The corner in which a mouse finds the tick. */
 const CORNER = 44;

@@ -6,6 +6,7 @@ import { photosOf } from '@/components/media/model/day-index';
 import { periodName } from '@/components/media/model/labels';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
 import { showToast } from '@/components/ui/toast';
+import { useIsWide } from '@/theme';
 
 export function DateSheet({
     isOpen,
@@ -29,6 +30,7 @@ export function DateSheet({
             <Calendar
                 value={moving.position()?.day ?? index.days[0]}
                 marked={index.days}
+                isTyping={useIsWide()}
                 onChoose={go}
                 onChoosePeriod={go}
             />

@@ -35,7 +35,7 @@ export function TimelineControls({ address, isRefreshing, onRefresh }: Props): R
     return (
         <>
             <NewsPill />
-            <ZoomPill isAway={areAway} />
+            <ZoomPill areBarsAway={areAway} />
             <TopBar
                 title={current.title}
                 isAway={areAway}

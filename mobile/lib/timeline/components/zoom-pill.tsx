@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
-import { useGrid, useScene } from '@/components/media/control/grid';
+import { useGrid, useScene, useSight } from '@/components/media/control/grid';
 import { levelOf, nextZoom, type Zoom } from '@/components/media/model/measures';
 import { FloatingPill } from '@/components/media/parts/floating-pill';
 import { Icon } from '@/components/ui/icon';
@@ -17,11 +17,12 @@ const LEVELS: [label: string, zoom: Zoom][] = [
     ['Days', 'medium'],
 ];
 
-export function ZoomPill({ isAway }: { isAway: boolean }): ReactElement | null {
+export function ZoomPill({ areBarsAway }: { areBarsAway: boolean }): ReactElement | null {
     const { zooming } = useGrid();
     const zoom = useScene((scene) => scene.zoom);
     const bottom = useScene(({ frame }) => frame.bottomInset) + 12;
     const isWanted = useScene(({ list, choice }) => list.index.total > 0 && choice.size === 0);
+    const isAway = useSight(({ isScrubbing }) => isScrubbing) || areBarsAway;
     const slide = useAnimatedStyle(
         () => ({ transform: [{ translateY: withSpring(isAway ? bottom + 64 : 0, motion.bar) }] }),
         [isAway, bottom]

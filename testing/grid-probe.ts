@@ -1,0 +1,107 @@
+// Runs inside the page, as `gridProbe`: what a user would see of the photo grid, frame by frame.
+
+const nextFrame = (): Promise<number> => new Promise(requestAnimationFrame);
+
+const sticky = (): Element | null => document.querySelector('[data-testid=sticky-title]');
+
+const scroller = (): Element => document.querySelector('[data-testid=photo-grid]') as Element;
+
+function inViewport(selector: string): { element: Element; box: DOMRect }[] {
+    return [...document.querySelectorAll(selector)]
+        .map((element) => ({ element, box: element.getBoundingClientRect() }))
+        .filter(({ box }) => box.bottom > 0 && box.top < innerHeight)
+        .sort((a, b) => a.box.top - b.box.top);
+}
+
+function hasPictures(): boolean {
+    const tiles = inViewport('[data-cell]');
+    return (
+        tiles.length > 0 && tiles.every(({ element }) => element.querySelector('img')?.naturalWidth)
+    );
+}
+
+/** The heading just under the sticky month, with that month's year: `Tue 5 March 2024`. */
+function dayAtTop(): string {
+    const top = sticky()?.getBoundingClientRect().bottom ?? 0;
+    const heading = inViewport('[role=heading]').find(
+        ({ box }) => box.top >= top && box.top < top + 30
+    );
+    return `${heading?.element.textContent?.split(' · ')[0]} ${sticky()?.textContent?.slice(-4)}`;
+}
+
+/** The time of the frame after the one in which `isDone` first holds, when that one is on screen. */
+async function shown(isDone: () => boolean, limitMs = 10_000): Promise<number> {
+    const end = performance.now() + limitMs;
+    while (!isDone()) if ((await nextFrame()) > end) return Number.POSITIVE_INFINITY;
+    await nextFrame();
+    return performance.now();
+}
+
+/** The tallest stretch of the viewport with neither a tile nor a heading, beyond a heading's own. */
+function blankHeight(): number {
+    let [reached, tallest] = [0, 0];
+    for (const { box } of inViewport('[data-cell], [role=heading]')) {
+        tallest = Math.max(tallest, box.top - reached);
+        reached = Math.max(reached, box.bottom);
+    }
+    return tallest > 70 || reached === 0 ? tallest || innerHeight : 0;
+}
+
+let longestTask = 0;
+new PerformanceObserver((tasks) => {
+    for (const { duration } of tasks.getEntries()) longestTask = Math.max(longestTask, duration);
+}).observe({ type: 'longtask' });
+
+let enterAt = 0;
+addEventListener('keydown', ({ key, timeStamp }) => key === 'Enter' && (enterAt = timeStamp), true);
+
+let isWatching = false;
+
+const gridProbe = {
+    opened: shown(hasPictures),
+    pictures: () => shown(hasPictures),
+
+    /** From the Enter key to that day at the top, with every picture in the viewport. */
+    jumpMs: async (day: string) =>
+        (await shown(() => dayAtTop() === day && hasPictures())) - enterAt,
+
+    takeLongestTask(): number {
+        const longest = longestTask;
+        longestTask = 0;
+        return longest;
+    },
+
+    stop(): void {
+        isWatching = false;
+    },
+
+    /** The length of each frame until `stop`. It looks at nothing, so it costs nothing. */
+    async frames(): Promise<number[]> {
+        const times: number[] = [];
+        for (isWatching = true; isWatching; ) times.push(await nextFrame());
+        return times.slice(1).map((time, at) => time - (times[at] as number));
+    },
+
+    /** Until `stop`: the worst blank, and the worst move of a tile that scrolling does not explain. */
+    async flaws(): Promise<{ blank: number; shift: number }> {
+        const worst = { blank: 0, shift: 0 };
+        let places = new Map<string | null, number>();
+        for (isWatching = true; isWatching; await nextFrame()) {
+            const { scrollTop } = scroller();
+            const now = new Map(
+                inViewport('[data-cell]').map(({ element, box }) => [
+                    element.getAttribute('data-cell'),
+                    box.top + scrollTop,
+                ])
+            );
+            for (const [cell, y] of now) {
+                worst.shift = Math.max(worst.shift, Math.abs(y - (places.get(cell) ?? y)));
+            }
+            worst.blank = Math.max(worst.blank, blankHeight());
+            places = now;
+        }
+        return worst;
+    },
+};
+
+Object.assign(globalThis, { gridProbe });
