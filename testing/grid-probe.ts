@@ -53,7 +53,10 @@ new PerformanceObserver((tasks) => {
 }).observe({ type: 'longtask' });
 
 let enterAt = 0;
-addEventListener('keydown', ({ key, timeStamp }) => key === 'Enter' && (enterAt = timeStamp), true);
+function noteEnter({ key, timeStamp }: KeyboardEvent): void {
+    if (key === 'Enter') enterAt = timeStamp;
+}
+addEventListener('keydown', noteEnter, true);
 
 let isWatching = false;
 

@@ -1,4 +1,12 @@
-import { cellAt, columnAt, layOut, rectOf, rowPitch, sectionOf } from '../model/layout';
+import {
+    cellAt,
+    cellsBetween,
+    columnAt,
+    layOut,
+    rectOf,
+    rowPitch,
+    sectionOf,
+} from '../model/layout';
 import { levelOf, measure } from '../model/measures';
 import { clamp } from '../model/numbers';
 import { coverOf, outlineOf } from '../model/outline';
@@ -55,10 +63,22 @@ export function arrange(state: GridState, change: Partial<Scene>, anchor?: Ancho
         Math.round(rectOf(layout, cell).y + anchor.depth * layout.tileHeight - anchor.y);
     // The anchor keeps its column too, where the short first row that this costs is out of sight.
     const firstRowEnd = sectionOf(layout, cell).top + layout.headingHeight + rowPitch(layout);
-    if (outline.level === 'days' && list.isDated && firstRowEnd <= topFor()) {
+    const isAsWide = frame.width === state.scene.getState().frame.width;
+    if (outline.level === 'days' && list.isDated && isAsWide && firstRowEnd <= topFor()) {
         layout = layOut(outline, measures, { cell, column: columnAt(layout, anchor.x) });
     }
     return { top: topFor(), change: { ...change, layout } };
+}
+
+/** Whether a day has a short first row that could be filled without moving anything in sight. */
+export function hasStaleIndent({ scene, sight }: GridState): boolean {
+    const { layout, frame } = scene.getState();
+    const { top } = sight.getState();
+    const { from, to } = cellsBetween(layout, top, top + frame.height);
+    return layout.sections.some(
+        ({ indent, firstCell, cells }) =>
+            indent > 0 && (firstCell >= to || firstCell + cells <= from)
+    );
 }
 
 /** Keeps the first tile in sight where it is. */

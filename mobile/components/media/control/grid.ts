@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import type { Frame, Zoom } from '../model/measures';
 import type { GridTile } from '../types';
-import { arrangeInPlace } from './arranging';
+import { arrangeInPlace, hasStaleIndent } from './arranging';
 import { type Changing, createChanging } from './changing';
 import { type Choosing, createChoosing } from './choosing';
 import { createLoading, type Loading } from './loading';
@@ -37,6 +37,14 @@ export function createGrid({ frame, zoom, isPicker, open }: GridOptions): Grid {
     const loading = createLoading(state);
     const zooming = createZooming(state, viewport);
     const choosing = createChoosing(state, viewport);
+    function rearrange(change: Partial<Scene>): void {
+        const next = arrangeInPlace(state, change);
+        viewport[state.sight.getState().isResting ? 'jump' : 'slide'](next.top, next.change);
+    }
+    state.sight.subscribe(({ isResting }, before) => {
+        if (isResting && !before.isResting && hasStaleIndent(state)) rearrange({});
+    });
+
     return {
         ...state,
         viewport,
@@ -49,8 +57,7 @@ export function createGrid({ frame, zoom, isPicker, open }: GridOptions): Grid {
             const before = state.scene.getState().frame;
             const names = Object.keys(sizes) as (keyof Frame)[];
             if (names.every((name) => sizes[name] === before[name])) return;
-            const { top, change } = arrangeInPlace(state, { frame: { ...before, ...sizes } });
-            viewport[state.sight.getState().isResting ? 'jump' : 'slide'](top, change);
+            rearrange({ frame: { ...before, ...sizes } });
         },
         press(cell) {
             const { layout, list } = state.scene.getState();

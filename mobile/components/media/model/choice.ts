@@ -148,6 +148,7 @@ export const runsToCarry = (choice: Choice, before: TileList, after: TileList): 
  * span name other photos now, so its spans are let go: nothing is ever selected unasked.
  */
 export function carryOver(choice: Choice, before: TileList, after: TileList): Choice {
+    if (choice.size === 0) return choice;
     const next = new Map<string, DayChoice>();
     for (const [day, held] of choice) {
         const was = photosOf(before.index, day);

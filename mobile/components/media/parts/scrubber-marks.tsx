@@ -14,7 +14,7 @@ interface MarksProps {
 /** The years, and a tick for each month where there is room for one. */
 export const Marks = memo(function Marks({ track, length, isRail }: MarksProps): ReactElement {
     return (
-        <View aria-hidden className="pointer-events-none absolute inset-0">
+        <View aria-hidden pointerEvents="none" className="absolute inset-0">
             {marksOf(track, 'year', 26 / length).map(({ period, share }) => (
                 <View
                     key={period}
@@ -50,7 +50,7 @@ interface BubbleProps {
 
 export function Bubble({ period, hint, top, right }: BubbleProps): ReactElement {
     return (
-        <View className="pointer-events-none absolute left-0 items-end" style={{ top, right }}>
+        <View pointerEvents="none" className="absolute left-0 items-end" style={{ top, right }}>
             <FloatingPill testID="scrubber-bubble" className="flex-col px-5 py-2">
                 <Text variant="strong" tone="white" numberOfLines={1}>
                     {longPeriodName(period)}

@@ -101,7 +101,11 @@ export function Scrubber(): ReactElement | null {
     const pointed = scrub?.stop ?? hovered;
 
     return (
-        <View className="pointer-events-none absolute inset-x-0" style={{ top, height: length }}>
+        <View
+            pointerEvents="box-none"
+            className="absolute inset-x-0"
+            style={{ top, height: length }}
+        >
             {(isRail || scrub) && <Marks track={track} length={length} isRail={isRail} />}
             <GestureDetector gesture={gesture}>
                 {isRail ? (
@@ -109,7 +113,7 @@ export function Scrubber(): ReactElement | null {
                         {...slider}
                         onPointerMove={({ nativeEvent }) => setHoverY(nativeEvent.offsetY)}
                         onPointerLeave={() => setHoverY(undefined)}
-                        className="pointer-events-auto absolute inset-y-0 right-0 web:cursor-row-resize"
+                        className="absolute inset-y-0 right-0 web:cursor-row-resize"
                         style={{ width: RAIL_WIDTH - 8 }}
                     >
                         <View
@@ -120,7 +124,7 @@ export function Scrubber(): ReactElement | null {
                 ) : (
                     <View
                         {...slider}
-                        className="pointer-events-auto absolute right-0 w-11 items-end justify-center"
+                        className="absolute right-0 w-11 items-end justify-center"
                         style={{ top: y - HANDLE / 2, height: HANDLE }}
                     >
                         <Handle isHeld={scrub !== undefined} />

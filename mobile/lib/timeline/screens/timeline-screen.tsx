@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PhotoGrid } from '@/components/media/photo-grid';
 import { showToast } from '@/components/ui/toast';
+import { MemoriesRow } from '@/lib/memories/components/memories-row';
 import { refreshLibrary } from '@/lib/sync';
 import { useConnection } from '@/stores/connection';
 import type { TabProps } from '@/utils/screens';
@@ -27,6 +28,7 @@ export function TimelineScreen({ route }: TabProps<'Timeline'>): ReactElement {
             filter={view.filter}
             initialZoom={zoomOf(address)}
             topInset={useSafeAreaInsets().top + BAR_HEIGHT}
+            header={view.name === undefined && <MemoriesRow />}
             empty={<EmptyTimeline view={view} />}
             onShown={(grid) => goToAddress(grid, address)}
         >
