@@ -10,7 +10,10 @@ const DAY = String.raw`(?<!\d)((?:19|20)\d\d)([-_. ]?)(\d\d)\2(\d\d)`;
 /** What stands between day and time may be a word in any language: `at`, `um`, `à`, `a las`. */
 const GAP = String.raw`(?:[-_ ,.T]{0,3}|(?: [\p{L}\p{M}.]{1,6}){1,2} ?)`;
 const TIME = String.raw`(?:(\d\d)(\d\d)(\d\d)|(\d\d?)[-_.:h ](\d\d)[-_.:m ](\d\d))`;
-const DAY_AND_TIME = new RegExp(String.raw`${DAY}${GAP}${TIME}(?:\s?([AP])\.?\s?M\b)?`, 'iu');
+const DAY_AND_TIME = new RegExp(
+    String.raw`${DAY}${GAP}${TIME}(?!\d{5})(?:\s?([AP])\.?\s?M\b)?`,
+    'iu'
+);
 const DAY_ALONE = new RegExp(String.raw`${DAY}(?!\d)`);
 
 /** Telegram's exports: `photo_12@21-03-2019_11-04-22`. */
@@ -23,8 +26,8 @@ const UNIX_TIME =
 /** Random names, whose digits would now and then spell a date. */
 const RANDOM = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}|(?=\d*[a-f])[0-9a-f]{16,}/gi;
 
-/** Pixel phones name their files in UTC. */
-const NAMED_IN_UTC = /^PXL_/;
+/** Pixel phones and OneDrive name their files in UTC. */
+const NAMED_IN_UTC = /^PXL_|_iOS\b/;
 
 function dayAndTime(name: string): number | undefined {
     const [, year, , month, day, ...rest] = name.match(DAY_AND_TIME) ?? [];

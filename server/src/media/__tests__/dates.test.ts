@@ -1,0 +1,131 @@
+import { wallClockText } from '@gallery/api';
+import fc from 'fast-check';
+import { afterEach, describe, expect, test, vi } from 'vitest';
+import { type DateEvidence, dateTaken } from '../dates/date-taken';
+import { factsOf, type Tags } from '../metadata/facts';
+
+const UPLOADED_AT = Date.parse('2026-06-01T10:00:00Z');
+const COPIED = '2026-05-30T18:00:00';
+
+type Case = Partial<DateEvidence> & { tags?: Tags };
+
+function dateOf({ tags = {}, ...evidence }: Case): string {
+    const { takenAt, dateSource } = dateTaken({
+        ...factsOf(tags),
+        sidecar: {},
+        fileName: 'IMG_0001.JPG',
+        fileCreatedAt: `${COPIED}+02:00`,
+        uploadedAt: UPLOADED_AT,
+        ...evidence,
+    });
+    return `${wallClockText(takenAt)} ${dateSource}`;
+}
+
+const exif = (text: string): Tags => ({ 'EXIF:DateTimeOriginal': text });
+const video = (text: string): Tags => ({ 'QuickTime:CreateDate': text });
+
+// biome-ignore format: a table
+const RULES: [string, Case, string][] = [
+    ['an evening photo keeps its local day', { tags: exif('2019:07:04 22:30:00'), zone: 'America/Los_Angeles' }, '2019-07-04T22:30:00 capture'],
+    ['a minute before midnight UTC', { tags: exif('2019:07:05 08:59:00+09:00') }, '2019-07-05T08:59:00 capture'],
+    ['a minute after midnight UTC', { tags: exif('2019:07:05 09:01:00+09:00') }, '2019-07-05T09:01:00 capture'],
+    ['a photo just taken far east of UTC', { tags: exif('2026:06:01 23:59:00+14:00') }, '2026-06-01T23:59:00 capture'],
+    ['a scan dated 1962', { tags: exif('1962:08:01 00:00:00') }, '1962-08-01T00:00:00 capture'],
+    ['a year of five digits', { tags: exif('20190:07:04 22:30:00') }, `${COPIED} fileTime`],
+    ['the year 0000', { tags: exif('0000:00:00 00:00:00') }, `${COPIED} fileTime`],
+    ['the year 1601, and a second date', { tags: { ...exif('1601:06:06 16:39:33'), 'EXIF:CreateDate': '2015:06:12 16:39:33' } }, '2015-06-12T16:39:33 capture'],
+    ['the 30th of February', { tags: exif('2019:02:30 10:00:00') }, `${COPIED} fileTime`],
+    ['the future', { tags: exif('2037:01:01 10:00:00') }, `${COPIED} fileTime`],
+    ["QuickTime's zero", { tags: video('1904:01:01 00:00:00') }, `${COPIED} fileTime`],
+    ["Unix's zero, in a zone", { tags: exif('1970:01:01 01:00:00') }, `${COPIED} fileTime`],
+    ['a video with a UTC time and a local one', { tags: { ...video('2019:07:24 08:25:40'), 'QuickTime:CreationDate': '2019:07:24 11:25:40+03:00' } }, '2019-07-24T11:25:40 capture'],
+    ['a UTC video with a position', { tags: video('2024:02:03 20:05:38'), zone: 'Asia/Shanghai' }, '2024-02-04T04:05:38 capture'],
+    ['a UTC video in summer time', { tags: video('2024:07:03 23:30:00'), zone: 'Europe/London' }, '2024-07-04T00:30:00 capture'],
+    ['a UTC video that states its offset', { tags: { ...video('2023:03:28 14:53:31'), 'QuickTime:AndroidTimeZone': '+0800' } }, '2023-03-28T22:53:31 capture'],
+    ['a UTC video with nothing else', { tags: video('2024:02:03 23:05:38') }, '2024-02-04T01:05:38 capture'],
+    ['a Takeout photo from abroad', { tags: exif('2023:10:06 21:30:00'), sidecar: { takenAtUtc: '2023-10-07T04:30:00Z' } }, '2023-10-06T21:30:00 capture'],
+    ['a Takeout date that was corrected', { tags: exif('2000:01:01 00:00:05'), sidecar: { takenAtUtc: '2012-05-05T10:00:00Z' }, zone: 'Asia/Tokyo' }, '2012-05-05T19:00:00 sidecar'],
+    ['a zeroed Takeout date', { sidecar: { takenAtUtc: '1970-01-01T00:00:00Z' } }, `${COPIED} fileTime`],
+    ['an XMP date, however near', { tags: exif('2023:10:06 21:30:00'), sidecar: { takenAt: '2023-10-06T22:30:00' } }, '2023-10-06T22:30:00 sidecar'],
+    ["an XMP copy of a video's UTC time", { tags: video('2024:01:28 11:09:05'), sidecar: { takenAt: '2024-01-28T11:09:05' }, zone: 'Europe/Prague' }, '2024-01-28T12:09:05 capture'],
+    ['a capture date before a name', { tags: exif('2010:01:01 10:00:00'), fileName: 'IMG_20090101_100000.jpg' }, '2010-01-01T10:00:00 capture'],
+    ['a name that is later than the file', { fileName: 'IMG_20260531_100000.jpg' }, `${COPIED} fileTime`],
+    ["a name with the file's own day", { fileName: 'IMG-20260530-WA0001.jpg' }, `${COPIED} fileTime`],
+    ['only a date of editing', { tags: { 'EXIF:ModifyDate': '2016:09:12 10:05:31' } }, '2016-09-12T10:05:31 capture'],
+    ['a zeroed file time, and a name', { fileCreatedAt: '1970-01-01T00:00:00Z', fileName: '20190321_110422.jpg' }, '2019-03-21T11:04:22 fileName'],
+    ["a zip's zero, and nothing else", { fileCreatedAt: '1980-01-01T00:00:00+02:00' }, '2026-06-01T12:00:00 fileTime'],
+];
+
+const NAMES = {
+    '2019-03-21T11:04:22': [
+        'IMG_20190321_110422.jpg',
+        'VID_20190321_110422_001.mp4',
+        'IMG20190321110422.jpg',
+        '20190321_110422(1).heic',
+        'DJI_20190321110422_0001_D.JPG',
+        '2019-03-21 11.04.22.jpg',
+        'Screenshot_20190321-110422_Chrome.png',
+        'Screenshot_2019-03-21-11-04-22-123_com.android.chrome.jpg',
+        'Screenshot from 2019-03-21 11-04-22.png',
+        'Screenshot 2019-03-21 110422.png',
+        'Screenshot 2019-03-21 at 11.04.22\u202fAM.png',
+        'Bildschirmfoto 2019-03-21 um 11.04.22.png',
+        'Captura de pantalla 2019-03-21 a las 11.04.22.png',
+        'WhatsApp Image 2019-03-21 at 11.04.22 (2).jpeg',
+        'signal-2019-03-21-110422.jpg',
+        'photo_2019-03-21_11-04-22.jpg',
+        'photo_12@21-03-2019_11-04-22.jpg',
+        'WP_20190321_11_04_22_Pro.jpg',
+        // These are in UTC, and the device is two hours east.
+        'PXL_20190321_090422123.MP.jpg',
+        '20190321_090422000_iOS.heic',
+        'FB_IMG_1553159062000.jpg',
+        'mmexport1553159062000.jpg',
+        '1553159062000.jpg',
+    ],
+    '2019-03-21T15:04:22': ['Screen Shot 2019-03-21 at 3.04.22 PM.png'],
+    '2019-03-21T00:04:22': ['Screen Shot 2019-03-21 at 12.04.22 AM.png'],
+    '2019-03-21T12:00:00': [
+        'IMG-20190321-WA0007.jpg',
+        'VID-20190321-WA0001.mp4',
+        '2019-03-21 Zoo.jpg',
+    ],
+    [COPIED]: [
+        'DSC02019.JPG',
+        'IMG_20191341_110422.jpg',
+        'Snapchat-1553159062.jpg',
+        '53920321_10154321987654321_1234567890_n.jpg',
+        '20190321-1104-4a22-9c3e-0123456789ab.jpg',
+        'ab20190321cdef0123456789abcdef01.jpg',
+    ],
+};
+
+afterEach(() => vi.unstubAllEnvs());
+
+describe.each(['Pacific/Kiritimati', 'America/Los_Angeles'])('on a server in %s', (zone) => {
+    test.each(RULES)('%s', (_, evidence, expected) => {
+        vi.stubEnv('TZ', zone);
+        expect(dateOf(evidence)).toBe(expected);
+    });
+});
+
+test.each(Object.entries(NAMES).flatMap(([date, names]) => names.map((name) => [name, date])))(
+    'the name %s means %s',
+    (fileName, date) => {
+        expect(dateOf({ fileName })).toBe(`${date} ${date === COPIED ? 'fileTime' : 'fileName'}`);
+    }
+);
+
+test('whatever a file and its name say, the date is one that a photo can have', () => {
+    const dateLike = fc.stringMatching(
+        /^\d{3,5}[:-]?\d\d[:-]?\d\d[ _]\d\d:?\d\d:?\d\d(Z|[+-]\d{4})?$/
+    );
+    const text = fc.oneof(dateLike, fc.string());
+    fc.assert(
+        fc.property(text, text, text, (photo, film, fileName) => {
+            const date = dateOf({ tags: { ...exif(photo), ...video(film) }, fileName });
+            return date > '1825' && date < '2026-06-03';
+        }),
+        { seed: 1, numRuns: 1000 }
+    );
+});

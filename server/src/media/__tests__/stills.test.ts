@@ -1,0 +1,213 @@
+import { crc32 } from 'node:zlib';
+import fc from 'fast-check';
+import decodeWithLibheif from 'heic-decode';
+import sharp from 'sharp';
+import { afterAll, describe, expect, test } from 'vitest';
+import { heifProperty, makeHeic } from '../../../../testing/heif';
+import { readPhoto } from '../../../../testing/photos';
+import { makeVideo } from '../../../../testing/videos';
+import { createMetadataReader } from '../metadata/reader';
+import { fromRaster, toRaster } from '../pictures/raster';
+import { colorsOf, drawn, expectColors, quadrants, tryDrawing, UPRIGHT_COLORS } from './support';
+
+const reader = createMetadataReader({ size: 1, idleMs: 5000 });
+afterAll(() => reader.close());
+
+const picture = () => fromRaster(quadrants(192, 128));
+const sizeOf = (file: Buffer) => sharp(file).metadata();
+
+test.each([1, 2, 3, 4, 5, 6, 7, 8])(
+    'orientation %i is drawn as a viewer would',
+    async (orientation) => {
+        const file = await picture().withMetadata({ orientation }).jpeg({ quality: 95 }).toBuffer();
+        const { data, info } = await sharp(file)
+            .autoOrient()
+            .png()
+            .toBuffer({ resolveWithObject: true });
+        const drawing = await drawn(file);
+        expect(drawing).toMatchObject({ width: info.width, height: info.height });
+        await expectColors(drawing.preview, await colorsOf(data));
+        await expectColors(drawing.thumbnail, await colorsOf(data));
+        expect((await sizeOf(drawing.preview)).exif).toBeUndefined();
+    }
+);
+
+test.each([
+    ['Display P3 JPEG', () => picture().withIccProfile('p3').jpeg()],
+    ['Display P3 PNG with alpha', () => picture().ensureAlpha().withIccProfile('p3').png()],
+    ['Display P3 WebP', () => picture().withIccProfile('p3').webp()],
+    ['Display P3 AVIF', () => picture().withIccProfile('p3').avif({ effort: 0 })],
+    ['10-bit AVIF', () => picture().avif({ bitdepth: 10, effort: 0 })],
+    ['16-bit PNG', () => picture().toColourspace('rgb16').png()],
+    [
+        '16-bit P3 TIFF',
+        () => picture().toColourspace('rgb16').withIccProfile('p3').tiff({ compression: 'lzw' }),
+    ],
+    ['GIF', () => picture().gif()],
+])('a %s shows its true colours', async (_, make) => {
+    await expectColors((await drawn(await make().toBuffer(), reader)).preview);
+});
+
+test('CMYK shows the colours of its inks', async () => {
+    const file = await picture().withIccProfile('cmyk').jpeg().toBuffer();
+    const [red = [], , , tan = []] = await colorsOf((await drawn(file)).preview);
+    // The green and the blue are brighter than any ink.
+    const wanted = [UPRIGHT_COLORS[0], UPRIGHT_COLORS[3]].flat();
+    expect([...red, ...tan]).toEqual(wanted.map((level = 0) => expect.closeTo(level, -1.4)));
+});
+
+test.each(['png', 'webp', 'avif'] as const)(
+    'transparency in %s shows a ground that sets it off',
+    async (format) => {
+        async function groundBehind(background: string) {
+            const shape = sharp({ create: { width: 64, height: 64, channels: 4, background } });
+            const file = shape.extend({ left: 64, background: '#0000' }).toFormat(format);
+            return (await colorsOf((await drawn(await file.toBuffer())).preview))[0]?.[0];
+        }
+        expect(await groundBehind('#000')).toBeGreaterThan(250);
+        expect(await groundBehind('#fff')).toBeLessThan(80);
+    }
+);
+
+test.each([
+    [4032, 3024, [1344, 1008], [480, 360]],
+    [12_000, 1000, [8192, 682], [900, 360]],
+    [1080, 2400, [1008, 2240], [360, 800]],
+    [3, 1, [3, 1], [3, 1]],
+])('%i by %i gets a usable preview and tile', async (width, height, preview, thumbnail) => {
+    const file = sharp({ create: { width, height, channels: 3, background: '#369' } });
+    const drawing = await drawn(await file.jpeg({ optimiseCoding: false }).toBuffer());
+    const sizes = await Promise.all([drawing.preview, drawing.thumbnail].map(sizeOf));
+    expect(sizes.map((size) => [size.width, size.height])).toEqual([preview, thumbnail]);
+    expect(drawing.color >> 16).toBeCloseTo(0x33, -1);
+});
+
+describe('HEIC', () => {
+    const { anticlockwise, mirror, crop, profile } = heifProperty;
+
+    test.each([
+        ['tiled', []],
+        ['turned', [anticlockwise(1)]],
+        ['mirrored one way', [mirror(0)]],
+        ['turned and mirrored the other way', [anticlockwise(3), mirror(1)]],
+        ['cropped off centre, then turned', [crop(80, 60, 44, -6), anticlockwise(1)]],
+        ['turned, then cropped', [anticlockwise(1), crop(60, 80, -6, 44)]],
+    ])('%s is drawn as libheif draws it', async (_, properties) => {
+        const file = await makeHeic(quadrants(180, 120), { properties });
+        const { data, width, height } = await decodeWithLibheif({ buffer: file });
+        const reference = sharp(data, { raw: { width, height, channels: 4 } });
+        const drawing = await drawn(file);
+        expect(drawing).toMatchObject({ width, height });
+        await expectColors(drawing.preview, await colorsOf(await reference.png().toBuffer()));
+    });
+
+    test('10 bits in Display P3 show their true colours', async () => {
+        const wide = await picture().withIccProfile('p3').png().toBuffer();
+        const file = await makeHeic(await toRaster(sharp(wide, { ignoreIcc: true })), {
+            pixelFormat: 'yuv420p10le',
+            properties: [profile((await sizeOf(wide)).icc ?? Buffer.alloc(0))],
+        });
+        await expectColors((await drawn(file)).preview);
+    });
+
+    test('a cut-off file shows the tiles that it has', async () => {
+        const file = await makeHeic(await toRaster(sharp(readPhoto('meadow')).resize(256, 256)));
+        const [whole, cut] = [await drawn(file), await drawn(file.subarray(0, file.length / 2))];
+        const [left = [], right = []] = await colorsOf(whole.preview);
+        const grey = [128, 128, 128];
+        await expectColors(cut.preview, [left, right, grey, grey], 12);
+    });
+
+    test('damage anywhere gives a picture or a reason', async () => {
+        const file = await makeHeic(quadrants(128, 64), { properties: [crop(80, 60, 0, 0)] });
+        const damage = fc.array(
+            fc.tuple(fc.integer({ min: 24, max: file.length - 1 }), fc.nat(255))
+        );
+        await fc.assert(
+            fc.asyncProperty(damage, async (changes) => {
+                const damaged = Buffer.from(file);
+                for (const [at, byte] of changes) damaged[at] = byte;
+                const result = await tryDrawing(damaged);
+                return 'problem' in result ? result.problem.length > 20 : result.width > 0;
+            }),
+            { seed: 1, numRuns: 100 }
+        );
+    });
+});
+
+/** TIFF-built, like most RAW files: a turned sensor of 600 by 400, and a JPEG of it. */
+function makeRaw(preview: Buffer, make: string): Buffer {
+    const [SHORT, LONG, TEXT, HEAD] = [3, 4, 2, 256];
+    const entries = [
+        [256, LONG, 1, 600],
+        [257, LONG, 1, 400],
+        [259, SHORT, 1, 32_767], // the maker's own compression
+        [271, TEXT, make.length + 1, 200],
+        [274, SHORT, 1, 6],
+        [513, LONG, 1, HEAD],
+        [514, LONG, 1, preview.length],
+    ];
+    const head = Buffer.alloc(HEAD);
+    head.write('II*\0\x08');
+    head.write(make, 200);
+    head.writeUInt16LE(entries.length, 8);
+    for (const [index, [tag = 0, type = 0, count = 0, value = 0]] of entries.entries()) {
+        head.set(
+            new Uint8Array(Uint32Array.of(tag | (type << 16), count, value).buffer),
+            10 + index * 12
+        );
+    }
+    return Buffer.concat([head, preview]);
+}
+
+test('a portrait RAW is upright, at the size of its sensor', async () => {
+    const drawing = await drawn(
+        makeRaw(
+            await picture().rotate(-90).resize(300, 200, { fit: 'fill' }).jpeg().toBuffer(),
+            'PENTAX'
+        ),
+        reader
+    );
+    expect(drawing).toMatchObject({ width: 400, height: 600 });
+    await expectColors(drawing.preview);
+});
+
+test("a motion photo's video is found wherever its maker put it", async () => {
+    const photo = await picture().jpeg().toBuffer();
+    const clip = await makeVideo({ frames: Array(5).fill(quadrants(64, 48)) });
+    const samsung = Buffer.concat([
+        photo,
+        Buffer.from('MotionPhoto_Data'),
+        clip,
+        Buffer.from('SEFH\0\0SEFT'),
+    ]);
+    expect((await drawn(samsung)).moving).toMatchObject({
+        durationSec: 0.5,
+        playsEverywhere: true,
+    });
+    expect((await drawn(Buffer.concat([photo, clip.subarray(0, 200)]))).moving).toBeUndefined();
+});
+
+describe('a bad file', () => {
+    test.each(['jpeg', 'png'] as const)('a cut-off %s shows what it has', async (format) => {
+        const file = await sharp(readPhoto('meadow')).resize(400, 300).toFormat(format).toBuffer();
+        const [whole, cut] = [await drawn(file), await drawn(file.subarray(0, file.length * 0.6))];
+        expect((await colorsOf(cut.preview))[0]).toEqual((await colorsOf(whole.preview))[0]);
+    });
+
+    test('one with no picture says why', async () => {
+        const stump = (await picture().jpeg().toBuffer()).subarray(0, 30);
+        expect(await tryDrawing(stump)).toEqual({
+            problem: expect.stringMatching(/damaged.*\(.+\)/),
+        });
+    });
+
+    test('one past the limit is refused from its header', async () => {
+        const file = await picture().png().toBuffer();
+        for (const at of [16, 20]) file.writeUInt32BE(30_000, at);
+        file.writeUInt32BE(crc32(file.subarray(12, 29)), 29);
+        expect(await tryDrawing(file)).toEqual({
+            problem: 'The picture has 900 megapixels, and the limit is 260',
+        });
+    });
+});

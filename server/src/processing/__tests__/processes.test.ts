@@ -1,0 +1,52 @@
+import { execFileSync } from 'node:child_process';
+import { expect, onTestFinished, test } from 'vitest';
+import { jobsDone, signIn } from '../../../../testing/accounts';
+import { ADMIN, createSandbox } from '../../../../testing/environment';
+import { makeJpeg } from '../../../../testing/pictures';
+import { spawnServer } from '../../../../testing/process';
+
+const processes = () =>
+    execFileSync('ps', ['-A', '-o', 'pid=,ppid=,stat=,args='], { encoding: 'utf8' })
+        .trim()
+        .split('\n')
+        .map((line) => line.trim().split(/\s+/))
+        .filter(([, , state]) => !state?.startsWith('Z'))
+        .map(([pid, parent, , ...args]) => ({
+            pid: Number(pid),
+            parent: Number(parent),
+            args: args.join(' '),
+        }));
+
+test('a decoder that crashes costs only a retry, and no process outlives a killed server', async () => {
+    const sandbox = await createSandbox();
+    onTestFinished(sandbox.remove);
+    const server = await spawnServer(sandbox);
+    onTestFinished(() => server.stop());
+    const admin = await signIn(server.url, ADMIN);
+    const children = () => processes().filter(({ parent }) => parent === server.pid);
+    const decoders = () => children().filter(({ args }) => args.includes('tinypool'));
+    async function add(): Promise<string> {
+        return (await admin.api.upload(await makeJpeg(), { fileName: 'photo.jpg' })).id;
+    }
+
+    await add();
+    await jobsDone(admin);
+    // Stopped, so that each is sure to have a photo in hand when it dies.
+    const doomed = decoders();
+    for (const { pid } of doomed) process.kill(pid, 'SIGSTOP');
+    const ids = [await add(), await add()];
+    await expect.poll(async () => (await admin.api.assets.progress()).processing).toBeLessThan(2);
+    for (const { pid } of doomed) process.kill(pid, 'SIGKILL');
+    ids.push(await add());
+    await jobsDone(admin);
+    for (const id of ids) {
+        expect(await admin.api.assets.get({ id })).toMatchObject({ width: 400, problem: null });
+    }
+
+    const left = children();
+    expect(left.some(({ args }) => args.includes('exiftool'))).toBe(true);
+    await server.stop('SIGKILL');
+    const survivors = () =>
+        processes().filter(({ pid }) => left.some((child) => child.pid === pid));
+    await expect.poll(survivors).toEqual([]);
+});
