@@ -68,8 +68,7 @@ function toItem(asset: AssetMetadata): RollItem {
         id,
         fileName: filename || 'Untitled',
         isVideo: asset.mediaType === MediaType.VIDEO,
-        // Android has no capture time for pictures that were saved from other apps.
-        createdAt: creationTime ?? modificationTime ?? Date.now(),
+        createdAt: creationTime ?? 0,
         modifiedAt: modificationTime ?? 0,
         ratio: width && height ? Math.round((width / height) * 100) / 100 : 1,
         durationSec: duration ? duration / 1000 : null,

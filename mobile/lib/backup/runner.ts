@@ -43,6 +43,7 @@ function createRunner({ db, signal }: Account) {
     }
 
     async function scanAndRun(): Promise<void> {
+        show({ isScanned: false });
         try {
             await engine.scan();
             await showQueue();
@@ -80,7 +81,7 @@ function createRunner({ db, signal }: Account) {
 
         async save(settings: BackupSettings): Promise<void> {
             await writeFact(db.sql, 'backupSettings', settings);
-            show({ settings, isScanned: false });
+            show({ settings });
             await engine.reconsider();
             void scanAndRun();
         },

@@ -8,7 +8,7 @@ export interface BackupView extends QueueSummary {
     settings: BackupSettings;
     /** Unset until the settings and the permission have been read. */
     access?: Access;
-    /** False until the albums have been read, since the counts may be short till then. */
+    /** False while the albums are being read, since the counts may be short till then. */
     isScanned: boolean;
     scanError?: string;
     pause?: Pause;

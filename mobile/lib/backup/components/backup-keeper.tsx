@@ -23,7 +23,7 @@ export function BackupKeeper(): null {
     const look = useCallback(
         async (hasReturned: boolean) => {
             if (!hasReturned) return runner?.runIfDue();
-            if (await runner?.load()) navigation.navigate('BackupSetup');
+            if (await runner?.load().catch(showError)) navigation.navigate('BackupSetup');
             await runner?.scanAndRun();
         },
         [runner, navigation]

@@ -8,7 +8,7 @@ export interface RollItem {
     id: string;
     fileName: string;
     isVideo: boolean;
-    /** Moments, in epoch milliseconds. */
+    /** Moments, in epoch milliseconds; 0 when unknown, as for pictures saved from other apps. */
     createdAt: number;
     modifiedAt: number;
     ratio: number;

@@ -10,6 +10,14 @@ const BATCH = 2000;
 /** Android says so in the name; an iPhone's screenshots are its only numbered PNG files. */
 const SCREENSHOT_NAME = /screen.?shot|^IMG_\d+\.png$/i;
 
+const [EARLIEST, LATEST] = [Date.UTC(1800, 0, 1), Date.UTC(2200, 0, 1)];
+
+/** Phones pass on whatever a file claims, such as a year of five digits. */
+function withPossibleDate(item: RollItem): RollItem {
+    const isPossible = (moment: number) => moment !== 0 && moment >= EARLIEST && moment < LATEST;
+    return { ...item, createdAt: [item.createdAt, item.modifiedAt].find(isPossible) ?? Date.now() };
+}
+
 const toRow = (item: RollItem) => [
     item.id,
     item.fileName,
@@ -54,7 +62,9 @@ export async function scanAlbums(
         if (!item) gone.push(deviceAssetId);
         else if (item.modifiedAt === modifiedAt) found.delete(deviceAssetId);
     }
-    const changed = [...found.values()].sort((a, b) => b.createdAt - a.createdAt);
+    const changed = [...found.values()]
+        .map(withPossibleDate)
+        .sort((a, b) => b.createdAt - a.createdAt);
     for (const batch of inBatches(changed, BATCH)) {
         await db.sql(UPSERT, JSON.stringify(batch.map(toRow)));
     }

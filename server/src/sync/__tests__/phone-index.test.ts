@@ -84,6 +84,17 @@ test('each photo is shown once, by date, in whatever order scan and sync come', 
     );
 });
 
+test.each([0, Date.UTC(1601, 0, 1), Date.UTC(52_000, 0, 1)])(
+    'a photo with the impossible date %i goes by its file time',
+    async (createdAt) => {
+        const db = deviceDatabase(async () => memorySql());
+        const modifiedAt = new Date(2024, 2, 5, 12).getTime();
+        const item = { id: '1', fileName: 'a.jpg', createdAt, modifiedAt, ratio: 1 };
+        await scanAlbums(db, { list: async () => [item] }, ['Camera']);
+        expect(await indexSource(db, {}).days()).toEqual({ days: ['2024-03-05'], counts: [1] });
+    }
+);
+
 test('an upgrade keeps the rows, and a migration that fails leaves no trace', async () => {
     const sql = memorySql();
     const first = ['create table queue (name text)', `insert into queue values ('a')`];
