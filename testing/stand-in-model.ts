@@ -7,6 +7,9 @@ const { onnx } = onnxProto;
 const { FLOAT, INT32 } = onnx.TensorProto.DataType;
 const { INT, INTS } = onnx.AttributeProto.AttributeType;
 
+/** Ids 0 and 1 are the models' padding, so they must add nothing. */
+const BLANKS = ['[UNK]', '[PAD]'];
+
 type Graph = onnxProto.onnx.IGraphProto;
 
 const slot = (name: string, elemType: number, shape: number[]) => ({
@@ -58,7 +61,7 @@ export async function writeStandInModel(
                 sumOver('ReduceSum', [1], 'rows', 'embedding'),
             ],
         },
-        [new Float32Array(DIMENSIONS), ...words.values()]
+        [...BLANKS.map(() => new Float32Array(DIMENSIONS)), ...words.values()]
     );
     const visual = modelOf(
         {
@@ -70,7 +73,7 @@ export async function writeStandInModel(
         },
         channels
     );
-    const vocab = Object.fromEntries(['[UNK]', ...words.keys()].map((word, id) => [word, id]));
+    const vocab = Object.fromEntries([...BLANKS, ...words.keys()].map((word, id) => [word, id]));
     const tokenizer = {
         added_tokens: [],
         normalizer: { type: 'Lowercase' },

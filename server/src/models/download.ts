@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { constants, createReadStream, existsSync } from 'node:fs';
-import { copyFile, mkdir, open, rename, rm } from 'node:fs/promises';
+import { constants, createReadStream, existsSync, statSync } from 'node:fs';
+import { copyFile, type FileHandle, mkdir, open, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { packagePath } from '../platform/package';
@@ -33,11 +33,11 @@ async function fetchRest(
     onBytes: (held: number) => void
 ): Promise<void> {
     const { EnvHttpProxyAgent, fetch } = await import('undici');
-    const part = await open(partPath, constants.O_WRONLY | constants.O_CREAT);
+    let held = statSync(partPath, { throwIfNoEntry: false })?.size ?? 0;
+    if (held >= file.bytes) return;
     const dispatcher = new EnvHttpProxyAgent({ headersTimeout: STALL_MS, bodyTimeout: STALL_MS });
+    let part: FileHandle | undefined;
     try {
-        let held = (await part.stat()).size;
-        if (held >= file.bytes) return;
         const headers = held > 0 ? { range: `bytes=${held}-` } : undefined;
         const { ok, status, body } = await fetch(hubUrl(file), { dispatcher, signal, headers });
         if (!ok || !body) {
@@ -45,6 +45,8 @@ async function fetchRest(
             throw new Failure(`the hub answered ${status}`);
         }
         if (status !== 206) held = 0;
+        await mkdir(dirname(partPath), { recursive: true });
+        part = await open(partPath, constants.O_WRONLY | constants.O_CREAT);
         for await (const chunk of body) {
             held += (await part.write(chunk, 0, chunk.length, held)).bytesWritten;
             if (held > file.bytes) break;
@@ -52,7 +54,7 @@ async function fetchRest(
         }
         await part.sync();
     } finally {
-        await Promise.all([part.close(), dispatcher.destroy()]);
+        await Promise.all([part?.close(), dispatcher.destroy()]);
     }
 }
 
@@ -83,7 +85,6 @@ export async function downloadModel(
     for (const file of missing) {
         const target = join(folder, file.path);
         const partPath = `${target}.part`;
-        await mkdir(dirname(target), { recursive: true });
         await fetchRest(file, partPath, signal, (held) => onProgress?.((done + held) / total));
         await accept(file, partPath, target).catch((error) => {
             // Another server may have finished the same file first.

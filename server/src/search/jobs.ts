@@ -1,6 +1,5 @@
 import { availableParallelism } from 'node:os';
 import { type ExpressionBuilder, sql } from 'kysely';
-import type * as Decoder from '../media/decoder.worker';
 import { IMAGE_PROCESSES, type ReadyModel, type SearchModelRunner } from '../models/search-model';
 import { dot } from '../models/vectors';
 import type * as Writing from '../models/writing.worker';
@@ -9,11 +8,11 @@ import type { Context } from '../platform/context';
 import type { Tables } from '../platform/database';
 import type { AssetRow } from '../platform/database/tables/assets';
 import type { JobKind } from '../platform/jobs/kind';
+import { framesOf } from '../processing/videos';
 import { type Frame, saveFrames, saveWritings } from './stored';
 
 const SECONDS_PER_MOMENT = 3;
 const [FEWEST_MOMENTS, MOST_MOMENTS] = [3, 16];
-const MOMENT_EDGE = 320;
 
 /** A frame this like an earlier one is the same scene. */
 const SAME_SCENE = 0.95;
@@ -21,7 +20,7 @@ const SAME_SCENE = 0.95;
 const READERS = Math.min(Math.ceil(availableParallelism() / 2), IMAGE_PROCESSES);
 
 /** The middles of equal parts of a video. */
-export function momentsOf(durationSec: number): number[] {
+function momentsOf(durationSec: number): number[] {
     const count = Math.min(
         MOST_MOMENTS,
         Math.max(FEWEST_MOMENTS, Math.ceil(durationSec / SECONDS_PER_MOMENT))
@@ -33,17 +32,14 @@ const hasPicture = (eb: ExpressionBuilder<Tables, 'assets'>) =>
     eb.and([eb('assets.previewKey', 'is not', null), eb('assets.status', '=', 'ready')]);
 
 export function searchJobs(
-    { storage }: Context,
+    context: Context,
     runner: SearchModelRunner
 ): { kinds: JobKind[]; stop(): Promise<unknown> } {
-    const decoders = createChildPool<typeof Decoder>('decoder', { size: READERS, idleMs: 5000 });
+    const { storage } = context;
     const readers = createChildPool<typeof Writing>('writing', { size: READERS, idleMs: 5000 });
 
     async function seeMoments(model: ReadyModel, video: AssetRow, signal: AbortSignal) {
-        const request = { momentsSec: momentsOf(video.durationSec ?? 0), shortEdge: MOMENT_EDGE };
-        const stills = await storage.withFile(video.storageKey, (path) =>
-            decoders.run('videoFrames', { path, ...request }, { timeoutMs: 600_000, signal })
-        );
+        const stills = await framesOf(context, video, momentsOf(video.durationSec ?? 0), signal);
         const moments: (Frame & { thumbnail: Uint8Array })[] = [];
         for (const { atSec, jpeg } of stills) {
             const seen = await model.embedPicture(jpeg, signal);
@@ -114,6 +110,6 @@ export function searchJobs(
 
     return {
         kinds: [smartSearch, textReading],
-        stop: () => Promise.all([decoders.close(), readers.close()]),
+        stop: readers.close,
     };
 }

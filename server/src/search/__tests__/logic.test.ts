@@ -1,0 +1,158 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { gauss, seeded } from '../../../../bench/support/synthetic';
+import { SMALL } from '../../models/catalogue';
+import { DIMENSIONS, dot, toUnitLength } from '../../models/vectors';
+import { leastToMatch, standardiser } from '../cut-off';
+import { codeOf } from '../mirror/codes';
+import { Matrix } from '../mirror/matrix';
+import { WordIndex } from '../mirror/word-index';
+import { packFrames, STORED_SCALE, unpackFrames } from '../stored';
+import { holds, needleOf, snippetOf, wordsOf } from '../tokens';
+
+const random = seeded(7);
+
+/** Like CLIP's: most of the length lies in one number that all vectors share. */
+const lopsided = (): Float32Array =>
+    toUnitLength(
+        Float32Array.from({ length: DIMENSIONS }, (_, at) => gauss(random) + (at === 9 ? 25 : 0))
+    );
+const VECTORS = Array.from({ length: 60 }, lopsided);
+const vectorAt = (at: number): Float32Array => VECTORS[at] as Float32Array;
+const framesOf = (picks: number[]) =>
+    packFrames(
+        picks.map((at) => ({
+            vector: vectorAt(at),
+            second: at + 0.125,
+            mean: 0.25,
+            deviation: 0.5,
+        }))
+    );
+const codeDot = (a: number, b: number): number =>
+    dot(Float32Array.from(codeOf(vectorAt(a))), Int16Array.from(codeOf(vectorAt(b))));
+const CODE_DOTS = VECTORS.map((_, at) => codeDot(0, at));
+
+describe('vectors', () => {
+    test('codes keep cosines to 0.003, however lopsided the model', () => {
+        const scale = (127 / 4) ** 2 * DIMENSIONS;
+        for (const [at, vector] of VECTORS.entries()) {
+            expect(
+                Math.abs((CODE_DOTS[at] as number) / scale - dot(vectorAt(0), vector))
+            ).toBeLessThan(0.003);
+        }
+    });
+
+    test('stored frames come back true, from any offset', () => {
+        const shifted = Buffer.concat([Buffer.alloc(1), framesOf([1, 2]).frames]).subarray(1);
+        const [, frame] = unpackFrames(shifted);
+        expect(frame).toMatchObject({ second: 2.125, mean: 0.25, deviation: 0.5 });
+        expect(dot(vectorAt(0), frame?.vector as Int16Array) / STORED_SCALE).toBeCloseTo(
+            dot(vectorAt(0), vectorAt(2)),
+            4
+        );
+    });
+
+    test('the scan gives the exact best within any mask, through blocks, videos and rewrites', async () => {
+        const write = fc.tuple(
+            fc.integer({ min: 1, max: 80 }),
+            fc.array(fc.nat(59), { minLength: 1, maxLength: 6 })
+        );
+        const writes = fc.array(write, { maxLength: 120, size: 'max' });
+        const property = fc.asyncProperty(
+            writes,
+            fc.integer({ min: 1, max: 8 }),
+            fc.integer({ min: 1, max: 12 }),
+            async (all, every, wanted) => {
+                const matrix = new Matrix(64);
+                for (const [slot, picks] of all) matrix.set(slot, framesOf(picks).codes);
+                const mask = Uint8Array.from({ length: 81 }, (_, slot) =>
+                    Number(slot > 0 && slot % every === 0)
+                );
+                const latest = new Map([...new Map(all)].filter(([slot]) => mask[slot]));
+                const scoreOf = (slot: number) =>
+                    Math.max(...(latest.get(slot) ?? []).map((at) => CODE_DOTS[at] as number));
+                const { slots, searched } = await matrix.nearest(vectorAt(0), mask, wanted);
+                expect(slots.map(scoreOf)).toEqual(
+                    [...latest.keys()]
+                        .map(scoreOf)
+                        .sort((a, b) => b - a)
+                        .slice(0, wanted)
+                );
+                expect(searched).toBe([...latest.values()].flat().length);
+            }
+        );
+        await fc.assert(property, { seed: 1, numRuns: 25 });
+    });
+});
+
+describe('the cut-off', () => {
+    const least = (zs: number[], searched: number, isDescription = false) =>
+        leastToMatch(zs, SMALL.cutOff, { searched, isDescription });
+
+    test('asks more of the best photo among many, but never so much that a clear hit is lost', () => {
+        expect(least([3, 1], 6)).toBeLessThan(3);
+        expect(least([3, 1], 700)).toBe(Infinity);
+        expect(least([3, 1], 700, true)).toBeLessThan(3);
+        expect(least([4, 1], 10_000_000)).toBeLessThan(4);
+        expect(least([], 0)).toBe(Infinity);
+    });
+
+    test('keeps all of a subject that is in half the photos', () => {
+        expect(least([5.2, 4.9, 4, 0.3, 0, -1], 6)).toSatisfy((z: number) => z > 0.3 && z <= 4);
+    });
+
+    test("does not depend on a model's scale of scores", () => {
+        const zAt = (scale: number) =>
+            standardiser([{ deviation: scale }, { deviation: 3 * scale }])({
+                excess: 5 * scale,
+                deviation: scale,
+            });
+        expect(zAt(0.01)).toBeCloseTo(zAt(100));
+    });
+});
+
+describe('words', () => {
+    test.each([
+        ['DSC0042_Café-Straße.JPG', ['dsc', '0042', 'cafe', 'strasse', 'jpg']],
+        ['Cafe\u0301 МОСКВА', ['cafe', 'москва']],
+        ['東京タワー 🎂', ['東', '京', 'タ', 'ワ', 'ー', '🎂']],
+        [`'; drop table --%_`, ['drop', 'table']],
+    ])('of %s', (text, words) => expect(wordsOf(text)).toEqual(words));
+
+    test('match whole, in any order unless quoted', () => {
+        const text = 'The cake for Zoë’s birthday';
+        expect(holds(text, needleOf('a birthday cake of ZOE'))).toBe(true);
+        expect(holds(text, needleOf('birthday cake', ['birthday cake']))).toBe(false);
+        expect(holds(text, needleOf('birth'))).toBe(false);
+        expect(holds(text, needleOf('?!'))).toBe(false);
+    });
+
+    test('a snippet is the line around the word', () => {
+        const text = `${'before '.repeat(40)}Crème\nbrûlée ${'after '.repeat(40)}`;
+        expect(snippetOf(text, needleOf('creme'))).toMatch(
+            /^…(before ){4}Crème brûlée (after )+after…$/
+        );
+    });
+
+    test('the index agrees with reading every text, after any edits', () => {
+        const text = fc
+            .array(fc.constantFrom('red', 'Réd', 'cat', '42', '猫', 'x'), { maxLength: 4 })
+            .map((words) => words.join(' '));
+        const property = fc.property(
+            fc.array(fc.tuple(fc.integer({ min: 1, max: 9 }), text), { maxLength: 40 }),
+            text,
+            (edits, query) => {
+                const index = new WordIndex();
+                for (const [slot, each] of edits) index.set(slot, each);
+                const needle = needleOf(query);
+                const expected = [...new Map(edits)]
+                    .filter(([, each]) => holds(each, needle))
+                    .map(([slot]) => slot);
+                expect([...index.slotsWith(needle.words, () => true)].sort()).toEqual(
+                    expected.sort()
+                );
+            }
+        );
+        fc.assert(property, { seed: 2 });
+    });
+});
