@@ -28,7 +28,7 @@ export interface CutOff {
     /** The others need this share of the best three's score, and the lesser of `floor` and the gate. */
     shareOfBest: number;
     floor: number;
-    /** All limits are times this for a long description, of which a photo seldom shows every part. */
+    /** Scales the cap, share and floor for a description, of which few photos show every part. */
     leniency: number;
     /** "Without" drops the photos that score over this for what follows it. */
     unwanted: number;

@@ -27,16 +27,11 @@ export function leastToMatch(
     rule: CutOff,
     { searched, isDescription }: { searched: number; isDescription: boolean }
 ): number {
-    const scale = isDescription ? rule.leniency : 1;
+    const leniency = isDescription ? rule.leniency : 1;
     // The more photos are searched, the higher one of them scores by chance.
-    const gate = Math.min(
-        rule.gateBase + rule.gateGrowth * Math.log(Math.max(searched, 1)),
-        rule.gateCap
-    );
-    const best = zs
-        .filter((z) => z >= gate * scale)
-        .sort((a, b) => b - a)
-        .slice(0, BEST_FEW);
+    const byChance = rule.gateBase + rule.gateGrowth * Math.log(Math.max(searched, 1));
+    const gate = Math.min(byChance, leniency * rule.gateCap);
+    const best = zs.filter((z) => z >= gate).sort((a, b) => b - a).slice(0, BEST_FEW);
     if (best.length === 0) return Infinity;
-    return scale * Math.max(rule.shareOfBest * mean(best), Math.min(rule.floor, gate));
+    return Math.max(leniency * rule.shareOfBest * mean(best), Math.min(leniency * rule.floor, gate));
 }
