@@ -1,11 +1,16 @@
 export const DIMENSIONS = 512;
 
-type Numbers = Float32Array | Int16Array;
+export type Term = [weight: number, vector: Float32Array];
 
-export function dot(a: Float32Array, b: Numbers): number {
-    let sum = 0;
-    for (let at = 0; at < DIMENSIONS; at++) sum += (a[at] as number) * (b[at] as number);
-    return sum;
+/** In two sums, so that the processor need not wait for one addition to start the next. */
+export function dot(a: Float32Array, b: Float32Array): number {
+    let even = 0;
+    let odd = 0;
+    for (let at = 0; at < DIMENSIONS; at += 2) {
+        even += (a[at] as number) * (b[at] as number);
+        odd += (a[at + 1] as number) * (b[at + 1] as number);
+    }
+    return even + odd;
 }
 
 export function toUnitLength(vector: Float32Array): Float32Array {
@@ -14,13 +19,12 @@ export function toUnitLength(vector: Float32Array): Float32Array {
 }
 
 /** The vectors that lie one after another in `all`, as views. */
-export const eachVector = <All extends Numbers | Int8Array>(all: All): All[] =>
-    Array.from(
-        { length: all.length / DIMENSIONS },
-        (_, at) => all.subarray(at * DIMENSIONS, (at + 1) * DIMENSIONS) as All
+export const eachVector = (all: Float32Array): Float32Array[] =>
+    Array.from({ length: all.length / DIMENSIONS }, (_, at) =>
+        all.subarray(at * DIMENSIONS, (at + 1) * DIMENSIONS)
     );
 
-export function weightedSum(terms: [weight: number, vector: Numbers][]): Float32Array {
+export function weightedSum(terms: Term[]): Float32Array {
     const sum = new Float32Array(DIMENSIONS);
     for (const [weight, vector] of terms) {
         for (let at = 0; at < DIMENSIONS; at++) {

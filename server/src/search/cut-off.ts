@@ -31,7 +31,13 @@ export function leastToMatch(
     // The more photos are searched, the higher one of them scores by chance.
     const byChance = rule.gateBase + rule.gateGrowth * Math.log(Math.max(searched, 1));
     const gate = Math.min(byChance, leniency * rule.gateCap);
-    const best = zs.filter((z) => z >= gate).sort((a, b) => b - a).slice(0, BEST_FEW);
+    const best = zs
+        .filter((z) => z >= gate)
+        .sort((a, b) => b - a)
+        .slice(0, BEST_FEW);
     if (best.length === 0) return Infinity;
-    return Math.max(leniency * rule.shareOfBest * mean(best), Math.min(leniency * rule.floor, gate));
+    return Math.max(
+        leniency * rule.shareOfBest * mean(best),
+        Math.min(leniency * rule.floor, gate)
+    );
 }

@@ -15,10 +15,10 @@ import {
 import type { ReadyModel } from '../models/search-model';
 import { readSentence } from '../sentences/read';
 import { listTiles } from '../timeline/queries';
+import type { Frame } from './frames';
 import { countOf, maskOf } from './mirror/mask';
 import { pictureQueryOf } from './picture-query';
 import { type Ranking, rank, type Searcher } from './rank';
-import { type StoredFrame, unpackFrames } from './stored';
 import { needleOf } from './tokens';
 import { findWords, type WordMatch } from './word-matches';
 
@@ -52,20 +52,20 @@ async function findAsTyped(search: Search): Promise<WordMatch[]> {
         needle: needleOf(request.text, [request.text]),
         sources: ['description', 'album', 'fileName'],
         mask: await search.maskFor(request.chips),
-        preferred: new Set(),
+        preferred: [],
     });
 }
 
 async function framesLike(
-    { readCandidates, userId }: Search,
+    { mirror: { shelf }, readTiles, userId }: Search,
     id: string,
     model?: ReadyModel
-): Promise<StoredFrame[]> {
-    const [asset] = await readCandidates(userId, [id], model?.name);
-    if (!asset) throw notFound('Photo');
+): Promise<Frame[]> {
+    if ((await readTiles(userId, [id])).length === 0) throw notFound('Photo');
     if (!model) throw conflict('Finding similar photos needs the search model');
-    if (!asset.frames) throw conflict('This photo is not indexed yet');
-    return unpackFrames(asset.frames);
+    const frames = shelf.matrix.framesOf([shelf.ids.find(id)]).flat();
+    if (frames.length === 0) throw conflict('This photo is not indexed yet');
+    return frames;
 }
 
 async function listByDate(search: Search, total: number): Promise<SearchResult> {
@@ -105,12 +105,12 @@ async function listByRank(
         userId,
         reading,
         closest,
-        model: model?.name,
+
         pictures: model && (await pictureQueryOf(model, reading, frames)),
         usesWords: !like,
     };
-    const extra = like ? [] : await findAsTyped(search);
-    const ranked = await rank(search, { ...ranking, extra }, mask);
+    const asTyped = like ? [] : await findAsTyped(search);
+    const ranked = await rank(search, { ...ranking, asTyped }, mask);
     const hasResults = async (wider: Uint8Array): Promise<boolean> =>
         (await rank(search, ranking, wider)).assets.length > 0;
     if (order === 'date') ranked.assets.sort(newestFirst);

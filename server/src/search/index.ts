@@ -4,12 +4,12 @@ import { CLIP, modelsFor, SEARCH_MODELS, SMALL } from '../models/catalogue';
 import { runSearchModel, type SearchModelRunner } from '../models/search-model';
 import type { Context, Feature } from '../platform/context';
 import { implement } from '../platform/http/implement';
-import { candidateReader } from './candidates';
 import { find } from './find';
 import { searchJobs } from './jobs';
 import { createMirror } from './mirror/mirror';
 import { momentRoute } from './moment-route';
 import { searchStatus } from './status';
+import { tileReader } from './tiles';
 
 /** How often the mirror catches up by itself, so that no search pays for a long import. */
 const FOLLOW_MS = 2000;
@@ -23,7 +23,7 @@ export function search(context: Context): Feature {
     const stopping = new AbortController();
     const { signal } = stopping;
     const mirror = createMirror(db, signal);
-    const searcher = { db, mirror, readCandidates: candidateReader(db.read) };
+    const searcher = { db, mirror, readTiles: tileReader(db.read) };
     const getModel = async () => runner?.whenLoaded();
     let background: Promise<unknown> | undefined;
 

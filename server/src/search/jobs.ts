@@ -9,7 +9,8 @@ import type { Tables } from '../platform/database';
 import type { AssetRow } from '../platform/database/tables/assets';
 import type { JobKind } from '../platform/jobs/kind';
 import { framesOf } from '../processing/videos';
-import { type Frame, saveFrames, saveWritings } from './stored';
+import type { Frame } from './frames';
+import { saveFrames, saveWritings } from './stored';
 
 const SECONDS_PER_MOMENT = 3;
 const [FEWEST_MOMENTS, MOST_MOMENTS] = [3, 16];

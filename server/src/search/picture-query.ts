@@ -2,15 +2,15 @@ import type { Reading } from '@gallery/api';
 import type { CutOff } from '../models/catalogue';
 import { isDescription } from '../models/phrasing';
 import type { ReadyModel } from '../models/search-model';
-import { dot, toUnitLength, weightedSum } from '../models/vectors';
-import { leastToMatch, type Score, standardiser } from './cut-off';
-import { STORED_SCALE, type StoredFrame } from './stored';
+import { dot, type Term, toUnitLength, weightedSum } from '../models/vectors';
+import { leastToMatch, standardiser } from './cut-off';
+import { type Frame, rotated } from './frames';
 
-/** How far the ranking leans away from what is unwanted, so that the candidates are not all dropped. */
+/** How far the ranking leans away from what is unwanted, so that not all candidates are dropped. */
 const AVERSION = 0.3;
 const MOST_UNWANTED = 5;
 
-/** What the pictures should show. */
+/** What the pictures should show. Its vectors are rotated, as those of frames are. */
 export interface PictureQuery {
     /** Results are ranked by their cosine to this. */
     vector: Float32Array;
@@ -29,57 +29,67 @@ export interface Verdict {
     isUnwanted: boolean;
 }
 
+/** With `like`, those frames rank the results, and the subject only cuts them off. */
 export async function pictureQueryOf(
     model: ReadyModel,
     { subject, without }: Pick<Reading, 'subject' | 'without'>,
-    like?: StoredFrame[]
+    like?: Frame[]
 ): Promise<PictureQuery> {
     const [wanted, ...others] = await Promise.all([
         subject === '' ? undefined : model.embedText(subject),
         ...without.slice(0, MOST_UNWANTED).map(model.embedText),
     ]);
+    const contrast = wanted && rotated(wanted.contrast);
     // "Kitchen without food" must not lose every kitchen for what the two words share.
-    const unwanted = others.map(({ contrast }) =>
-        wanted
-            ? weightedSum([
-                  [1, contrast],
-                  [-dot(contrast, wanted.contrast), wanted.contrast],
-              ])
-            : contrast
-    );
-    const toward: Parameters<typeof weightedSum>[0] =
-        like?.map(({ vector }) => [1 / STORED_SCALE / like.length, vector]) ??
-        (wanted ? [[1, wanted.vector]] : []);
-    const away = unwanted.map((vector): [number, Float32Array] => [-AVERSION, vector]);
+    const unwanted = others
+        .map((other) => rotated(other.contrast))
+        .map((other) =>
+            contrast
+                ? weightedSum([
+                      [1, other],
+                      [-dot(other, contrast), contrast],
+                  ])
+                : other
+        );
+    const toward = like?.map(({ vector }) => vector) ?? (wanted ? [rotated(wanted.vector)] : []);
+    const terms = [
+        ...toward.map((vector): Term => [1 / toward.length, vector]),
+        ...unwanted.map((vector): Term => [-AVERSION, vector]),
+    ];
     return {
-        vector: toUnitLength(weightedSum([...toward, ...away])),
-        contrast: wanted?.contrast,
+        vector: toUnitLength(weightedSum(terms)),
+        contrast,
         unwanted,
         isDescription: isDescription(subject),
         rule: model.cutOff,
     };
 }
 
-const scoreOf = (text: Float32Array, { vector, mean, deviation }: StoredFrame): Score => ({
-    excess: dot(text, vector) / STORED_SCALE - mean,
-    deviation,
-});
-
-/** Judges each asset by its nearest frame, from the true vectors. `searched` counts frames. */
-export function judge(query: PictureQuery, assets: StoredFrame[][], searched: number): Verdict[] {
+/** Judges each asset by its nearest frame. One with no frames has no verdict. */
+export function judge(
+    query: PictureQuery,
+    assets: Frame[][],
+    searched: number
+): (Verdict | undefined)[] {
     const { vector, contrast, unwanted, rule, isDescription } = query;
-    const nearest = assets.map((frames) =>
-        frames
-            .map((frame) => ({ frame, cosine: dot(vector, frame.vector) / STORED_SCALE }))
-            .reduce((best, each) => (each.cosine > best.cosine ? each : best))
+    const nearest = assets.map(
+        (frames) =>
+            frames
+                .map((frame) => ({ frame, cosine: dot(vector, frame.vector) }))
+                .sort((a, b) => b.cosine - a.cosine)[0]
     );
-    const zOf = standardiser(nearest.map(({ frame }) => frame));
-    const zs = contrast ? nearest.map(({ frame }) => zOf(scoreOf(contrast, frame))) : [];
+    const standardise = standardiser(nearest.flatMap((each) => each?.frame ?? []));
+    const zOf = (text: Float32Array, { vector, mean, deviation }: Frame): number =>
+        standardise({ excess: dot(text, vector) - mean, deviation });
+    const zs = nearest.map((each) => (each && contrast ? zOf(contrast, each.frame) : -Infinity));
     const least = leastToMatch(zs, rule, { searched, isDescription });
-    return nearest.map(({ frame, cosine }, at) => ({
-        cosine,
-        second: frame.second,
-        isMatch: !contrast || (zs[at] as number) >= least,
-        isUnwanted: unwanted.some((text) => zOf(scoreOf(text, frame)) > rule.unwanted),
-    }));
+    return nearest.map(
+        (each, at) =>
+            each && {
+                cosine: each.cosine,
+                second: each.frame.second,
+                isMatch: !contrast || (zs[at] as number) >= least,
+                isUnwanted: unwanted.some((text) => zOf(text, each.frame) > rule.unwanted),
+            }
+    );
 }

@@ -1,10 +1,15 @@
-import { type Reading, SEARCH_LIMIT, type SearchResult, type Tile, TileFlag } from '@gallery/api';
+import {
+    type Reading,
+    SEARCH_LIMIT,
+    type SearchHit,
+    type SearchResult,
+    TileFlag,
+} from '@gallery/api';
 import { anyOf, type Database } from '../platform/database';
-import { arrange, type Judged } from './arrange';
-import type { Candidate, ReadCandidates } from './candidates';
+import { arrange, type Match } from './arrange';
 import type { Mirror } from './mirror/mirror';
-import { judge, type PictureQuery, type Verdict } from './picture-query';
-import { unpackFrames } from './stored';
+import { judge, type PictureQuery } from './picture-query';
+import type { ReadTiles } from './tiles';
 import { holds, needleOf } from './tokens';
 import { findWords, type WordMatch } from './word-matches';
 
@@ -17,115 +22,99 @@ const PEOPLE = /^(any |other )?(people|persons?|humans?|faces?|anyone|anybody|to
 export interface Searcher {
     db: Database;
     mirror: Mirror;
-    readCandidates: ReadCandidates;
+    readTiles: ReadTiles;
 }
 
 export interface Ranking {
     userId: string;
     reading: Pick<Reading, 'subject' | 'phrases' | 'without'>;
-    /** Both are unset when there is no model. */
-    model?: string;
+    /** Unset when there is no model. */
     pictures?: PictureQuery;
     /** Whether the subject's words are looked for in texts. */
     usesWords: boolean;
     closest: boolean;
-    /** Found before, outside the mask. */
-    extra?: WordMatch[];
+    /** The whole sentence, found word for word. No filter or negation read from it applies. */
+    asTyped?: WordMatch[];
 }
 
 export type Ranked = Pick<SearchResult, 'assets' | 'isLimited' | 'hasCloser'>;
 
-function verdictsOf(
-    query: PictureQuery | undefined,
-    rows: Candidate[],
-    searched: number
-): Map<string, Verdict> {
-    if (!query) return new Map();
-    const indexed = rows.filter((row) => row.frames !== null);
-    const verdicts = judge(
-        query,
-        indexed.map((row) => unpackFrames(row.frames as Uint8Array)),
-        searched
-    );
-    return new Map(indexed.map((row, at) => [row.id, verdicts[at] as Verdict]));
-}
-
-async function withFaces(db: Database, ids: string[]): Promise<Set<string>> {
+async function withFaces({ db, mirror: { shelf } }: Searcher, slots: number[]): Promise<number[]> {
     const rows = await db.read
         .selectFrom('faces')
         .select('assetId')
-        .where('assetId', 'in', anyOf(ids))
+        .where('assetId', 'in', anyOf(slots.map((slot) => shelf.idAt(slot))))
         .execute();
-    return new Set(rows.map((row) => row.assetId));
+    return rows.map((row) => shelf.ids.find(row.assetId));
+}
+
+/** Every candidate with its reason, which is `closest` for one that is not good enough. */
+async function gather(searcher: Searcher, ranking: Ranking, mask: Uint8Array): Promise<Match[]> {
+    const { db, mirror } = searcher;
+    const { matrix } = mirror.shelf;
+    const { userId, reading, pictures, usesWords } = ranking;
+    const wanted = reading.without.length > 0 ? 2 * CANDIDATES : CANDIDATES;
+    const near = pictures
+        ? await matrix.nearest(pictures.vector, mask, wanted)
+        : { slots: [], searched: 0 };
+    const words = await findWords(db.read, mirror, {
+        userId,
+        needle: usesWords ? needleOf(reading.subject, reading.phrases) : needleOf(''),
+        sources: ['description', 'album', 'fileName', 'text', 'camera'],
+        mask,
+        preferred: near.slots,
+    });
+    const slots = [...new Set([...near.slots, ...words.map(({ slot }) => slot)])];
+    const judged = pictures ? judge(pictures, matrix.framesOf(slots), near.searched) : [];
+    const verdicts = new Map(slots.map((slot, at) => [slot, judged[at]]));
+    const shunsPeople = reading.without.some((subject) => PEOPLE.test(subject));
+    const peopled = new Set(shunsPeople ? await withFaces(searcher, slots) : []);
+    const shunned = reading.without.map((subject) => needleOf(subject));
+
+    function matchOf({ slot, why, snippet }: Match): Match {
+        const { cosine, second, isMatch, isUnwanted } = verdicts.get(slot) ?? {};
+        const isShunned =
+            isUnwanted ||
+            peopled.has(slot) ||
+            shunned.some((needle) => holds(snippet ?? '', needle));
+        if (isShunned || (why === 'picture' && !isMatch))
+            return { slot, why: 'closest', cosine, second };
+        return { slot, why, snippet, cosine, second: isMatch ? second : undefined };
+    }
+    return [...words.map(matchOf), ...near.slots.map((slot) => matchOf({ slot, why: 'picture' }))];
+}
+
+async function hitsOf(
+    { mirror, readTiles }: Searcher,
+    userId: string,
+    matches: Match[]
+): Promise<SearchHit[]> {
+    const ids = matches.map(({ slot }) => mirror.shelf.idAt(slot));
+    const tiles = new Map((await readTiles(userId, ids)).map((tile) => [tile.id, tile]));
+    return matches.flatMap(({ why, snippet, second }, at) => {
+        const tile = tiles.get(ids[at] as string);
+        if (!tile) return [];
+        const momentSec = tile.flags & TileFlag.video ? second : undefined;
+        return Object.assign(tile, { why, snippet, momentSec });
+    });
 }
 
 /** Ranks the assets in `mask` by what they show and by their words. */
 export async function rank(
-    { db, mirror, readCandidates }: Searcher,
+    searcher: Searcher,
     ranking: Ranking,
     mask: Uint8Array
 ): Promise<Ranked> {
-    const { userId, reading, pictures, closest } = ranking;
-    const { shelf } = mirror;
-    const wanted = reading.without.length > 0 ? 2 * CANDIDATES : CANDIDATES;
-    const near = pictures
-        ? await shelf.matrix.nearest(pictures.vector, mask, wanted)
-        : { slots: [], searched: 0 };
-    const needle = ranking.usesWords ? needleOf(reading.subject, reading.phrases) : needleOf('');
-    const words = await findWords(db.read, mirror, {
-        userId,
-        needle,
-        sources: ['description', 'album', 'fileName', 'text', 'camera'],
-        mask,
-        preferred: new Set(near.slots),
-    });
-    words.push(...(ranking.extra ?? []));
-
-    const nearIds = near.slots.map((slot) => shelf.idAt(slot));
-    const ids = [...new Set([...nearIds, ...words.map(({ id }) => id)])];
-    const rows = await readCandidates(userId, ids, ranking.model);
-    const tiles = new Map<string, Tile>(rows.map((row) => [row.id, row]));
-    const verdicts = verdictsOf(pictures, rows, near.searched);
-    const peopled = reading.without.some((words) => PEOPLE.test(words))
-        ? await withFaces(db, ids)
-        : undefined;
-    const unwanted = reading.without.map((words) => needleOf(words));
-
-    function hitOf(id: string, why: Judged['why'], snippet?: string): Judged[] {
-        const tile = tiles.get(id);
-        if (!tile) return [];
-        const verdict = verdicts.get(id);
-        const isUnwanted =
-            verdict?.isUnwanted ||
-            peopled?.has(id) ||
-            unwanted.some((each) => holds(snippet ?? '', each));
-        const isWeak = isUnwanted || (why === 'picture' && !verdict?.isMatch);
-        const { takenAtMs, flags, color, ratio, durationSec, city } = tile;
-        const hasMoment = flags & TileFlag.video && (why === 'picture' || verdict?.isMatch);
-        return [
-            {
-                id,
-                takenAtMs,
-                flags,
-                color,
-                ratio,
-                durationSec,
-                city,
-                why: isWeak ? 'closest' : why,
-                snippet: isWeak ? undefined : snippet,
-                momentSec: hasMoment ? verdict?.second : undefined,
-                cosine: verdict?.cosine,
-            },
-        ];
-    }
-
-    const hits = [
-        ...words.flatMap(({ id, why, snippet }) => hitOf(id, why, snippet)),
-        ...nearIds.flatMap((id) => hitOf(id, 'picture')),
-    ];
-    const namesCamera = needle.words.length > 1 && words.some(({ why }) => why === 'camera');
-    const shown = closest ? hits : hits.filter(({ why }) => why !== 'closest');
-    const { assets, isLimited } = arrange(shown, namesCamera || needle.phrases.length > 0);
-    const hasRoom = !closest && assets.length < SEARCH_LIMIT;
-    return { assets, isLimited, hasCloser: hasRoom && rows.length > assets.length };
+    const { userId, reading, closest, asTyped = [] } = ranking;
+    const matches = [...asTyped, ...(await gather(searcher, ranking, mask))];
+    const namesCamera =
+        needleOf(reading.subject).words.length > 1 && matches.some(({ why }) => why === 'camera');
+    const shown = closest ? matches : matches.filter(({ why }) => why !== 'closest');
+    const { kept, isLimited } = arrange(shown, namesCamera || reading.phrases.length > 0);
+    const candidates = new Set(matches.map(({ slot }) => slot)).size;
+    return {
+        assets: await hitsOf(searcher, userId, kept),
+        isLimited,
+        hasCloser: kept.length < Math.min(candidates, SEARCH_LIMIT),
+    };
 }

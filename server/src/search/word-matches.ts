@@ -9,7 +9,7 @@ import { holds, type Needle, snippetOf } from './tokens';
 export type WordSource = Exclude<MatchReason, 'picture' | 'closest' | 'filters'>;
 
 export interface WordMatch {
-    id: string;
+    slot: number;
     why: WordSource;
     snippet: string;
 }
@@ -21,7 +21,7 @@ export interface WordSearch {
     sources: WordSource[];
     mask: Uint8Array;
     /** Slots to take before the newest, since they are also near in what they show. */
-    preferred: Set<number>;
+    preferred: number[];
 }
 
 /** The index knows no word order, so a phrase is looked for in this many texts that have its words. */
@@ -36,7 +36,9 @@ function bestOf(
     slots: Slots,
     most: number
 ): number[] {
-    const rank = (slot: number): number => (preferred.has(slot) ? 1e9 : shelf.dayAt(slot));
+    const marked = new Uint8Array(mask.length);
+    for (const slot of preferred) marked[slot] = 1;
+    const rank = (slot: number): number => (marked[slot] ? 1e9 : shelf.dayAt(slot));
     const kept: number[] = [];
     const trim = (): number[] => kept.sort((a, b) => rank(b) - rank(a)).splice(most);
     let lowest = -1;
@@ -69,7 +71,7 @@ async function inAlbums(mirror: Mirror, search: WordSearch): Promise<WordMatch[]
             for (const slot of slots) if (isWanted(slot)) yield slot;
         };
         for (const slot of bestOf(mirror.shelf, search, wanted, SEARCH_LIMIT + 1)) {
-            matches.push({ id: mirror.shelf.idAt(slot), why: 'album', snippet: title });
+            matches.push({ slot, why: 'album', snippet: title });
         }
     }
     return matches;
@@ -107,7 +109,11 @@ async function inTexts(
     for (const id of ids) {
         const text = texts.get(id);
         if (text === undefined || (hasPhrase && !holds(text, needle))) continue;
-        if (matches.push({ id, why, snippet: snippetOf(text, needle) }) > SEARCH_LIMIT) break;
+        if (
+            matches.push({ slot: shelf.ids.find(id), why, snippet: snippetOf(text, needle) }) >
+            SEARCH_LIMIT
+        )
+            break;
     }
     return matches;
 }

@@ -4,10 +4,10 @@ import { gauss, seeded } from '../../../../bench/support/synthetic';
 import { SMALL } from '../../models/catalogue';
 import { DIMENSIONS, dot, toUnitLength } from '../../models/vectors';
 import { leastToMatch, standardiser } from '../cut-off';
-import { codeOf } from '../mirror/codes';
+import { packFrames, queryCode, rotated } from '../frames';
 import { Matrix } from '../mirror/matrix';
 import { WordIndex } from '../mirror/word-index';
-import { packFrames, STORED_SCALE, unpackFrames } from '../stored';
+
 import { holds, needleOf, snippetOf, wordsOf } from '../tokens';
 
 const random = seeded(7);
@@ -28,28 +28,23 @@ const framesOf = (picks: number[]) =>
             deviation: 0.5,
         }))
     );
-const codeDot = (a: number, b: number): number =>
-    dot(Float32Array.from(codeOf(vectorAt(a))), Int16Array.from(codeOf(vectorAt(b))));
-const CODE_DOTS = VECTORS.map((_, at) => codeDot(0, at));
+const QUERY = rotated(vectorAt(0));
+const CODE_DOTS = VECTORS.map((_, at) =>
+    dot(Float32Array.from(queryCode(QUERY)), Float32Array.from(new Int8Array(framesOf([at]))))
+);
 
 describe('vectors', () => {
-    test('codes keep cosines to 0.003, however lopsided the model', () => {
-        const scale = (127 / 4) ** 2 * DIMENSIONS;
-        for (const [at, vector] of VECTORS.entries()) {
-            expect(
-                Math.abs((CODE_DOTS[at] as number) / scale - dot(vectorAt(0), vector))
-            ).toBeLessThan(0.003);
+    test('stored frames keep their cosines and the scan their order, however lopsided the model', () => {
+        const matrix = new Matrix(16);
+        matrix.set(1, framesOf([...VECTORS.keys()]));
+        const [frames = [], none] = matrix.framesOf([1, 2]);
+        expect([frames.length, none]).toEqual([60, []]);
+        for (const [at, { vector, ...rest }] of frames.entries()) {
+            const cosine = dot(vectorAt(0), vectorAt(at));
+            expect(rest).toEqual({ second: at + 0.125, mean: 0.25, deviation: 0.5 });
+            expect(Math.abs(dot(QUERY, vector) - cosine)).toBeLessThan(0.00015);
+            expect((CODE_DOTS[at] as number) / (CODE_DOTS[0] as number)).toBeCloseTo(cosine, 2);
         }
-    });
-
-    test('stored frames come back true, from any offset', () => {
-        const shifted = Buffer.concat([Buffer.alloc(1), framesOf([1, 2]).frames]).subarray(1);
-        const [, frame] = unpackFrames(shifted);
-        expect(frame).toMatchObject({ second: 2.125, mean: 0.25, deviation: 0.5 });
-        expect(dot(vectorAt(0), frame?.vector as Int16Array) / STORED_SCALE).toBeCloseTo(
-            dot(vectorAt(0), vectorAt(2)),
-            4
-        );
     });
 
     test('the scan gives the exact best within any mask, through blocks, videos and rewrites', async () => {
@@ -64,14 +59,14 @@ describe('vectors', () => {
             fc.integer({ min: 1, max: 12 }),
             async (all, every, wanted) => {
                 const matrix = new Matrix(64);
-                for (const [slot, picks] of all) matrix.set(slot, framesOf(picks).codes);
+                for (const [slot, picks] of all) matrix.set(slot, framesOf(picks));
                 const mask = Uint8Array.from({ length: 81 }, (_, slot) =>
                     Number(slot > 0 && slot % every === 0)
                 );
                 const latest = new Map([...new Map(all)].filter(([slot]) => mask[slot]));
                 const scoreOf = (slot: number) =>
                     Math.max(...(latest.get(slot) ?? []).map((at) => CODE_DOTS[at] as number));
-                const { slots, searched } = await matrix.nearest(vectorAt(0), mask, wanted);
+                const { slots, searched } = await matrix.nearest(QUERY, mask, wanted);
                 expect(slots.map(scoreOf)).toEqual(
                     [...latest.keys()]
                         .map(scoreOf)

@@ -83,9 +83,9 @@ export function followVectors(following: Following, model: string): Promise<void
     const { db, shelf } = following;
     const embeddings = db
         .selectFrom('embeddings')
-        .select(['assetId as id', 'version', 'codes'])
+        .select(['assetId as id', 'version', 'frames'])
         .where('model', '=', model);
-    return readFeed(embeddings, 'assetId', following, ({ id, codes }) =>
-        shelf.matrix.set(shelf.slotOf(id), codes)
+    return readFeed(embeddings, 'assetId', following, ({ id, frames }) =>
+        shelf.matrix.set(shelf.slotOf(id), frames)
     );
 }

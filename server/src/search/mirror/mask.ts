@@ -9,7 +9,7 @@ import { sql } from 'kysely';
 import { sharedAssetIds } from '../../access';
 import { anyOf } from '../../platform/database';
 import type { Mirror } from './mirror';
-import type { Traits } from './shelf';
+import type { Shelf, Traits } from './shelf';
 
 /** The parts of a filter that chips can set. */
 export type ChipFilter = Omit<AssetFilter, 'albumId' | 'spaceId' | 'bounds'>;
@@ -51,6 +51,19 @@ function inAny(ranges: DateRange[] = []): (day: number) => boolean {
         });
 }
 
+function maskWhere(shelf: Shelf, traitsFit: Uint8Array, dayFits: Uint8Array): Uint8Array {
+    const traits = shelf.traitsOfSlot.values;
+    const days = shelf.dayOfSlot.values;
+    const mask = new Uint8Array(shelf.ids.values.length);
+    const end = Math.min(mask.length, traits.length, days.length);
+    for (let slot = 1; slot < end; slot++) {
+        mask[slot] =
+            (traitsFit[traits[slot] as number] as number) &
+            (dayFits[days[slot] as number] as number);
+    }
+    return mask;
+}
+
 function keepOnly(mask: Uint8Array, slots: number[]): void {
     const kept = slots.filter((slot) => mask[slot]);
     mask.fill(0);
@@ -84,12 +97,13 @@ export async function maskOf(
             (traits) => (traits.ownerId === userId) === isOwn && fits(traits, filter)
         );
     const [ownFits, sharedFits] = [passing(true), passing(false)];
-    const [traits, days] = [shelf.traitsOfSlot.values, shelf.dayOfSlot.values];
-    const mask = new Uint8Array(shelf.ids.values.length);
-    const bitAt = (slot: number, traitsFit: Uint8Array): number =>
-        (traitsFit[traits[slot] as number] as number) & (dayFits[days[slot] as number] as number);
-    for (let slot = 1; slot < mask.length; slot++) mask[slot] = bitAt(slot, ownFits);
-    for (const slot of shared) mask[slot] = bitAt(slot, sharedFits);
+
+    const mask = maskWhere(shelf, ownFits, dayFits);
+    for (const slot of shared) {
+        mask[slot] = Number(
+            sharedFits[shelf.traitsOfSlot.get(slot)] && dayFits[shelf.dayOfSlot.get(slot)]
+        );
+    }
     for (const slots of groups) keepOnly(mask, slots);
     for (const slot of unwanted) mask[slot] = 0;
     return mask;

@@ -1,21 +1,13 @@
 import { setImmediate as breathe } from 'node:timers/promises';
-import type { MetricKind } from 'usearch';
 import { DIMENSIONS } from '../../models/vectors';
-import { codeOf } from './codes';
+import { FRAME_BYTES, type Frame, queryCode } from '../frames';
+import { Block, type Near, type Scan } from './block';
 import { Column } from './column';
 
-/** A block is scanned in about 2 ms, and other requests are served between blocks. */
-const BLOCK_ROWS = 50_000;
+/** A block is scanned in a few milliseconds, and other requests are served between blocks. */
+const BLOCK_ROWS = 2 ** 17;
 
-/** Under this share of a block, copying the wanted rows out is quicker than scanning them all. */
-const COPY_BELOW = 0.3;
-
-const THREADS = 2;
-
-interface Near {
-    slot: number;
-    distance: number;
-}
+let usearch: Promise<typeof import('usearch')> | undefined;
 
 export interface Nearest {
     /** Best first, each once. */
@@ -24,116 +16,79 @@ export interface Nearest {
     searched: number;
 }
 
-/** The code of every frame in the library, for an exact scan. Rows of slot 0 are out of use. */
+/** Every frame in the library, for an exact scan. Memory that no row has touched costs nothing. */
 export class Matrix {
-    private readonly blocks: Int8Array[] = [];
-    private readonly slotOfRow = new Column();
+    private readonly blocks: Block[] = [];
     private readonly firstRow = new Column();
     private readonly rowCount = new Column();
     private rows = 0;
-    private readonly chosenRows: Int32Array;
-    /** usearch reads a view from the start of its buffer, so rows are copied to such a start. */
-    private readonly copies: Int8Array;
+    private scratch?: Scan['scratch'];
 
-    constructor(private readonly blockRows = BLOCK_ROWS) {
-        this.chosenRows = new Int32Array(blockRows);
-        this.copies = new Int8Array(blockRows * DIMENSIONS);
-    }
+    constructor(private readonly blockRows = BLOCK_ROWS) {}
 
-    has(slot: number): boolean {
-        return this.rowCount.get(slot) > 0;
-    }
-
-    set(slot: number, codes: Uint8Array): void {
-        const count = codes.length / DIMENSIONS;
+    /** Takes what `packFrames` gives. */
+    set(slot: number, frames: Uint8Array): void {
+        const count = frames.length / FRAME_BYTES;
         if (count !== this.rowCount.get(slot)) {
-            const first = this.firstRow.get(slot);
-            this.slotOfRow.values.fill(0, first, first + this.rowCount.get(slot));
+            this.eachRow(slot, (block, row) => block.slots.fill(0, row, row + 1));
             this.firstRow.set(slot, this.rows);
             this.rowCount.set(slot, count);
             this.rows += count;
         }
-        for (let frame = 0; frame < count; frame++) {
-            const row = this.firstRow.get(slot) + frame;
-            const index = Math.floor(row / this.blockRows);
-            this.blocks[index] ??= new Int8Array(this.blockRows * DIMENSIONS);
-            const code = new Int8Array(
-                codes.buffer,
-                codes.byteOffset + frame * DIMENSIONS,
-                DIMENSIONS
-            );
-            this.blocks[index].set(code, (row % this.blockRows) * DIMENSIONS);
-            this.slotOfRow.set(row, slot);
-        }
+        this.eachRow(slot, (block, row, frame) =>
+            block.set(row, slot, frames.subarray(frame * FRAME_BYTES, (frame + 1) * FRAME_BYTES))
+        );
     }
 
-    /** The `wanted` slots nearest to a unit vector, of those that are 1 in `mask`. */
+    /** Each slot's frames, with rotated vectors. One that is not indexed has none. */
+    framesOf(slots: number[]): Frame[][] {
+        const count = slots.reduce((sum, slot) => sum + this.rowCount.get(slot), 0);
+        const vectors = new Float32Array(count * DIMENSIONS);
+        let used = 0;
+        const nextVector = () => vectors.subarray(used * DIMENSIONS, ++used * DIMENSIONS);
+        return slots.map((slot) =>
+            this.eachRow(slot, (block, row) => block.frameAt(row, nextVector()))
+        );
+    }
+
+    /** The `wanted` slots nearest to a rotated vector, of those that are 1 in `mask`. */
     async nearest(vector: Float32Array, mask: Uint8Array, wanted: number): Promise<Nearest> {
-        const { exactSearch } = await import('usearch');
-        const query = codeOf(vector);
+        usearch ??= import('usearch');
+        const { exactSearch: search } = await usearch;
+        this.scratch ??= {
+            rows: new Int32Array(this.blockRows),
+            codes: new Int8Array(this.blockRows * DIMENSIONS),
+        };
+        const scan: Scan = {
+            search,
+            query: queryCode(vector),
+            mask,
+            wanted,
+            scratch: this.scratch,
+        };
         const found: Near[] = [];
         let searched = 0;
         for (const [index, block] of this.blocks.entries()) {
             if (index > 0) await breathe();
-            const start = index * this.blockRows;
-            const slots = this.slotOfRow.values.subarray(
-                start,
-                Math.min(this.rows, start + this.blockRows)
-            );
-            const chosen = this.choose(slots, mask);
-            if (chosen.length === 0) continue;
-            searched += chosen.length;
-            const isCopied = chosen.length < slots.length * COPY_BELOW;
-            const codes = isCopied
-                ? this.copy(block, chosen)
-                : block.subarray(0, slots.length * DIMENSIONS);
-            const size = codes.length / DIMENSIONS;
-            // Rows outside the mask and a video's other moments take up places, so ask for more.
-            for (let asked = Math.ceil((1.4 * wanted * size) / chosen.length); ; asked *= 4) {
-                const count = Math.min(asked, size);
-                const threads = size > this.blockRows * COPY_BELOW ? THREADS : 1;
-                const { keys, distances } = exactSearch(
-                    codes,
-                    query,
-                    DIMENSIONS,
-                    count,
-                    'ip' as MetricKind,
-                    threads
-                );
-                const best = new Map<number, Near>();
-                for (let rank = 0; rank < count && best.size < wanted; rank++) {
-                    const key = Number(keys[rank]);
-                    const slot = slots[isCopied ? (chosen[key] as number) : key] as number;
-                    if (mask[slot] && !best.has(slot)) {
-                        best.set(slot, { slot, distance: distances[rank] as number });
-                    }
-                }
-                if (best.size < wanted && count < size) continue;
-                found.push(...best.values());
-                break;
-            }
+            const result = block.scan(scan);
+            found.push(...result.near);
+            searched += result.searched;
         }
         found.sort((a, b) => a.distance - b.distance);
         return { slots: [...new Set(found.map(({ slot }) => slot))].slice(0, wanted), searched };
     }
 
-    private choose(slots: Int32Array, mask: Uint8Array): Int32Array {
-        const rows = this.chosenRows;
-        let count = 0;
-        for (let row = 0; row < slots.length; row++) {
-            if (mask[slots[row] as number]) rows[count++] = row;
+    private eachRow<Result>(
+        slot: number,
+        visit: (block: Block, row: number, frame: number) => Result
+    ): Result[] {
+        const results: Result[] = [];
+        for (let frame = 0; frame < this.rowCount.get(slot); frame++) {
+            const row = this.firstRow.get(slot) + frame;
+            const index = Math.floor(row / this.blockRows);
+            this.blocks[index] ??= new Block(this.blockRows);
+            results.push(visit(this.blocks[index], row % this.blockRows, frame));
         }
-        return rows.subarray(0, count);
-    }
-
-    /** Photos of one day or place tend to be neighbours, so whole runs are copied at once. */
-    private copy(block: Int8Array, rows: Int32Array): Int8Array {
-        for (let from = 0, to = 1; from < rows.length; from = to++) {
-            const first = rows[from] as number;
-            while (to < rows.length && rows[to] === first + to - from) to++;
-            const run = block.subarray(first * DIMENSIONS, (first + to - from) * DIMENSIONS);
-            this.copies.set(run, from * DIMENSIONS);
-        }
-        return this.copies.subarray(0, rows.length * DIMENSIONS);
+        return results;
     }
 }

@@ -5,7 +5,6 @@ export const search: Migration = ({ id, bytes }) => [
         "assetId" ${id} primary key references assets on delete cascade,
         model text not null,
         version bigint not null,
-        codes ${bytes} not null,
         frames ${bytes} not null
     )`,
     `create index embeddings_by_version on embeddings (model, version, "assetId")`,

@@ -1,12 +1,10 @@
 export interface SearchTables {
-    /** One row an asset, so a new model's vectors replace the old one's. See `search/stored.ts`. */
+    /** One row an asset, so a new model's vectors replace the old one's.  */
     embeddings: {
         assetId: string;
         model: string;
         version: number;
-        /** Each frame's vector in eight bits, for the scan. */
-        codes: Uint8Array;
-        /** Each frame's true vector, its baseline and its moment. */
+        /** A photo's vector, or one for each moment of a video: see `search/frames.ts`. */
         frames: Uint8Array;
     };
     /** A small WebP of each indexed moment of a video. */

@@ -1,0 +1,107 @@
+import { availableParallelism } from 'node:os';
+import type { exactSearch, MetricKind } from 'usearch';
+import { DIMENSIONS } from '../../models/vectors';
+import { DETAIL_BYTES, type Frame, unpackFrame } from '../frames';
+
+/** Under this share of a block, copying the wanted rows out is quicker than scanning them all. */
+const COPY_BELOW = 0.25;
+
+/** With fewer rows than this each, starting threads costs more than they save. */
+const ROWS_PER_THREAD = 10_000;
+const THREADS = Math.min(availableParallelism(), 4);
+
+export interface Near {
+    slot: number;
+    distance: number;
+}
+
+export interface Scan {
+    search: typeof exactSearch;
+    query: Int8Array;
+    mask: Uint8Array;
+    wanted: number;
+    /** Room for a block's row numbers and for its codes, which all blocks share. */
+    scratch: { rows: Int32Array; codes: Int8Array };
+}
+
+/** A run of rows, each a frame. A row of slot 0 is out of use. */
+export class Block {
+    private readonly codes: Int8Array;
+    private readonly details: Uint8Array;
+    readonly slots: Int32Array;
+    private size = 0;
+
+    constructor(capacity: number) {
+        this.codes = new Int8Array(capacity * DIMENSIONS);
+        this.details = new Uint8Array(capacity * DETAIL_BYTES);
+        this.slots = new Int32Array(capacity);
+    }
+
+    set(row: number, slot: number, frame: Uint8Array): void {
+        this.codes.set(new Int8Array(frame.buffer, frame.byteOffset, DIMENSIONS), row * DIMENSIONS);
+        this.details.set(frame.subarray(DIMENSIONS), row * DETAIL_BYTES);
+        this.slots[row] = slot;
+        this.size = Math.max(this.size, row + 1);
+    }
+
+    frameAt(row: number, vector: Float32Array): Frame {
+        const details = this.details.subarray(row * DETAIL_BYTES);
+        return unpackFrame(this.codes.subarray(row * DIMENSIONS), details, vector);
+    }
+
+    /** The nearest slots within the mask, each once, and how many rows the mask let through. */
+    scan({ search, query, mask, wanted, scratch }: Scan): { near: Near[]; searched: number } {
+        const chosen = this.rowsIn(mask, scratch.rows);
+        const searched = chosen.length;
+        if (searched === 0) return { near: [], searched };
+        const isCopied = searched < this.size * COPY_BELOW;
+        const size = isCopied ? searched : this.size;
+        // usearch reads a view from the start of its buffer, as both of these do.
+        const codes = (isCopied ? this.copy(chosen, scratch.codes) : this.codes).subarray(
+            0,
+            size * DIMENSIONS
+        );
+        const threads = Math.max(1, Math.min(THREADS, Math.floor(size / ROWS_PER_THREAD)));
+        // Rows outside the mask and a video's other moments take up places, so ask for more.
+        for (let asked = Math.ceil((1.5 * wanted * size) / searched); ; asked *= 4) {
+            const count = Math.min(asked, size);
+            const { keys, distances } = search(
+                codes,
+                query,
+                DIMENSIONS,
+                count,
+                'ip' as MetricKind,
+                threads
+            );
+            const best = new Map<number, Near>();
+            for (let rank = 0; rank < count && best.size < wanted; rank++) {
+                const key = Number(keys[rank]);
+                const slot = this.slots[isCopied ? (chosen[key] as number) : key] as number;
+                if (mask[slot] && !best.has(slot))
+                    best.set(slot, { slot, distance: distances[rank] as number });
+            }
+            if (best.size === wanted || count === size)
+                return { near: [...best.values()], searched };
+        }
+    }
+
+    private rowsIn(mask: Uint8Array, rows: Int32Array): Int32Array {
+        const { slots, size } = this;
+        let count = 0;
+        for (let row = 0; row < size; row++) {
+            if (mask[slots[row] as number]) rows[count++] = row;
+        }
+        return rows.subarray(0, count);
+    }
+
+    /** Photos of one day or place tend to be neighbours, so whole runs are copied at once. */
+    private copy(rows: Int32Array, copies: Int8Array): Int8Array {
+        for (let from = 0, to = 1; from < rows.length; from = to++) {
+            const first = rows[from] as number;
+            while (to < rows.length && rows[to] === first + to - from) to++;
+            const run = this.codes.subarray(first * DIMENSIONS, (first + to - from) * DIMENSIONS);
+            copies.set(run, from * DIMENSIONS);
+        }
+        return copies;
+    }
+}
