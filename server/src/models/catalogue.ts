@@ -28,7 +28,7 @@ export interface CutOff {
     /** The others need this share of the best three's score, and the lesser of `floor` and the gate. */
     shareOfBest: number;
     floor: number;
-    /** Scales the cap, share and floor for a description, of which few photos show every part. */
+    /** Scales all these limits for a description, of which few photos show every part. */
     leniency: number;
     /** "Without" drops the photos that score over this for what follows it. */
     unwanted: number;

@@ -4,6 +4,7 @@ import type { SearchStatus } from '@gallery/api';
 import { LRUCache } from 'lru-cache';
 import type { Logger } from 'pino';
 import { createChildPool } from '../platform/child-pool';
+import type { Config } from '../platform/config';
 import { reasonOf } from '../platform/problem';
 import type { SearchModel } from './catalogue';
 import { type Everyday, loadEveryday, type Seen } from './everyday';
@@ -21,6 +22,8 @@ export const IMAGE_PROCESSES = Math.max(
 
 /** Long enough to load a model of a gigabyte from a slow disk. */
 const TIMEOUT_MS = 300_000;
+const IDLE_MS = 15_000;
+const LOADING_PATIENCE_MS = 10_000;
 const LONGEST_TIMER_MS = 2 ** 31 - 1;
 
 export interface Meaning {
@@ -38,29 +41,27 @@ export interface SearchModelRunner {
     /** Set once the model can be used. It then never changes. */
     ready?: ReadyModel;
     status(): Omit<SearchStatus, 'indexingLeft'>;
-    /** Resolves when the model is ready, or is known not to come. */
-    start(): Promise<void>;
+    /** `chosen` resolves when the model's name is final, and `loaded` when it is ready or has failed. */
+    start(): { chosen: Promise<unknown>; loaded: Promise<void> };
     /** Waits out the seconds that loading takes, but never a download. */
     whenLoaded(): Promise<ReadyModel | undefined>;
     stop(): Promise<void>;
 }
 
-const LOADING_PATIENCE_MS = 10_000;
-
-/** The text model stays loaded. The image model's processes leave when they have no work. */
+/** Where searches are answered, the text model stays loaded. The image model's processes leave when they have no work. */
 export function runSearchModel(
     choices: [SearchModel, ...SearchModel[]],
-    modelsDir: string,
+    { modelsDir, role }: Pick<Config, 'modelsDir' | 'role'>,
     log: Logger
 ): SearchModelRunner {
     const supply = supplyModel(choices, modelsDir, log);
     const texts = createChildPool<typeof TextModel>('text-model', {
         size: 1,
-        idleMs: LONGEST_TIMER_MS,
+        idleMs: role === 'worker' ? IDLE_MS : LONGEST_TIMER_MS,
     });
     const images = createChildPool<typeof ImageModel>('image-model', {
         size: IMAGE_PROCESSES,
-        idleMs: 15_000,
+        idleMs: IDLE_MS,
     });
     const stopping = new AbortController();
     let failure: string | undefined;
@@ -125,10 +126,13 @@ export function runSearchModel(
                 notice: failure ?? supply.notice,
             };
         },
-        async start() {
-            if (!(await supply.start())) return;
-            loading = load();
-            await loading;
+        start() {
+            const supplied = supply.start();
+            const loaded = supplied.then((isThere) => {
+                if (isThere) loading = load();
+                return loading;
+            });
+            return { chosen: choices.length === 1 ? Promise.resolve() : supplied, loaded };
         },
         async whenLoaded() {
             if (!runner.ready && loading) {

@@ -30,14 +30,11 @@ export function leastToMatch(
     const leniency = isDescription ? rule.leniency : 1;
     // The more photos are searched, the higher one of them scores by chance.
     const byChance = rule.gateBase + rule.gateGrowth * Math.log(Math.max(searched, 1));
-    const gate = Math.min(byChance, leniency * rule.gateCap);
+    const gate = Math.min(byChance, rule.gateCap);
     const best = zs
-        .filter((z) => z >= gate)
+        .filter((z) => z >= leniency * gate)
         .sort((a, b) => b - a)
         .slice(0, BEST_FEW);
     if (best.length === 0) return Infinity;
-    return Math.max(
-        leniency * rule.shareOfBest * mean(best),
-        Math.min(leniency * rule.floor, gate)
-    );
+    return leniency * Math.max(rule.shareOfBest * mean(best), Math.min(rule.floor, gate));
 }

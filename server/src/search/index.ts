@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { endpoints } from '@gallery/api';
 import { CLIP, modelsFor, SEARCH_MODELS, SMALL } from '../models/catalogue';
-import { runSearchModel, type SearchModelRunner } from '../models/search-model';
+import { runSearchModel } from '../models/search-model';
 import type { Context, Feature } from '../platform/context';
 import { implement } from '../platform/http/implement';
 import { find } from './find';
@@ -18,7 +18,7 @@ export function search(context: Context): Feature {
     const { config, db, jobs, log } = context;
     const setting = { name: 'GALLERY_SEARCH_MODEL', value: config.searchModel };
     const [first, ...others] = modelsFor(setting, SEARCH_MODELS, [CLIP, SMALL]);
-    const runner = first && runSearchModel([first, ...others], config.modelsDir, log);
+    const runner = first && runSearchModel([first, ...others], config, log);
     const work = runner && searchJobs(context, runner);
     const stopping = new AbortController();
     const { signal } = stopping;
@@ -31,18 +31,19 @@ export function search(context: Context): Feature {
         if (!signal.aborted) log.error({ err: error }, 'Search cannot follow the library');
     }
 
-    async function keepUp(model: SearchModelRunner): Promise<void> {
-        await model.start();
-        const refresh = async (): Promise<void> => {
-            if (config.role !== 'worker') await mirror.refresh(model.ready?.name).catch(report);
-        };
-        await refresh();
-        // What came while search was off, and all that another model indexed.
-        for (const kind of work?.kinds ?? []) {
-            if (config.role !== 'api' && !signal.aborted)
-                await jobs.queueLibrary(kind.name, 'missing');
+    /** Queues what came while search was off, and all that another model indexed. */
+    async function queueMissing(): Promise<void> {
+        if (config.role === 'api') return;
+        for (const { name } of work?.kinds ?? []) {
+            if (!signal.aborted) await jobs.queueLibrary(name, 'missing');
         }
-        while (!signal.aborted) await sleep(FOLLOW_MS, undefined, { signal }).then(refresh);
+    }
+
+    async function follow(): Promise<void> {
+        while (config.role !== 'worker' && !signal.aborted) {
+            await mirror.refresh(runner?.ready?.name).catch(report);
+            await sleep(FOLLOW_MS, undefined, { signal });
+        }
     }
 
     return {
@@ -55,7 +56,12 @@ export function search(context: Context): Feature {
             momentRoute(app, db);
         },
         start() {
-            background = runner && keepUp(runner).catch(report);
+            if (!runner) return;
+            const { chosen, loaded } = runner.start();
+            background = Promise.all([
+                chosen.then(queueMissing).catch(report),
+                loaded.then(follow).catch(report),
+            ]);
         },
         async stop() {
             stopping.abort();

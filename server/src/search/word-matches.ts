@@ -108,7 +108,7 @@ async function inTexts(
     const matches: WordMatch[] = [];
     for (const id of ids) {
         const text = texts.get(id);
-        if (text === undefined || (hasPhrase && !holds(text, needle))) continue;
+        if (!text || (hasPhrase && !holds(text, needle))) continue;
         if (
             matches.push({ slot: shelf.ids.find(id), why, snippet: snippetOf(text, needle) }) >
             SEARCH_LIMIT

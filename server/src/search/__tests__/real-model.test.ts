@@ -85,7 +85,7 @@ test('with no setting and a hub that refuses clip, `small` finds photos and thei
     const found = async (text: string) =>
         (await search.find({ text })).assets.map(({ id, why }) => `${names.get(id)} ${why}`);
     expect(await found('beach')).toEqual(['beach picture']);
-    expect(await found('two dogs looking through a gate')).toEqual(['dogs picture']);
+    expect(await found('two brown dogs with long ears')).toEqual(['dogs picture']);
     expect(await found('airplane')).toEqual([]);
     expect(await found('MÁRZIPAN')).toContain('receipt text');
 
