@@ -61,7 +61,13 @@ export function placeOffers(library: Library): PlaceOffer[] {
     const regions = placeOffersAt('region', library).filter(
         ({ chip, within, count }) => !repeats.has(`${chip.label}, ${within} ${count}`)
     );
-    return [...placeOffersAt('country', library), ...regions, ...cities].sort(largestFirst);
+    // "Lisbon" lies in "Portugal", not in "Lisbon, Portugal", unless that region is listed too.
+    const listed = new Set(regions.map(({ chip }) => chip.label));
+    const shortened = cities.map(({ within, ...offer }) => {
+        const { label } = offer.chip;
+        return { ...offer, within: listed.has(label) ? within : within.replace(`${label}, `, '') };
+    });
+    return [...placeOffersAt('country', library), ...regions, ...shortened].sort(largestFirst);
 }
 
 function isDuring(range: DateRange): (day: number) => boolean {

@@ -39,7 +39,8 @@ export function FilterChips({ draft, answer, onAsk, onEditText }: Props): ReactE
     }
     return (
         <>
-            <Strip label="Filters">
+            {/* A new key scrolls it back to its start, where a new chip stands. */}
+            <Strip key={chips.length} label="Filters">
                 {like && (
                     <>
                         <View className="h-8 w-8 overflow-hidden rounded-md bg-line">

@@ -1,47 +1,20 @@
 import { SEARCH_LIMIT, type SearchStatus } from '@gallery/api';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, type ReactElement, useMemo } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { PhotoGrid } from '@/components/media/photo-grid';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import { resultActions } from '../actions';
 import type { Answer } from '../hooks/use-answer';
 import { chipLabel, quoted, tilesOf } from '../utils/labels';
-import { chipKey, type Query, withoutChip, withPlain } from '../utils/query';
+import { chipKey, type Query, withoutChip } from '../utils/query';
+import { whyItMatched } from '../why-it-matched';
 import { StatusNote } from './status-note';
-import { Strip } from './strip';
 
 interface Props {
     answer: Answer;
     onAsk(query: Query): void;
-}
-
-/** One tap takes back a wrong guess. */
-function JustWords({ answer: { query, result }, onAsk }: Props): ReactElement | null {
-    const said = new Set(result.reading.chips.flatMap(({ source }) => source?.words ?? []));
-    if (said.size === 0) return null;
-    return (
-        <Strip label="Wrong guesses">
-            <Text variant="note" tone="soft">
-                Not a filter?
-            </Text>
-            {[...said].map((words) => (
-                <Pressable
-                    key={words}
-                    role="button"
-                    aria-label={`Search for ${quoted(words)} as plain words`}
-                    onPress={() => onAsk(withPlain(query, words))}
-                    className="min-h-11 min-w-11 justify-center active:opacity-60"
-                >
-                    <Text variant="note" tone="action">
-                        {quoted(words)}
-                    </Text>
-                </Pressable>
-            ))}
-        </Strip>
-    );
 }
 
 function ShowClosest({ answer: { query, result }, onAsk }: Props): ReactElement | null {
@@ -66,7 +39,7 @@ function NoMatches(props: Props): ReactElement {
         <Notice
             icon={SearchX}
             message="No matches"
-            detail={droppable.length > 0 ? 'There are some with one filter fewer.' : hint}
+            detail={droppable.length > 0 ? 'Nothing fits all of this at once.' : hint}
         >
             <View className="gap-2">
                 {droppable.map((chip) => (
@@ -112,15 +85,8 @@ export const Results = memo(function Results({
         <PhotoGrid
             filter={isDated ? result.reading.filter : undefined}
             tiles={tiles}
-            actions={resultActions(result)}
-            header={
-                <>
-                    {!result.isDated && (
-                        <StatusNote status={status} hasResults={result.total > 0} />
-                    )}
-                    <JustWords {...props} />
-                </>
-            }
+            actions={[whyItMatched(result)]}
+            header={!result.isDated && <StatusNote status={status} hasResults={result.total > 0} />}
             footer={!isDated && <Ending {...props} />}
             empty={<NoMatches {...props} />}
         />

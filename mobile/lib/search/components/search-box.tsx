@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, type Ref, useEffect, useState } from 'react';
 import { ActivityIndicator, TextInput, View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
@@ -8,6 +8,19 @@ import { useColors, useIsWide } from '@/theme';
 
 /** A longer text is set smaller on a phone, so that a whole sentence stays in sight. */
 const FITS_LARGE = 26;
+
+/** A quicker answer than this needs no spinner, which would only blink. */
+const SLOW_MS = 700;
+
+function useIsSlow(isWaiting: boolean, text: string): boolean {
+    const [slowText, setSlowText] = useState<string>();
+    useEffect(() => {
+        if (!isWaiting) return setSlowText(undefined);
+        const timer = setTimeout(() => setSlowText(text), SLOW_MS);
+        return () => clearTimeout(timer);
+    }, [isWaiting, text]);
+    return isWaiting && slowText !== undefined;
+}
 
 interface Props {
     ref: Ref<TextInput>;
@@ -30,10 +43,11 @@ export function SearchBox({
 }: Props): ReactElement {
     const { ink, inkSoft } = useColors();
     const isWide = useIsWide();
+    const isSlow = useIsSlow(isWaiting, text);
     return (
         <View className="min-h-[52px] flex-row items-center gap-2.5 border-b border-line pl-4 pr-1">
             <View className="w-6 items-center">
-                {isWaiting ? (
+                {isSlow ? (
                     <ActivityIndicator aria-label="Searching" color={inkSoft} />
                 ) : (
                     <Icon icon={Search} />

@@ -1,43 +1,64 @@
+import type { Suggestion } from '@gallery/api';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import { type ReactElement, useState } from 'react';
-import { Keyboard, View } from 'react-native';
-import { Button } from '@/components/ui/button';
+import { Keyboard, Pressable, View } from 'react-native';
+import { Button, IconButton } from '@/components/ui/button';
 import { ChoiceSheet } from '@/components/ui/choices';
 import { Text } from '@/components/ui/text';
+import { useIsWide } from '@/theme';
 import type { Answer } from '../hooks/use-answer';
-import { countOf } from '../utils/labels';
-import type { Query } from '../utils/query';
+import { countOf, quoted } from '../utils/labels';
+import { type Query, withPlain } from '../utils/query';
+import { Strip } from './strip';
+import { Suggestions } from './suggestions';
 
-const ORDERS = { best: 'Best first', date: 'Newest first' } satisfies Record<
-    Query['order'],
-    string
->;
+const ORDERS: Record<Query['order'], string> = { best: 'Best first', date: 'Newest first' };
 
-/** How many results there are, and in which order. */
-export function Summary({
-    answer: { query, result },
-    onAsk,
-}: {
+interface Props {
     answer: Answer;
     onAsk(query: Query): void;
-}): ReactElement {
-    const [isChoosing, setIsChoosing] = useState(false);
+}
+
+/** One tap takes back a wrong guess. */
+function Guesses({ words, answer, onAsk }: Props & { words: string[] }): ReactElement {
     return (
-        <View className="min-h-11 flex-row items-center pl-4 pr-1">
-            <Text variant="label" role="status" className="flex-1">
-                {countOf(result)}
+        <Strip label="Wrong guesses">
+            <Text variant="note" tone="soft">
+                Not a filter?
             </Text>
-            {!result.isDated && result.total > 1 && (
-                <Button
-                    kind="bare"
-                    size="small"
-                    icon={ArrowDownUp}
-                    label={ORDERS[query.order]}
-                    onPress={() => {
-                        Keyboard.dismiss();
-                        setIsChoosing(true);
-                    }}
-                />
+            {words.map((said) => (
+                <Pressable
+                    key={said}
+                    role="button"
+                    aria-label={`Search for ${quoted(said)} as plain words`}
+                    onPress={() => onAsk(withPlain(answer.query, said))}
+                    className="min-h-11 min-w-11 items-center justify-center active:opacity-60"
+                >
+                    <Text variant="note" tone="action">
+                        {quoted(said)}
+                    </Text>
+                </Pressable>
+            ))}
+        </Strip>
+    );
+}
+
+function Order({ answer: { query }, onAsk, isBrief }: Props & { isBrief: boolean }): ReactElement {
+    const [isChoosing, setIsChoosing] = useState(false);
+    const button = {
+        icon: ArrowDownUp,
+        label: ORDERS[query.order],
+        onPress() {
+            Keyboard.dismiss();
+            setIsChoosing(true);
+        },
+    };
+    return (
+        <>
+            {isBrief ? (
+                <IconButton tone="action" {...button} />
+            ) : (
+                <Button kind="bare" size="small" {...button} />
             )}
             <ChoiceSheet
                 title="Order"
@@ -49,6 +70,39 @@ export function Summary({
                     onPress: () => onAsk({ ...query, order }),
                 }))}
             />
+        </>
+    );
+}
+
+interface SummaryProps extends Omit<Props, 'answer'> {
+    answer?: Answer;
+    suggestions: Suggestion[];
+    onFinish(text: string): void;
+}
+
+/** The count, the hints and the order share one row, so the photos stay still as they come and go. */
+export function Summary({ answer, suggestions, onFinish, onAsk }: SummaryProps): ReactElement {
+    const { total = 0, isDated, reading } = answer?.result ?? {};
+    const words = [...new Set(reading?.chips.flatMap(({ source }) => source?.words ?? []))];
+    const isBrief = !useIsWide() && suggestions.length + words.length > 0;
+    return (
+        <View className="min-h-11 flex-row items-center pr-1">
+            {answer && total > 0 && (
+                <Text variant="label" role="status" className="shrink pl-4">
+                    {countOf(answer.result)}
+                </Text>
+            )}
+            <View className="flex-1">
+                {suggestions.length > 0 ? (
+                    <Suggestions suggestions={suggestions} onChoose={onFinish} />
+                ) : (
+                    answer &&
+                    words.length > 0 && <Guesses words={words} answer={answer} onAsk={onAsk} />
+                )}
+            </View>
+            {answer && !isDated && total > 1 && (
+                <Order answer={answer} onAsk={onAsk} isBrief={isBrief} />
+            )}
         </View>
     );
 }

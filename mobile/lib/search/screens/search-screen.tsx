@@ -14,7 +14,6 @@ import { FilterChips } from '../components/filter-chips';
 import { Results } from '../components/results';
 import { SearchBox } from '../components/search-box';
 import { Start } from '../components/start';
-import { Suggestions } from '../components/suggestions';
 import { Summary } from '../components/summary';
 import { useSearchStatus, useSuggestions } from '../hooks/queries';
 import { useAnswer } from '../hooks/use-answer';
@@ -42,9 +41,17 @@ export function SearchScreen({ route }: TabProps<'Search'>): ReactElement {
         ask(draft);
         if (!isBlank(draft) && !draft.like) recents.remember(draft);
     }
+    function finish(text: string): void {
+        ask(withText(draft, text));
+        editText();
+    }
     function clear(): void {
         rememberFind();
         ask(BLANK);
+    }
+    function startOver(): void {
+        clear();
+        editText();
     }
     const leave = useEffectEvent(() => {
         rememberFind();
@@ -69,14 +76,7 @@ export function SearchScreen({ route }: TabProps<'Search'>): ReactElement {
                 isWaiting={isWaiting && !failure}
                 onType={question.type}
                 onSubmit={submit}
-                onClear={
-                    isBlank(draft)
-                        ? undefined
-                        : () => {
-                              clear();
-                              editText();
-                          }
-                }
+                onClear={isBlank(draft) ? undefined : startOver}
             />
             <View className="pt-1">
                 <FilterChips
@@ -98,21 +98,12 @@ export function SearchScreen({ route }: TabProps<'Search'>): ReactElement {
                 <Start status={status} onAsk={ask} />
             ) : (
                 <>
-                    {/* One row for both, so that the photos stay still as suggestions come and go. */}
-                    <View className="min-h-11">
-                        {suggestions.length > 0 ? (
-                            <Suggestions
-                                suggestions={suggestions}
-                                onChoose={(text) => {
-                                    ask(withText(draft, text));
-                                    editText();
-                                }}
-                            />
-                        ) : (
-                            answer &&
-                            answer.result.total > 0 && <Summary answer={answer} onAsk={ask} />
-                        )}
-                    </View>
+                    <Summary
+                        answer={answer}
+                        suggestions={suggestions}
+                        onFinish={finish}
+                        onAsk={ask}
+                    />
                     {answer && <Results answer={answer} status={status} onAsk={ask} />}
                 </>
             )}

@@ -47,9 +47,9 @@ export const quoted = (words: string): string => `“${words}”`;
 const WORD_SOURCES: Partial<Record<SearchHit['why'], [short: string, long: string]>> = {
     description: ['Description', 'Its description says'],
     album: ['Album', 'It is in the album'],
-    fileName: ['File', 'Its file is named'],
+    fileName: ['File name', 'Its file is named'],
     camera: ['Camera', 'It was taken with'],
-    text: ['Text', 'The writing in it says'],
+    text: ['Text in picture', 'The writing in it says'],
 };
 
 const isWeaker = ({ why }: SearchHit): boolean => why === 'closest';
@@ -62,8 +62,7 @@ export function tilesOf({ assets }: SearchResult): GridTile[] {
     const isMixed = !assets.every(isWeaker);
     return assets.map((hit) => {
         const [source] = WORD_SOURCES[hit.why] ?? [];
-        const words = source && [source, hit.snippet].filter(Boolean).join(': ');
-        const label = words ?? (isMixed && isWeaker(hit) ? 'Closest' : momentOf(hit));
+        const label = source ?? (isMixed && isWeaker(hit) ? 'Closest' : momentOf(hit));
         if (hit.momentSec === undefined) return { ...hit, label };
         const thumbnailPath = momentPath(hit.id, hit.momentSec);
         return { ...hit, label, thumbnailPath, startSec: hit.momentSec };

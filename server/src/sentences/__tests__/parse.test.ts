@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { assetFilter, kindChip, MAX_SENTENCE_LENGTH, reading } from '@gallery/api';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { MEDIA_DIR } from '../../../../testing/environment';
 import { CITIES, NAMES, read, summary, vocabularyWith } from './reader';
 import { DATES, MIXED, PEOPLE, PLACES, TRAPS } from './sentences';
 
@@ -117,7 +118,7 @@ describe('for any sentence', () => {
     });
 });
 
-const captionsFile = join(process.env.MEDIA_DIR ?? '', 'search', 'captions.json');
+const captionsFile = join(MEDIA_DIR, 'search', 'captions.json');
 
 test.skipIf(!existsSync(captionsFile))('plain captions get no filter (needs MEDIA_DIR)', () => {
     const captions = Object.values<string[]>(JSON.parse(readFileSync(captionsFile, 'utf8'))).flat();

@@ -71,7 +71,7 @@ export function DateChoices({ offers, chip, onChoose }: Props): ReactElement {
                     onPress={() => onChoose(dateChip(ends))}
                 />
             )}
-            <View className="mx-4 my-2 h-px bg-line" />
+            {offers.length > 0 && <View className="mx-4 my-2 h-px bg-line" />}
             {offers.map(({ chip: offered, count }) => (
                 <Row
                     key={offered.label}

@@ -8,7 +8,7 @@ import { ChoiceRow } from '@/components/ui/choices';
 import { Loaded } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { useChoices } from '../../hooks/queries';
-import { chipLabel, FILTERS, KIND_ICONS, quoted } from '../../utils/labels';
+import { chipLabel, FILTERS, KIND_ICONS } from '../../utils/labels';
 import { type Query, withChip, withoutChip, withPlain } from '../../utils/query';
 import { DateChoices } from './date-choices';
 import { OfferList } from './offer-list';
@@ -94,11 +94,7 @@ export function FilterSheet({ type, chip, query, isOpen, onClose, onAsk }: Props
                         chip.negated ? 'Include' : 'Exclude',
                         withChip(query, { ...chip, negated: !chip.negated }, chip)
                     )}
-                    {chip.source &&
-                        action(
-                            `Just the words ${quoted(chip.source.words)}`,
-                            withPlain(query, chip.source.words)
-                        )}
+                    {chip.source && action('Plain words', withPlain(query, chip.source.words))}
                     {action('Remove', withoutChip(query, chip), 'danger')}
                 </View>
             )}
