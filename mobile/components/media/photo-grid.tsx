@@ -146,7 +146,8 @@ export function PhotoGrid(props: PhotoGridProps): ReactElement {
     const status = useList(grid, { filter, tiles, onShown: props.onShown });
     const isEmpty = useStore(grid.scene, ({ list }) => list.index.total === 0);
     const isDated = useStore(grid.scene, ({ list }) => list.isDated);
-    const vacancy = status.isShown ? (
+    const isCurrent = useStore(grid.scene, (scene) => scene.isCurrent);
+    const vacancy = isCurrent ? (
         props.empty
     ) : status.error ? (
         <Failure error={status.error} onRetry={status.retry} />

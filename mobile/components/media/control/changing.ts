@@ -2,15 +2,17 @@ import { carryOver, NO_CHOICE, runsToCarry } from '../model/choice';
 import { firstGrownDay, photoNear, positionOf } from '../model/day-index';
 import { cellsBetween } from '../model/layout';
 import { range } from '../model/numbers';
-import { pagesOf, type TileList } from '../model/tile-list';
+import { pagesOf, rankedList, type TileList } from '../model/tile-list';
 import { type Anchor, anchorOfCell, arrange, firstCellInSight, isAtBeginning } from './arranging';
 import { runsToDraw } from './loading';
 import { type GridState, inSight, type Scene } from './state';
 import type { Viewport } from './viewport';
 
 export interface Changing {
-    /** Shows another list, from its beginning. */
-    show(list: TileList): void;
+    /** The list on show stays until its successor comes, but takes no taps. */
+    expectAnother(): void;
+    /** Shows another list from its beginning, or none. */
+    show(list: TileList | undefined): void;
     /** Shows a newer state of the same list, once it can be drawn, without moving the view. */
     update(list: TileList, isNews: boolean): Promise<void>;
 }
@@ -73,9 +75,19 @@ export function createChanging(state: GridState, viewport: Viewport): Changing {
     }
 
     return {
+        expectAnother() {
+            latest = undefined;
+            scene.setState({ isCurrent: false, choice: NO_CHOICE });
+        },
         show(list) {
             latest = list;
-            const fresh = { list, choice: NO_CHOICE, focus: undefined, keptPhoto: undefined };
+            const fresh = {
+                list: list ?? rankedList([]),
+                isCurrent: list !== undefined,
+                choice: NO_CHOICE,
+                focus: undefined,
+                keptPhoto: undefined,
+            };
             viewport.jump(0, arrange(state, fresh).change);
             sight.setState({ news: undefined });
         },

@@ -60,8 +60,9 @@ export function createGrid({ frame, zoom, isPicker, open }: GridOptions): Grid {
             rearrange({ frame: { ...before, ...sizes } });
         },
         press(cell) {
-            const { layout, list } = state.scene.getState();
+            const { layout, list, isCurrent } = state.scene.getState();
             const tile = list.at(cell);
+            if (!isCurrent) return;
             if (layout.outline.level !== 'days') zooming.into(cell);
             else if (choosing.isActive()) choosing.toggle(cell);
             else if (tile) open(tile);

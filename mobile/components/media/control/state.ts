@@ -10,6 +10,8 @@ import type { Extent } from '../model/window';
 /** What the bands draw. It does not change while the list merely scrolls. */
 export interface Scene {
     list: TileList;
+    /** Otherwise another list has been asked for, and is not here yet. */
+    isCurrent: boolean;
     frame: Frame;
     zoom: Zoom;
     layout: Layout;
@@ -50,6 +52,7 @@ export function createState(frame: Frame, zoom: Zoom, isPicker: boolean): GridSt
     return {
         scene: createStore<Scene>(() => ({
             list,
+            isCurrent: false,
             frame,
             zoom,
             layout,

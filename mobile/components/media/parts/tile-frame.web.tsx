@@ -12,6 +12,7 @@ const CORNER = 44;
 export function TileFrame(props: TileFrameProps): ReactElement {
     const { grid, cell, isPhoto, isChosen, isFocused } = props;
     const element = useRef<HTMLButtonElement>(null);
+    const isByMouse = useRef(false);
     const [isHovered, setIsHovered] = useState(false);
     useEffect(() => {
         if (isFocused) element.current?.focus({ preventScroll: true });
@@ -20,7 +21,7 @@ export function TileFrame(props: TileFrameProps): ReactElement {
     function click(event: MouseEvent): void {
         const { right, top } = event.currentTarget.getBoundingClientRect();
         const isOnTick =
-            isHovered && event.clientX > right - CORNER && event.clientY < top + CORNER;
+            isByMouse.current && event.clientX > right - CORNER && event.clientY < top + CORNER;
         grid.scene.setState({ focus: undefined });
         if (isPhoto && event.shiftKey) grid.choosing.extend(cell);
         else if (isPhoto && (isOnTick || event.ctrlKey || event.metaKey))
@@ -39,6 +40,9 @@ export function TileFrame(props: TileFrameProps): ReactElement {
             {...(isChosen !== undefined && { role: 'checkbox', 'aria-checked': isChosen })}
             onClick={click}
             onPointerMove={({ pointerType }) => setIsHovered(pointerType === 'mouse')}
+            onPointerDown={({ pointerType }) => {
+                isByMouse.current = pointerType === 'mouse';
+            }}
             onPointerLeave={() => setIsHovered(false)}
             className={isPhoto ? FRAME : `${FRAME} rounded-[10px] text-left`}
             style={props.style}

@@ -1,18 +1,11 @@
 import { hashKey, useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { type ListFilter, tileSource, useLibraryChange } from '@/lib/sync';
 import { useConnection } from '@/stores/connection';
 import type { Grid } from '../control/grid';
 import { indexDays } from '../model/day-index';
-import { datedList, rankedList } from '../model/tile-list';
+import { datedList, pagesOf, rankedList } from '../model/tile-list';
 import type { GridTile } from '../types';
-
-export interface ListStatus {
-    /** The grid has the list that was asked for, be it empty. */
-    isShown: boolean;
-    error: unknown;
-    retry(): void;
-}
 
 interface Options {
     filter?: ListFilter;
@@ -21,10 +14,13 @@ interface Options {
 }
 
 /** Keeps the grid supplied with its list, and with each later state of that list. */
-export function useList(grid: Grid, { filter, tiles, onShown }: Options): ListStatus {
+export function useList(
+    grid: Grid,
+    { filter, tiles, onShown }: Options
+): { error: unknown; retry(): void } {
     const { revision, isAsked } = useLibraryChange();
     const name = filter ? hashKey([filter]) : (tiles?.[0]?.id ?? '');
-    const [shownName, setShownName] = useState<string>();
+    const shownName = useRef<string>(undefined);
     const { data, error, refetch } = useQuery({
         queryKey: ['dated-list', name, revision],
         enabled: filter !== undefined,
@@ -33,24 +29,31 @@ export function useList(grid: Grid, { filter, tiles, onShown }: Options): ListSt
         structuralSharing: false,
         async queryFn({ signal }) {
             const source = tileSource(filter ?? {});
-            return { list: datedList(source, indexDays(await source.days({ signal }))), isAsked };
+            const list = datedList(source, indexDays(await source.days({ signal })));
+            // Another list is on show, and stays until this one can replace it without a flash.
+            const isReplacing = shownName.current !== undefined && shownName.current !== name;
+            if (isReplacing) await Promise.all(pagesOf({ from: 0, to: 1 }).map(list.load));
+            return { list, isAsked };
         },
     });
 
-    const given = useRef<string>(undefined);
-    const give = useEffectEvent((loaded: typeof data, ranked: typeof tiles, next: string) => {
-        const list = filter ? loaded?.list : ranked && rankedList(ranked);
-        if (list && given.current === next) {
-            // If it cannot be loaded the old state stays, until the server is back.
-            grid.changing.update(list, loaded?.isAsked === false).catch(() => {});
-        } else if (list || given.current !== next) {
-            grid.changing.show(list ?? rankedList([]));
-            given.current = list && next;
-            setShownName(given.current);
-            if (list) onShown?.(grid);
+    const give = useEffectEvent(
+        (loaded: typeof data, ranked: typeof tiles, next: string, hasFailed: boolean) => {
+            const list = filter ? loaded?.list : ranked && rankedList(ranked);
+            if (shownName.current === next) {
+                grid.scene.setState({ isCurrent: true });
+                // If it cannot be loaded the old state stays, until the server is back.
+                if (list) grid.changing.update(list, loaded?.isAsked === false).catch(() => {});
+            } else if (list || hasFailed) {
+                shownName.current = list && next;
+                grid.changing.show(list);
+                if (list) onShown?.(grid);
+            } else {
+                grid.changing.expectAnother();
+            }
         }
-    });
-    useLayoutEffect(() => give(data, tiles, name), [data, tiles, name]);
+    );
+    useLayoutEffect(() => give(data, tiles, name, error !== null), [data, tiles, name, error]);
 
     const catchUp = useEffectEvent(() => {
         if (filter && data?.list !== grid.scene.getState().list) void refetch();
@@ -58,5 +61,5 @@ export function useList(grid: Grid, { filter, tiles, onShown }: Options): ListSt
     useEffect(() => useConnection.subscribe(({ isReachable }) => isReachable && catchUp()), []);
     useEffect(() => grid.loading.follow(), [grid]);
 
-    return { isShown: shownName === name, error, retry: () => void refetch() };
+    return { error, retry: () => void refetch() };
 }

@@ -41,13 +41,13 @@ export function useAddress(address: Address): void {
     const grid = useGrid();
     const navigation = useNavigation<TimelineNavigation>();
     const isFocused = useIsFocused();
-    const isShown = useScene(({ list }) => list.isDated);
+    const isCurrent = useScene((scene) => scene.isCurrent);
     const written = useRef(address);
     const { date, skip, zoom, photo } = address;
 
     const write = useEffectEvent(() => {
         const next = addressOf(grid.moving.position(), grid.scene.getState().zoom);
-        if (!grid.scene.getState().list.isDated || isSamePlace(next, written.current)) return;
+        if (!grid.scene.getState().isCurrent || isSamePlace(next, written.current)) return;
         written.current = next;
         navigation.setParams(next);
     });
@@ -59,14 +59,13 @@ export function useAddress(address: Address): void {
 
     useEffect(() => {
         const asked = { date, skip, zoom };
-        if (isSamePlace(asked, written.current)) return;
+        const isMoved = !isSamePlace(asked, written.current);
         written.current = asked;
-        goToAddress(grid, asked);
-    }, [grid, date, skip, zoom]);
-
-    useEffect(() => {
-        if (!photo || !isShown || !grid.scene.getState().list.isDated) return;
-        navigation.setParams({ photo: undefined });
-        pointOut(grid, photo).catch(showError);
-    }, [grid, navigation, photo, isShown]);
+        // A list that is still to come is taken to the address as it is shown.
+        if (!isCurrent || !grid.scene.getState().isCurrent) return;
+        if (photo) {
+            navigation.setParams({ photo: undefined });
+            pointOut(grid, photo).catch(showError);
+        } else if (isMoved) goToAddress(grid, asked);
+    }, [grid, navigation, isCurrent, date, skip, zoom, photo]);
 }
