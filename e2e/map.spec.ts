@@ -46,7 +46,7 @@ test('Acceptance 8: the marker of a photo with GPS shows that photo', async ({
 test('the map pinches and pans by touch', async ({ page, gallery, member }) => {
     await gallery.seed(
         member,
-        [-17, -17.1].map((latitude) => ({ latitude, longitude: 179.99 }))
+        [-17, -17.3].map((latitude) => ({ latitude, longitude: 179.99 }))
     );
     await page.goto('/map');
     await expect(page.getByRole('button', { name: '2 items here' })).toBeVisible();
@@ -58,9 +58,13 @@ test('the map pinches and pans by touch', async ({ page, gallery, member }) => {
         }
         await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     }
-    await slide((step) => [-1, 1].map((side) => ({ x: 195 + side * 8 * 1.35 ** step, y: 454 })));
+    await slide((step) => [-1, 1].map((side) => ({ x: 195 + side * (10 + 17 * step), y: 454 })));
     const markers = page.getByRole('button', { name: '1 item here' });
     await expect(markers).toHaveCount(2);
+    // The place between the fingers has stayed there.
+    const boxes = await Promise.all((await markers.all()).map((each) => each.boundingBox()));
+    const middle = boxes.reduce((sum, box) => sum + (box ? box.y + box.height / 2 : 0), 0) / 2;
+    expect(Math.abs(middle - 454)).toBeLessThan(15);
     const left = async () => (await markers.first().boundingBox())?.x ?? 0;
     const before = await left();
     await slide((step) => [{ x: 330 - step * 12, y: 250 }]);

@@ -5,6 +5,8 @@ import Constants from 'expo-constants';
 import { today } from '@/components/media/model/labels';
 import { addUser, fake, openApp, press, type } from './support/app';
 
+jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
+
 const addPhotos = (user, ...details) =>
     details.map((each) => addFakeAsset(fake.world, { ownerId: user.id, ...each }));
 
@@ -55,8 +57,7 @@ test.each([
 });
 
 test.each([true, false])('markers split, filter and open (with a Maps key: %s)', async (hasKey) => {
-    const extra = { hasMapsKey: { ios: hasKey, android: hasKey } };
-    jest.replaceProperty(Constants, 'expoConfig', { ...Constants.expoConfig, extra });
+    Constants.expoConfig.extra.hasMapsKey = { ios: hasKey, android: hasKey };
     const user = addUser();
     addPhotos(
         user,

@@ -14,6 +14,7 @@ import {
     type Size,
     zoomed,
 } from '../utils/camera';
+import { pinchFocus } from '../utils/pinch-focus';
 import { MARKER_SIZE, MarkerFace, markerLabel } from './marker-face';
 import { WorldDrawing } from './world-drawing';
 import { ZoomButtons } from './zoom-buttons';
@@ -21,8 +22,9 @@ import { ZoomButtons } from './zoom-buttons';
 const NEAR_ZOOM = 7;
 const REST_MS = 120;
 
-/** A camera that follows dragging, pinching and double taps. */
+/** A camera that follows dragging, pinching, double taps and the wheel. */
 function useCamera(initial: Camera, size: Size) {
+    const view = useRef<View>(null);
     const [wanted, setCamera] = useState(initial);
     /** A drag that began on a marker also ends on it, and must not count as a press. */
     const hasDragged = useRef(false);
@@ -46,7 +48,7 @@ function useCamera(initial: Camera, size: Size) {
             Gesture.Pinch()
                 .runOnJS(true)
                 .onChange(({ scaleChange, focalX: x, focalY: y }) =>
-                    zoom(Math.log2(scaleChange), { x, y })
+                    zoom(Math.log2(scaleChange), pinchFocus(view.current, { x, y }))
                 ),
             Gesture.Tap()
                 .runOnJS(true)
@@ -57,13 +59,13 @@ function useCamera(initial: Camera, size: Size) {
         return { zoom, gesture };
     }, [size]);
     const camera = useMemo(() => heldInWorld(wanted, size), [wanted, size]);
-    return { camera, hasDragged, ...controls };
+    useWheel(view, controls.zoom);
+    return { view, camera, hasDragged, ...controls };
 }
 
 function Explorer({ size, initial, markers, onRest, onOpen }: ExplorerProps): ReactElement {
-    const { camera, hasDragged, zoom, gesture } = useCamera(initial, size);
-    const view = useRef<View>(null);
-    useWheel(view, zoom);
+    const { view, camera, hasDragged, zoom, gesture } = useCamera(initial, size);
+
     const rest = useEffectEvent(onRest);
     useEffect(() => {
         const timer = setTimeout(() => rest(camera), REST_MS);

@@ -2,6 +2,8 @@ import { type RefObject, useEffect, useEffectEvent } from 'react';
 import type { View } from 'react-native';
 import type { Point } from '@/components/media/types';
 
+import { pinchFocus } from '../utils/pinch-focus';
+
 const PIXELS_PER_STEP = 200;
 
 /** A trackpad's pinch arrives as a wheel with Control held, in much smaller moves. */
@@ -16,9 +18,9 @@ export function useWheel(
         const element = view.current as unknown as HTMLElement;
         function onWheel(event: WheelEvent): void {
             event.preventDefault();
-            const { left, top } = element.getBoundingClientRect();
+
             const steps = -event.deltaY / (event.ctrlKey ? PINCH_PIXELS_PER_STEP : PIXELS_PER_STEP);
-            zoom(steps, { x: event.clientX - left, y: event.clientY - top });
+            zoom(steps, pinchFocus(view.current, { x: event.clientX, y: event.clientY }));
         }
         element.addEventListener('wheel', onWheel, { passive: false });
         return () => element.removeEventListener('wheel', onWheel);
