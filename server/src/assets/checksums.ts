@@ -11,15 +11,19 @@ export async function checkChecksums(
         .where('ownerId', '=', ownerId)
         .where('checksum', 'in', anyOf(checksums))
         .execute();
+    // With no prototype it is a hash table from the start, and gets no hidden class for each key.
+    const assets: Record<string, string> = Object.create(null);
+    const deleted = new Set<string>();
+    for (const { id, checksum, deletedAt } of rows) {
+        if (deletedAt === null) assets[checksum] = id;
+        else deleted.add(checksum);
+    }
     const purged = await db
         .selectFrom('purgedAssets')
         .select('checksum')
         .where('ownerId', '=', ownerId)
-        .where('checksum', 'in', anyOf(checksums))
+        .where('checksum', 'in', anyOf(checksums.filter((checksum) => !assets[checksum])))
         .execute();
-    const held = [...new Set([...rows, ...purged].map((row) => row.checksum))];
-    const assets = Object.fromEntries(
-        rows.filter((row) => row.deletedAt === null).map((row) => [row.checksum, row.id])
-    );
-    return { held, assets, deleted: held.filter((checksum) => !(checksum in assets)) };
+    for (const { checksum } of purged) deleted.add(checksum);
+    return { held: [...Object.keys(assets), ...deleted], assets, deleted: [...deleted] };
 }
