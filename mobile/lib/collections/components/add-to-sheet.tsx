@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { create } from 'zustand';
+import { createStore } from 'zustand';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { Loaded } from '@/components/ui/notice';
@@ -11,6 +11,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { useAction } from '@/hooks/use-action';
 import type { ActionTarget } from '@/lib/selection/types';
 import { listQuery } from '../hooks/queries';
+import { useSheetState } from '../hooks/use-sheet-state';
 import type { Kind, Titled } from '../types';
 import { addTo } from '../utils/contents';
 import { CollectionRow } from './collection-row';
@@ -18,15 +19,17 @@ import { CreateSheet } from './name-sheets';
 
 const MOST_ROWS = 20;
 
-const useAdding = create<{ kind: Kind; step?: 'choose' | 'create'; target?: ActionTarget }>(() => ({
-    kind: 'album',
-}));
+const adding = createStore<{ kind: Kind; step?: 'choose' | 'create'; target?: ActionTarget }>(
+    () => ({
+        kind: 'album',
+    })
+);
 
 export const chooseWhereToAdd = (kind: Kind, target: ActionTarget): void =>
-    useAdding.setState({ kind, target, step: 'choose' });
+    adding.setState({ kind, target, step: 'choose' });
 
 const close = (step: 'choose' | 'create') => (): void =>
-    useAdding.setState((now) => (now.step === step ? { step: undefined } : now));
+    adding.setState((now) => (now.step === step ? { step: undefined } : now));
 
 function Places({ kind, onChoose }: { kind: Kind; onChoose(chosen: Titled): void }): ReactElement {
     const [typed, setTyped] = useState('');
@@ -42,7 +45,7 @@ function Places({ kind, onChoose }: { kind: Kind; onChoose(chosen: Titled): void
                         label={`New ${kind}`}
                         icon={Plus}
                         kind="tinted"
-                        onPress={() => useAdding.setState({ step: 'create' })}
+                        onPress={() => adding.setState({ step: 'create' })}
                     />
                     {all.length > MOST_ROWS && (
                         <Field
@@ -72,7 +75,7 @@ function Places({ kind, onChoose }: { kind: Kind; onChoose(chosen: Titled): void
 }
 
 export function AddToSheet(): ReactElement {
-    const { kind, step, target } = useAdding();
+    const { kind, step, target } = useSheetState(adding);
     const add = useAction(async (collection: Titled) => {
         close('choose')();
         if (target) await addTo(collection, target).then(target.done);

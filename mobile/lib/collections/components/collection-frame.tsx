@@ -48,7 +48,8 @@ export function CollectionFrame({ collection, choices = [], children }: Props): 
                 />
             </View>
         );
-        navigation.setOptions({ title, headerRight });
+        // The web's bar leaves room for only one button.
+        navigation.setOptions({ title, headerRight, headerTitleStyle: { marginRight: 44 } });
         return () => navigation.setOptions({ headerRight: undefined });
     }, [navigation, kind, id, title, role]);
 

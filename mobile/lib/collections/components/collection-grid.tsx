@@ -6,7 +6,8 @@ import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { PhotoGrid } from '@/components/media/photo-grid';
 import { Notice } from '@/components/ui/notice';
 import type { AssetAction } from '@/lib/selection/types';
-import { announceChange } from '@/lib/sync/changes';
+import { announceChange, useLibraryChange } from '@/lib/sync/changes';
+import { refreshSharing } from '../hooks/queries';
 import type { Titled } from '../types';
 import { removeFrom } from '../utils/contents';
 import { filterOf } from '../utils/kinds';
@@ -39,6 +40,8 @@ export function CollectionGrid({
         if (drawnCount.current !== count) announceChange(false);
         drawnCount.current = count;
     }, [count]);
+    // The other way round: deleting a photo here changes the count.
+    useEffect(() => useLibraryChange.subscribe(({ isAsked }) => isAsked && refreshSharing()), []);
 
     return (
         <PhotoGrid

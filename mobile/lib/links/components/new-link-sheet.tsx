@@ -1,8 +1,9 @@
 import type { ShareLink } from '@gallery/api';
 import type { ReactElement } from 'react';
-import { create } from 'zustand';
+import { createStore } from 'zustand';
 import { Sheet } from '@/components/ui/sheet';
 import { refreshSharing } from '@/lib/collections/hooks/queries';
+import { useSheetState } from '@/lib/collections/hooks/use-sheet-state';
 import { termsOf } from '../utils/terms';
 import { LinkDetails } from './link-details';
 import { LinkForm, type LinkSubject } from './link-form';
@@ -14,10 +15,10 @@ interface Offer {
     onDone?(): void;
 }
 
-const useOffer = create<Offer>(() => ({ isOpen: false }));
+const offer = createStore<Offer>(() => ({ isOpen: false }));
 
 export const offerLink = (subject: LinkSubject, onDone?: () => void): void =>
-    useOffer.setState({ isOpen: true, subject, onDone }, true);
+    offer.setState({ isOpen: true, subject, onDone }, true);
 
 const scopeOf = (subject: LinkSubject): string =>
     'albumId' in subject
@@ -25,16 +26,16 @@ const scopeOf = (subject: LinkSubject): string =>
         : 'Anyone with the link sees these photos, and needs no account.';
 
 export function NewLinkSheet(): ReactElement {
-    const { isOpen, subject, link, onDone } = useOffer();
+    const { isOpen, subject, link, onDone } = useSheetState(offer);
     function show(created: ShareLink): void {
-        useOffer.setState({ link: created });
+        offer.setState({ link: created });
         onDone?.();
         void refreshSharing();
     }
     return (
         <Sheet
             isOpen={isOpen}
-            onClose={() => useOffer.setState({ isOpen: false })}
+            onClose={() => offer.setState({ isOpen: false })}
             title={link ? 'Your link is ready' : 'Share link'}
             explanation={link ? termsOf(link) : subject && scopeOf(subject)}
         >

@@ -2,13 +2,14 @@ import { useQuery } from '@tanstack/react-query';
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { create } from 'zustand';
+import { createStore } from 'zustand';
 import { Button, IconButton } from '@/components/ui/button';
 import { Loaded } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useAction } from '@/hooks/use-action';
 import { SHARING } from '@/lib/collections/hooks/queries';
+import { useSheetState } from '@/lib/collections/hooks/use-sheet-state';
 import { api } from '@/services/api';
 import { counted } from '@/utils/format';
 import { type Subject, useActivity } from '../hooks/use-activity';
@@ -17,9 +18,9 @@ import { CommentBox } from './comment-box';
 
 type Photo = Required<Subject>;
 
-const useShown = create<{ isOpen: boolean; photo?: Photo }>(() => ({ isOpen: false }));
+const shown = createStore<{ isOpen: boolean; photo?: Photo }>(() => ({ isOpen: false }));
 
-export const showComments = (photo: Photo): void => useShown.setState({ isOpen: true, photo });
+export const showComments = (photo: Photo): void => shown.setState({ isOpen: true, photo });
 
 function Comments({ photo }: { photo: Photo }): ReactElement {
     const feed = useActivity(photo);
@@ -67,11 +68,11 @@ function Comments({ photo }: { photo: Photo }): ReactElement {
 }
 
 export function CommentsSheet(): ReactElement {
-    const { isOpen, photo } = useShown();
+    const { isOpen, photo } = useSheetState(shown);
     return (
         <Sheet
             isOpen={isOpen}
-            onClose={() => useShown.setState({ isOpen: false })}
+            onClose={() => shown.setState({ isOpen: false })}
             title="Likes and comments"
         >
             {photo && <Comments photo={photo} />}
