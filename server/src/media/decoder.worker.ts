@@ -1,7 +1,7 @@
 import { constants, setPriority } from 'node:os';
 import type { VideoFrame } from './video/frames';
 
-export { draw } from './draw';
+export { draw, drawDetail } from './draw';
 
 // A task in hand would otherwise keep the process going after its server was killed.
 process.once('disconnect', () => process.kill(process.pid, 'SIGKILL'));

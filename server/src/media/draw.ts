@@ -2,10 +2,10 @@ import { readFile, stat, writeFile } from 'node:fs/promises';
 import { reasonOf } from '../platform/problem';
 import { MAX_STILL_BYTES, Undrawable } from './limits';
 import type { RawPreviews } from './metadata/raw-previews';
-import type { Size } from './pictures/geometry';
+import { detailSize, previewSize, type Size, type Sizing } from './pictures/geometry';
 import type { Decoded } from './pictures/raster';
-import { decodeRaw } from './pictures/raw';
-import { type Pictures, render } from './pictures/render';
+import { decodeRaw, hasRealPreview } from './pictures/raw';
+import { opaque, type Pictures, render, toJpeg } from './pictures/render';
 import { decodeStill } from './pictures/still';
 import type { VideoFacts } from './video/frames';
 import { embeddedVideo } from './video/motion';
@@ -27,29 +27,26 @@ export interface Drawing extends Pictures, Size {
 type Read = Decoded & Pick<Drawing, 'moving'>;
 
 // FFmpeg is loaded only when needed: it adds a third to a process's memory.
-async function readVideo(path: string): Promise<Read> {
+async function readVideo(path: string, sizeFor: Sizing): Promise<Read> {
     const { describeVideo, posterOf } = await import('./video/frames');
     const moving = describeVideo(path);
-    return { raster: await posterOf(path, moving.durationSec), size: moving.size, moving };
+    return { raster: await posterOf(path, moving.durationSec, sizeFor), size: moving.size, moving };
 }
 
-async function readPicture(file: Buffer, { path, mimeType, raw }: DrawRequest): Promise<Decoded> {
+async function readPicture(
+    file: Buffer,
+    { path, mimeType, raw }: DrawRequest,
+    sizeFor: Sizing
+): Promise<Decoded> {
     if (/^image\/(hei[cf]|avif)/.test(mimeType)) {
-        return (await import('./heif/decode')).decodeHeif(file);
+        return (await import('./heif/decode')).decodeHeif(file, sizeFor);
     }
-    if (raw && mimeType !== 'image/tiff') return decodeRaw(raw);
-    if (raw?.previews.length) {
-        // Several makers' RAW files pass for TIFF, whose first page is then tiny or unreadable.
-        const tries = await Promise.allSettled([decodeStill(file), decodeRaw(raw)]);
-        const [largest] = tries
-            .flatMap((each) => (each.status === 'fulfilled' ? each.value : []))
-            .sort((a, b) => b.raster.width - a.raster.width);
-        if (largest) return largest;
+    if (raw && (mimeType !== 'image/tiff' || (await hasRealPreview(raw)))) {
+        return decodeRaw(raw, sizeFor);
     }
-    if (/^image\/(jpeg|a?png|webp|gif|tiff)$/.test(mimeType)) return decodeStill(file);
+    if (/^image\/(jpeg|a?png|webp|gif|tiff)$/.test(mimeType)) return decodeStill(file, sizeFor);
     // BMP, JPEG XL and the like.
-    const { raster, size } = await readVideo(path);
-    return { raster, size };
+    return readVideo(path, sizeFor);
 }
 
 /** A photo whose video is damaged is still a photo. */
@@ -65,14 +62,14 @@ async function readMotion(file: Buffer, path: string): Promise<Drawing['moving']
     }
 }
 
-async function read(request: DrawRequest): Promise<Read> {
+async function read(request: DrawRequest, sizeFor: Sizing): Promise<Read> {
     const { path, mimeType, motionPath } = request;
-    if (mimeType.startsWith('video/')) return readVideo(path);
+    if (mimeType.startsWith('video/')) return readVideo(path, sizeFor);
     if ((await stat(path)).size > MAX_STILL_BYTES) {
         throw new Undrawable(`The picture is larger than the limit of ${MAX_STILL_BYTES / 1e9} GB`);
     }
     const file = await readFile(path);
-    const decoded = await readPicture(file, request);
+    const decoded = await readPicture(file, request, sizeFor);
     return { ...decoded, moving: motionPath ? await readMotion(file, motionPath) : undefined };
 }
 
@@ -85,11 +82,17 @@ const causeOf = (error: unknown): string =>
 /** One decode gives every picture of a file. A fault of the file is an answer, not a failure. */
 export async function draw(request: DrawRequest): Promise<Drawing | { problem: string }> {
     try {
-        const { raster, size, moving } = await read(request);
+        const { raster, size, moving } = await read(request, previewSize);
         return { ...size, ...(await render(raster)), moving };
     } catch (error) {
         if (error instanceof Undrawable) return { problem: error.message };
         if ((error as NodeJS.ErrnoException).syscall) throw error;
         return { problem: `The file is damaged or of an unknown kind (${causeOf(error)})` };
     }
+}
+
+/** A large JPEG: upright, in sRGB, and free of metadata. */
+export async function drawDetail(request: DrawRequest): Promise<Buffer> {
+    const { raster } = await read(request, detailSize);
+    return toJpeg(await opaque(raster));
 }

@@ -1,5 +1,5 @@
 import { ApiError } from '@gallery/api';
-import { fileTypeFromFile } from 'file-type';
+import { type Detector, fileTypeFromFile } from 'file-type';
 
 export interface MediaType {
     type: 'image' | 'video';
@@ -7,11 +7,25 @@ export interface MediaType {
     extension: string;
 }
 
+/** Cameras of the 2000s begin a QuickTime file with a poster or with padding. */
+const oldQuickTime: Detector = {
+    id: 'old-quicktime',
+    async detect(tokenizer) {
+        const start = Buffer.alloc(8);
+        await tokenizer.peekBuffer(start, { mayBeLess: true });
+        const isMovie = start[0] === 0 && ['pnot', 'skip'].includes(start.toString('latin1', 4));
+        return isMovie ? { ext: 'mov', mime: 'video/quicktime' } : undefined;
+    },
+};
+
+/** Icons, drawings and textures, which have an `image` type too. */
+const NOT_PHOTOS = ['ico', 'cur', 'icns', 'dwg', 'ktx', 'xcf'];
+
 /** Tells a file's type from its first bytes, or refuses it with 415 and the reason. */
 export async function detectMediaType(path: string): Promise<MediaType> {
-    const found = await fileTypeFromFile(path);
+    const found = await fileTypeFromFile(path, { customDetectors: [oldQuickTime] });
     const type = found?.mime.split('/')[0];
-    if (!found || (type !== 'image' && type !== 'video')) {
+    if (!found || (type !== 'image' && type !== 'video') || NOT_PHOTOS.includes(found.ext)) {
         throw new ApiError(415, 'unsupported_type', 'The file is not a photo or a video');
     }
     return { type, mimeType: found.mime, extension: found.ext };

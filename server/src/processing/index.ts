@@ -1,4 +1,5 @@
 import type { Context, Feature } from '../platform/context';
+import { detailRoute } from './detail';
 import { metadataJob } from './metadata-job';
 import { playbackJob } from './playback-job';
 import { thumbnailJob } from './thumbnail-job';
@@ -6,6 +7,7 @@ import { toolsOf } from './tools';
 
 export function processing(context: Context): Feature {
     return {
+        routes: (app) => detailRoute(app, context),
         jobs: [metadataJob(context), thumbnailJob(context), playbackJob(context)],
         async stop() {
             await Promise.all(Object.values(toolsOf(context)).map((tool) => tool.close()));

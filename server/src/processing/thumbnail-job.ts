@@ -1,6 +1,5 @@
 import { changeAssets } from '../assets/changes';
 import type { Drawing } from '../media/draw';
-import { mayBeRaw } from '../media/media-type';
 import type { Context } from '../platform/context';
 import type { Transaction } from '../platform/database';
 import type { AssetRow } from '../platform/database/tables/assets';
@@ -9,10 +8,7 @@ import { storageKey } from '../platform/storage';
 import { clipKey } from './playback-job';
 import { currentRow } from './rows';
 import { withScratchPath } from './scratch';
-import { CONCURRENCY, toolsOf } from './tools';
-
-/** The largest picture that is allowed takes a fraction of this on a slow machine. */
-const DRAW_TIMEOUT_MS = 90_000;
+import { CONCURRENCY, drawStored } from './tools';
 
 const listed = ({ status }: AssetRow): AssetRow['status'] =>
     status === 'processing' ? 'ready' : status;
@@ -54,16 +50,6 @@ async function store(
 }
 
 export function thumbnailJob(context: Context): JobKind {
-    const { reader, decoders } = toolsOf(context);
-
-    const draw = (asset: AssetRow, motionPath: string, signal: AbortSignal) =>
-        context.storage.withFile(asset.storageKey, async (path) => {
-            const { mimeType, isLive } = asset;
-            const raw = mayBeRaw(mimeType) ? await reader.rawPreviews(path) : undefined;
-            const request = { path, mimeType, raw, motionPath: isLive ? undefined : motionPath };
-            return decoders.run('draw', request, { timeoutMs: DRAW_TIMEOUT_MS, signal });
-        });
-
     return {
         name: 'thumbnail',
         // So that a photo appears on its own day, and does not jump there.
@@ -74,7 +60,10 @@ export function thumbnailJob(context: Context): JobKind {
         isMissing: (eb) => eb('assets.thumbKey', 'is', null),
         run: (asset, signal) =>
             withScratchPath(context, async (motionPath): Promise<Save> => {
-                const drawing = await draw(asset, motionPath, signal);
+                const drawing = await drawStored(context, 'draw', asset, {
+                    signal,
+                    motionPath: asset.isLive ? undefined : motionPath,
+                });
                 if ('problem' in drawing) return (tx) => saveProblem(tx, asset.id, drawing.problem);
                 return store(context, asset, drawing, motionPath);
             }),

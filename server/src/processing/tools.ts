@@ -1,8 +1,10 @@
 import { availableParallelism } from 'node:os';
 import type * as Decoder from '../media/decoder.worker';
+import { mayBeRaw } from '../media/media-type';
 import { createMetadataReader, type MetadataReader } from '../media/metadata/reader';
 import { type ChildPool, createChildPool } from '../platform/child-pool';
 import type { Context } from '../platform/context';
+import type { AssetRow } from '../platform/database/tables/assets';
 
 const CORES = availableParallelism();
 
@@ -30,4 +32,21 @@ export function toolsOf(context: Context): Tools {
     };
     toolsByServer.set(context, tools);
     return tools;
+}
+
+/** The largest picture that is allowed takes a fraction of this on a slow machine. */
+const DRAW_TIMEOUT_MS = 90_000;
+
+export function drawStored<Task extends 'draw' | 'drawDetail'>(
+    context: Context,
+    task: Task,
+    { storageKey, mimeType }: Pick<AssetRow, 'storageKey' | 'mimeType'>,
+    { signal, motionPath }: { signal?: AbortSignal; motionPath?: string } = {}
+): Promise<ReturnType<(typeof Decoder)[Task]>> {
+    const { reader, decoders } = toolsOf(context);
+    return context.storage.withFile(storageKey, async (path) => {
+        const raw = mayBeRaw(mimeType) ? await reader.rawPreviews(path) : undefined;
+        const request = { path, mimeType, raw, motionPath };
+        return decoders.run(task, request, { timeoutMs: DRAW_TIMEOUT_MS, signal });
+    });
 }

@@ -101,6 +101,17 @@ describe('HEIC', () => {
         await expectColors(drawing.preview, await colorsOf(await reference.png().toBuffer()));
     });
 
+    test("a shrunk picture shows neither its tiles' edges nor their padding", async () => {
+        const white = {
+            width: 2700,
+            height: 2040,
+            channels: 3 as const,
+            data: Buffer.alloc(2700 * 2040 * 3, 255),
+        };
+        const { preview } = await drawn(await makeHeic(white, { side: 512 }));
+        expect((await sharp(preview).stats()).channels[1]?.min).toBeGreaterThan(245);
+    });
+
     test('10 bits in Display P3 show their true colours', async () => {
         const wide = await picture().withIccProfile('p3').png().toBuffer();
         const file = await makeHeic(await toRaster(sharp(wide, { ignoreIcc: true })), {
@@ -163,7 +174,7 @@ function makeRaw(preview: Buffer, make: string): Buffer {
 test('a portrait RAW is upright, at the size of its sensor', async () => {
     const drawing = await drawn(
         makeRaw(
-            await picture().rotate(-90).resize(300, 200, { fit: 'fill' }).jpeg().toBuffer(),
+            await picture().rotate(-90).resize(450, 300, { fit: 'fill' }).jpeg().toBuffer(),
             'PENTAX'
         ),
         reader

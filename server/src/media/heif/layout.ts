@@ -69,8 +69,8 @@ export function layoutOf(item: Item, depth = 0): Layout {
     const sources = item.references('dimg');
     const [first = item] = sources;
     if (depth > MOST_DERIVATIONS) throw new Error('Its pictures refer to each other');
-    // An identity only adds properties, and a tone map has the ordinary picture as its base.
-    if (item.type === 'tmap') return layoutOf(first, depth + 1);
+    // A tone map or an overlay is shown by its base, and an identity only adds properties.
+    if (item.type === 'tmap' || item.type === 'iovl') return layoutOf(first, depth + 1);
     if (item.type === 'iden') return withProperties(layoutOf(first, depth + 1), item);
 
     const isGrid = item.type === 'grid';

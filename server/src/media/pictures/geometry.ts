@@ -38,6 +38,9 @@ export const scaled = ({ width, height }: Size, scale: number): Size => ({
     height: Math.max(1, Math.round(height * scale)),
 });
 
+/** The size to decode a picture to. */
+export type Sizing = (full: Size) => Size;
+
 /** A third of a 12 MP photo. At that ratio libjpeg decodes at half size, for a third less work. */
 const PREVIEW = { long: 1344, short: 1008 };
 const LARGEST_PREVIEW = { long: 1920, longest: 8192, pixels: 6e6 };
@@ -60,6 +63,18 @@ export function previewSize(size: Size): Size {
     const side = (length: number): number => Math.max(1, Math.floor(length * scale + 1e-6));
     return { width: side(size.width), height: side(size.height) };
 }
+
+/** For zooming into a photo whose original the client cannot draw: a 12 MP photo at full size. */
+export const detailSize = (size: Size): Size =>
+    scaled(
+        size,
+        Math.min(
+            1,
+            Math.sqrt(13e6 / (size.width * size.height)),
+            16_000 / size.width,
+            16_000 / size.height
+        )
+    );
 
 const THUMBNAIL_SHORT_EDGE = 360;
 const WIDEST_THUMBNAIL = 2.5;

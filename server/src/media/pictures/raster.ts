@@ -11,7 +11,7 @@ export interface Raster extends Size {
     channels: Channels;
 }
 
-/** A picture decoded to preview size, upright and in sRGB. `size` is the original's. */
+/** A picture decoded small, upright and in sRGB. `size` is the original's. */
 export interface Decoded {
     raster: Raster;
     size: Size;

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { Undrawable } from '../limits';
 import type { RawPreviews } from '../metadata/raw-previews';
-import type { Size } from './geometry';
+import type { Size, Sizing } from './geometry';
 import type { Decoded } from './raster';
 import { decodeStill } from './still';
 
@@ -23,13 +23,22 @@ function fullSize(shown: Size, sensor: Size | undefined): Size {
     return shapes.find(isSameShape) ?? shown;
 }
 
+/** An ordinary TIFF holds at most a thumbnail, where a RAW that passes for one holds more. */
+export async function hasRealPreview({ previews }: RawPreviews): Promise<boolean> {
+    const sizes = await Promise.all(previews.map(pixelsIn));
+    return sizes.some((pixels) => pixels > 256 * 256);
+}
+
 /** Draws the largest of the pictures that the camera left in the file. */
-export async function decodeRaw({ previews, orientation, sensor }: RawPreviews): Promise<Decoded> {
+export async function decodeRaw(
+    { previews, orientation, sensor }: RawPreviews,
+    sizeFor: Sizing
+): Promise<Decoded> {
     const sized = await Promise.all(
         previews.map(async (file) => ({ file, pixels: await pixelsIn(file) }))
     );
     for (const { file } of sized.sort((a, b) => b.pixels - a.pixels)) {
-        const decoded = await decodeStill(file, orientation).catch(() => undefined);
+        const decoded = await decodeStill(file, sizeFor, orientation).catch(() => undefined);
         if (decoded) return { ...decoded, size: fullSize(decoded.size, sensor) };
     }
     throw new Undrawable('The RAW file holds no preview that can be drawn');

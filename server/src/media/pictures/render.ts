@@ -31,7 +31,7 @@ export function toneOf({ data, channels }: Raster): { mean: number[]; spread: nu
 }
 
 /** Transparency shows white, unless what is drawn is so light that it would vanish there. */
-async function opaque(raster: Raster): Promise<Raster> {
+export async function opaque(raster: Raster): Promise<Raster> {
     if (raster.channels < 4) return raster;
     const { mean, spread } = toneOf(raster);
     const isLight = spread < 16 && mean.every((level) => level > 230);

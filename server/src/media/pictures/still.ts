@@ -1,17 +1,21 @@
 import sharp from 'sharp';
 import { assertDrawableSize } from '../limits';
-import { exifTurn, previewSize, sizeAfter } from './geometry';
+import { exifTurn, type Sizing, sizeAfter } from './geometry';
 import { type Decoded, inSrgb, isRgbProfile, toRaster, upright } from './raster';
 
 /** Of a damaged file, whatever can be read. The limit on pixels is our own. */
 const LENIENT = { failOn: 'none', limitInputPixels: false } as const;
 
 /** JPEG, PNG, WebP, GIF and TIFF. An `orientation` overrides the file's own. */
-export async function decodeStill(file: Buffer, orientation?: number): Promise<Decoded> {
+export async function decodeStill(
+    file: Buffer,
+    sizeFor: Sizing,
+    orientation?: number
+): Promise<Decoded> {
     const header = await sharp(file, LENIENT).metadata();
     assertDrawableSize(header);
     const convertsLate = isRgbProfile(header.icc);
-    const { width, height } = previewSize(header);
+    const { width, height } = sizeFor(header);
     const small = await toRaster(
         sharp(file, { ...LENIENT, ignoreIcc: convertsLate }).resize(width, height, {
             fit: 'fill',

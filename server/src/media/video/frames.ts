@@ -3,7 +3,7 @@ import type { Frame } from 'node-av/lib';
 import { decode } from '../av/codec';
 import { toPlainColor } from '../av/color';
 import { createFilters, filterToRaster } from '../av/filter';
-import { previewSize, type Size, scaled } from '../pictures/geometry';
+import { type Size, type Sizing, scaled } from '../pictures/geometry';
 import { type Raster, upright } from '../pictures/raster';
 import { toJpeg, toneOf } from '../pictures/render';
 import { playsEverywhere } from './compatibility';
@@ -27,12 +27,7 @@ function* framesOf(input: Input): Generator<Frame> {
 }
 
 /** The first frame that is at most `slackSec` before a moment, or else the last that was read. */
-async function frameNear(
-    path: string,
-    atSec: number,
-    slackSec: number,
-    sizeFor: typeof previewSize
-) {
+async function frameNear(path: string, atSec: number, slackSec: number, sizeFor: Sizing) {
     using input = openInput(path);
     const { format, video, startSec } = input;
     if (atSec > 0) {
@@ -67,7 +62,11 @@ function interestOf(raster: Raster): number {
 }
 
 /** The first frame, unless there is nothing to see in it. */
-export async function posterOf(path: string, durationSec: number): Promise<Raster> {
+export async function posterOf(
+    path: string,
+    durationSec: number,
+    sizeFor: Sizing
+): Promise<Raster> {
     let best: Raster | undefined;
     for (const atSec of new Set([
         0,
@@ -75,7 +74,7 @@ export async function posterOf(path: string, durationSec: number): Promise<Raste
         durationSec / 3,
         durationSec / 1.5,
     ])) {
-        const frame = await frameNear(path, atSec, atSec / 3, previewSize);
+        const frame = await frameNear(path, atSec, atSec / 3, sizeFor);
         if (frame && (!best || interestOf(frame.raster) > interestOf(best))) best = frame.raster;
         if (best && interestOf(best) >= 1) break;
     }
@@ -104,7 +103,7 @@ export async function framesAt(
     momentsSec: number[],
     shortEdge: number
 ): Promise<VideoFrame[]> {
-    const sizeFor = (size: Size): Size =>
+    const sizeFor: Sizing = (size) =>
         scaled(size, Math.min(1, shortEdge / Math.min(size.width, size.height)));
     const frames: VideoFrame[] = [];
     for (const moment of momentsSec) {

@@ -32,7 +32,7 @@ export interface Input extends Disposable {
 /** No playlist format is among these, so a file cannot make FFmpeg open another file or a URL. */
 const FORMATS = [
     ...['mov', 'matroska', 'avi', 'mpegts', 'mpeg', 'mpegvideo', 'asf', 'flv', 'ogg', 'dv', 'mxf'],
-    ...['bmp_pipe', 'jpegxl_pipe', 'jpegxl_anim', 'psd_pipe', 'j2k_pipe', 'ico'],
+    ...['bmp_pipe', 'jpegxl_pipe', 'jpegxl_anim', 'psd_pipe', 'j2k_pipe'],
 ];
 
 export const seconds = (ticks: bigint, { num, den }: IRational): number =>

@@ -89,6 +89,20 @@ test("a photo gets its date, place and pictures, and keeps the user's edits", as
     expect(await user.api.assets.get({ id })).toMatchObject({ ...edit, dateSource: 'edit' });
 });
 
+test('a photo that browsers cannot draw can be seen in full, by those who may open it', async () => {
+    const user = await server.addAccount();
+    const id = await add(
+        user,
+        await sharp(await makeJpeg({ width: 2400, height: 1800 }))
+            .tiff()
+            .toBuffer()
+    );
+    const path = `/api/assets/${id}/detail`;
+    const detail = await sharp(await (await user.fetch(path)).arrayBuffer()).metadata();
+    expect(detail).toMatchObject({ format: 'jpeg', width: 2400, height: 1800 });
+    expect((await server.admin.fetch(path)).status).toBe(404);
+});
+
 test('a sidecar that arrives while the jobs run gives the date and the place', async () => {
     const user = await server.addAccount();
     const { id } = await user.api.upload(await makeJpeg(), { fileName: 'Screenshot.jpg' });
