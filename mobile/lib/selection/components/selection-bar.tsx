@@ -56,7 +56,7 @@ export function SelectionBar({ filter = {}, actions, onClear, ...picked }: Props
             <View
                 role="toolbar"
                 aria-label="Selection"
-                className="w-full max-w-3xl rounded-t-2xl border border-b-0 border-line bg-surface"
+                className="w-full max-w-3xl rounded-t-2xl border border-b-0 border-edge bg-surface"
                 style={{ paddingBottom: bottom + 12 }}
             >
                 <View className="flex-row items-center gap-1 px-2 py-1">

@@ -1,8 +1,6 @@
 import { z } from 'zod';
 import { periodName, today } from '@/components/media/model/labels';
-import { readTypedDate } from '@/components/media/model/typed-date';
-
-const isMonthFirst = /^\D*11/.test(new Date(2000, 10, 22).toLocaleDateString());
+import { isMonthFirst, readTypedDate } from '@/components/media/model/typed-date';
 
 /** A year or a month alone stands for its first day, as suits an old scan. */
 export function readDay(text: string): string | undefined {

@@ -45,7 +45,11 @@ const WITH_BUTTONS = [
     moveToTrash,
     deleteForGood,
 ];
-const [SHADE, CLEAR] = ['rgba(0,0,0,0.7)', 'rgba(0,0,0,0)'];
+/** Dark enough for white text over snow wherever there is text, and then fading out. */
+const SHADE = {
+    colors: ['rgba(0,0,0,0.7)', 'rgba(0,0,0,0.55)', 'rgba(0,0,0,0)'],
+    locations: [0, 0.55, 1],
+} as const;
 
 interface Props {
     tiles: Neighbours;
@@ -125,21 +129,17 @@ export function Chrome({
         />
     ));
     const info = <IconButton key="info" isOverPhoto icon={Info} label="Info" onPress={onInfo} />;
-    buttons.splice(Math.ceil(buttons.length / 2), 0, info);
+    buttons.splice(Math.floor(buttons.length / 2), 0, info);
     const isVideo = has(tile, 'video') && playback.isShown;
 
     return (
         <View pointerEvents="box-none" className="flex-1 justify-between">
             <View
                 pointerEvents="box-none"
-                className="flex-row items-center gap-2 pb-8"
+                className="flex-row items-center gap-2 pb-10"
                 style={[sides, { paddingTop: top + 8 }]}
             >
-                <LinearGradient
-                    pointerEvents="none"
-                    colors={[SHADE, CLEAR]}
-                    style={StyleSheet.absoluteFill}
-                />
+                <LinearGradient pointerEvents="none" {...SHADE} style={StyleSheet.absoluteFill} />
                 <IconButton isOverPhoto icon={ArrowLeft} label="Back" onPress={onClose} />
                 <Title tile={tile} />
                 {isPlayableLive(tile) && <LiveButton playback={playback} />}
@@ -186,7 +186,9 @@ export function Chrome({
                 >
                     <LinearGradient
                         pointerEvents="none"
-                        colors={[CLEAR, SHADE]}
+                        {...SHADE}
+                        start={{ x: 0, y: 1 }}
+                        end={{ x: 0, y: 0 }}
                         style={StyleSheet.absoluteFill}
                     />
                     <View pointerEvents="box-none" className="w-full max-w-3xl gap-2">

@@ -21,7 +21,14 @@ import { PlaceSnapshot } from '@/lib/map/components/place-snapshot';
 import { FacesFound } from '@/lib/people/components/faces-found';
 import { isBackedUp, isPhoneTile } from '@/lib/sync';
 import { isOffline, messageOf } from '@/utils/errors';
-import { cameraName, coordinates, DATE_SOURCES, fileFacts, placeName } from '../utils/facts';
+import {
+    cameraName,
+    coordinates,
+    DATE_SOURCES,
+    fileFacts,
+    placeName,
+    zoneName,
+} from '../utils/facts';
 import { has } from '../utils/tiles';
 import { Description } from './description';
 
@@ -72,8 +79,7 @@ export function Info(props: InfoProps): ReactElement {
     const { tile, details, onEditDate, onLeave } = props;
     const asset = details.data;
     const time = wallClockText(tile.takenAtMs).slice(11, 16);
-    const zone =
-        asset?.timezone && asset.dateSource !== 'edit' && asset.timezone.replaceAll('_', ' ');
+    const zone = asset?.timezone && asset.dateSource !== 'edit' && zoneName(asset.timezone);
     return (
         <View>
             {asset && (

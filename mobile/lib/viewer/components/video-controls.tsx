@@ -74,7 +74,7 @@ export function VideoControls({
                         player.seekBy(nativeEvent.actionName === 'increment' ? SKIP_SEC : -SKIP_SEC)
                     }
                     onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-                    className="mx-1.5 h-11 flex-1 justify-center web:cursor-pointer"
+                    className="mx-2.5 h-11 flex-1 justify-center web:cursor-pointer"
                 >
                     <View className="h-1 rounded-full bg-white/40">
                         <View

@@ -16,6 +16,10 @@ export function cameraName({ make, model }: Pick<Asset, 'make' | 'model'>): stri
     return model?.toLowerCase().startsWith(brand) ? model : [make, model].filter(Boolean).join(' ');
 }
 
+/** `+02:00` or `America/New_York`, as people write them. */
+export const zoneName = (zone: string): string =>
+    zone.replace(/^[+-]/, 'UTC$&').replaceAll('_', ' ');
+
 export const placeName = ({ city, region, country }: Asset): string =>
     [...new Set([city, region, country].filter(Boolean))].join(', ');
 

@@ -6,7 +6,7 @@ export function tileOf(asset: Asset, userId: string): Tile {
         asset.type === 'video' && TileFlag.video,
         asset.isFavorite && TileFlag.favorite,
         asset.isLive && TileFlag.live,
-        asset.problem && asset.width === 0 && TileFlag.undrawable,
+        asset.problem && TileFlag.undrawable,
         asset.ownerId !== userId && TileFlag.shared,
     ];
     return {
