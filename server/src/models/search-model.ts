@@ -40,7 +40,7 @@ export interface ReadyModel extends SearchModel {
 export interface SearchModelRunner {
     /** Set once the model can be used. It then never changes. */
     ready?: ReadyModel;
-    status(): Omit<SearchStatus, 'indexingLeft'>;
+    status(): Omit<SearchStatus, 'indexingLeft'> & { hasProblem: boolean };
     /** `chosen` resolves when the model's name is final, and `loaded` when it is ready or has failed. */
     start(): { chosen: Promise<unknown>; loaded: Promise<void> };
     /** Waits out the seconds that loading takes, but never a download. */
@@ -124,6 +124,7 @@ export function runSearchModel(
                 progress: isDownloading ? supply.progress : null,
                 isSteppedDown: supply.model !== choices[0],
                 notice: failure ?? supply.notice,
+                hasProblem: failure !== undefined || supply.hasProblem,
             };
         },
         start() {

@@ -17,6 +17,8 @@ export interface ModelSupply<Row extends Model> {
     progress: number;
     /** What is awaited and what to do about it, or why an earlier choice was passed over. */
     notice: string | null;
+    /** The last attempt failed, and `notice` says why. */
+    hasProblem: boolean;
     /** Resolves with whether the files are there: false after a refusal of all, or a stop. */
     start(): Promise<boolean>;
     stop(): void;
@@ -48,7 +50,7 @@ export function supplyModel<Row extends Model>(
         const onProgress = (share: number): void => {
             if (!bar?.isActive) bar?.start(1, share);
             bar?.update(share);
-            supply.progress = share;
+            Object.assign(supply, { progress: share, hasProblem: false });
             supply.notice = `Downloading the model ${model.name}: ${Math.floor(share * 100)}%`;
         };
         await downloadModel(model, folder, { signal, onProgress }).finally(() => bar?.stop());
@@ -56,7 +58,7 @@ export function supplyModel<Row extends Model>(
 
     async function obtain(model: Row): Promise<boolean> {
         const folder = join(modelsDir, model.name);
-        Object.assign(supply, { model, folder, progress: 0 });
+        Object.assign(supply, { model, folder, progress: 0, hasProblem: false });
         supply.notice = `Downloading the model ${model.name}`;
         for (let wait = FIRST_RETRY_MS; ; wait = Math.min(wait * 2, LONGEST_RETRY_MS)) {
             try {
@@ -70,6 +72,7 @@ export function supplyModel<Row extends Model>(
                     ? 'It is asked for again at the next start.'
                     : 'Trying again.';
                 supply.notice = `Cannot download the model ${model.name}: ${reason}. ${next}${byHand(model, folder)}`;
+                supply.hasProblem = true;
                 log.warn(supply.notice);
                 if (isRefused) return false;
                 await sleep(wait, undefined, { signal }).catch(() => {});
@@ -83,6 +86,7 @@ export function supplyModel<Row extends Model>(
         folder: join(modelsDir, choices[0].name),
         progress: 0,
         notice: null,
+        hasProblem: false,
         async start() {
             for (const model of choices) {
                 if (signal.aborted) return false;
@@ -90,7 +94,7 @@ export function supplyModel<Row extends Model>(
                 const steppedDown = `The hub refused the model ${choices[0].name}, so the weaker ${model.name} is in use. The next start asks again.`;
                 supply.notice = model === choices[0] ? null : steppedDown;
                 if (supply.notice) log.warn(supply.notice);
-                supply.state = 'ready';
+                Object.assign(supply, { state: 'ready', hasProblem: false });
                 return !signal.aborted;
             }
             supply.state = 'refused';

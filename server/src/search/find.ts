@@ -47,11 +47,15 @@ async function droppableChips(
 async function findAsTyped(search: Search): Promise<WordMatch[]> {
     const { db, mirror, userId, request, reading } = search;
     if (reading.chips.every((chip) => !chip.source) && reading.without.length === 0) return [];
+    let mask: Promise<Uint8Array> | undefined;
     return findWords(db.read, mirror, {
         userId,
         needle: needleOf(request.text, [request.text]),
         sources: ['description', 'album', 'fileName'],
-        mask: await search.maskFor(request.chips),
+        mask() {
+            mask ??= search.maskFor(request.chips);
+            return mask;
+        },
         preferred: [],
     });
 }
@@ -105,7 +109,6 @@ async function listByRank(
         userId,
         reading,
         closest,
-
         pictures: model && (await pictureQueryOf(model, reading, frames)),
         usesWords: !like,
     };

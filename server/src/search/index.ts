@@ -51,7 +51,7 @@ export function search(context: Context): Feature {
         routes(app) {
             implement(app, endpoints.search, {
                 find: (request, { user }) => find(searcher, getModel, user.id, request),
-                status: (_, { user }) => searchStatus(db, runner, user),
+                status: (_, { user }) => searchStatus(searcher, runner, user),
             });
             momentRoute(app, db);
         },

@@ -61,7 +61,7 @@ async function gather(searcher: Searcher, ranking: Ranking, mask: Uint8Array): P
         userId,
         needle: usesWords ? needleOf(reading.subject, reading.phrases) : needleOf(''),
         sources: ['description', 'album', 'fileName', 'text', 'camera'],
-        mask,
+        mask: async () => mask,
         preferred: near.slots,
     });
     const slots = [...new Set([...near.slots, ...words.map(({ slot }) => slot)])];

@@ -1,6 +1,7 @@
 import type { SearchStatus } from '@gallery/api';
 import type { SearchModelRunner } from '../models/search-model';
 import type { Database } from '../platform/database';
+import type { Searcher } from './rank';
 
 const OFF: SearchStatus = {
     state: 'off',
@@ -33,16 +34,20 @@ async function indexingLeft(db: Database, userId: string): Promise<number> {
 }
 
 export async function searchStatus(
-    db: Database,
+    { db, mirror }: Searcher,
     runner: SearchModelRunner | undefined,
     user: { id: string; isAdmin: boolean }
 ): Promise<SearchStatus> {
     if (!runner) return OFF;
-    const status = runner.status();
-    // A failure's notice names the server's folders, and only an admin can act on it.
-    const isForAdmin = status.notice?.startsWith('Cannot') && !user.isAdmin;
-    const notice = isForAdmin
-        ? "The search model is not available. Your server's admin can see why."
-        : status.notice;
-    return { ...status, notice, indexingLeft: await indexingLeft(db, user.id) };
+    const { state, notice, hasProblem, ...rest } = runner.status();
+    return {
+        ...rest,
+        state: state === 'ready' && !mirror.hasVectors() ? 'loading' : state,
+        // A problem's notice names the server's folders, and only an admin can act on it.
+        notice:
+            hasProblem && !user.isAdmin
+                ? "The search model is not available. Your server's admin can see why."
+                : notice,
+        indexingLeft: await indexingLeft(db, user.id),
+    };
 }

@@ -19,7 +19,8 @@ export interface WordSearch {
     needle: Needle;
     /** In the order in which they count. */
     sources: WordSource[];
-    mask: Uint8Array;
+    /** Asked for only when some text has the words, as is seldom so. */
+    mask(): Promise<Uint8Array>;
     /** Slots to take before the newest, since they are also near in what they show. */
     preferred: number[];
 }
@@ -30,14 +31,17 @@ const PHRASE_CANDIDATES = 1000;
 type Slots = (isWanted: (slot: number) => boolean) => Iterable<number>;
 
 /** The preferred and then the newest, without sorting a list that may be the whole library. */
-function bestOf(
+async function bestOf(
     shelf: Shelf,
-    { mask, preferred }: WordSearch,
+    search: WordSearch,
     slots: Slots,
     most: number
-): number[] {
+): Promise<number[]> {
+    const [any] = slots(() => true);
+    if (any === undefined) return [];
+    const mask = await search.mask();
     const marked = new Uint8Array(mask.length);
-    for (const slot of preferred) marked[slot] = 1;
+    for (const slot of search.preferred) marked[slot] = 1;
     const rank = (slot: number): number => (marked[slot] ? 1e9 : shelf.dayAt(slot));
     const kept: number[] = [];
     const trim = (): number[] => kept.sort((a, b) => rank(b) - rank(a)).splice(most);
@@ -70,7 +74,7 @@ async function inAlbums(mirror: Mirror, search: WordSearch): Promise<WordMatch[]
         const wanted: Slots = function* (isWanted) {
             for (const slot of slots) if (isWanted(slot)) yield slot;
         };
-        for (const slot of bestOf(mirror.shelf, search, wanted, SEARCH_LIMIT + 1)) {
+        for (const slot of await bestOf(mirror.shelf, search, wanted, SEARCH_LIMIT + 1)) {
             matches.push({ slot, why: 'album', snippet: title });
         }
     }
@@ -102,7 +106,7 @@ async function inTexts(
     const hasPhrase = needle.phrases.some((phrase) => phrase.length > 1);
     const holding: Slots = (isWanted) => shelf.words[why].slotsWith(needle.words, isWanted);
     const most = hasPhrase ? PHRASE_CANDIDATES : SEARCH_LIMIT + 1;
-    const ids = bestOf(shelf, search, holding, most).map((slot) => shelf.idAt(slot));
+    const ids = (await bestOf(shelf, search, holding, most)).map((slot) => shelf.idAt(slot));
     if (ids.length === 0) return [];
     const texts = new Map((await textsOf(db, why, ids)).map(({ id, text }) => [id, text]));
     const matches: WordMatch[] = [];

@@ -20,6 +20,8 @@ export interface Mirror {
     shelf: Shelf;
     /** Takes in all that has been committed, with the vectors of `model` alone. */
     refresh(model: string | undefined): Promise<void>;
+    /** False until the first reading of the vectors is done. */
+    hasVectors(): boolean;
     /** Keeps a read's result until the next commit. */
     remember<Result extends object>(
         key: string,
@@ -69,6 +71,7 @@ export function createMirror(db: Database, signal?: AbortSignal): Mirror {
     return {
         shelf,
         refresh: (model) => inTurn(catchUp, model),
+        hasVectors: () => seen.vectors >= 0,
         remember,
         slotsIn: (key, subquery) =>
             remember(key, async (queries) => {
