@@ -4,7 +4,7 @@ import { MAX_STILL_BYTES, Undrawable } from './limits';
 import type { RawPreviews } from './metadata/raw-previews';
 import { detailSize, previewSize, type Size, type Sizing } from './pictures/geometry';
 import type { Decoded } from './pictures/raster';
-import { decodeRaw, hasRealPreview } from './pictures/raw';
+import { decodeRaw } from './pictures/raw';
 import { opaque, type Pictures, render, toJpeg } from './pictures/render';
 import { decodeStill } from './pictures/still';
 import type { VideoFacts } from './video/frames';
@@ -41,10 +41,8 @@ async function readPicture(
     if (/^image\/(hei[cf]|avif)/.test(mimeType)) {
         return (await import('./heif/decode')).decodeHeif(file, sizeFor);
     }
-    if (raw && (mimeType !== 'image/tiff' || (await hasRealPreview(raw)))) {
-        return decodeRaw(raw, sizeFor);
-    }
-    if (/^image\/(jpeg|a?png|webp|gif|tiff)$/.test(mimeType)) return decodeStill(file, sizeFor);
+    if (raw) return decodeRaw(file, mimeType, raw, sizeFor);
+    if (/^image\/(jpeg|a?png|webp|gif)$/.test(mimeType)) return decodeStill(file, sizeFor);
     // BMP, JPEG XL and the like.
     return readVideo(path, sizeFor);
 }

@@ -13,19 +13,22 @@ const TIMEOUT_PER_FRAME_MS = 30_000;
  * Upright JPEG frames of a stored video, each at most a second before its moment and with its real
  * time. A frame that cannot be read, or that would come twice, is left out.
  */
-export const framesOf = (
+export async function framesOf(
     context: Context,
     video: Pick<AssetRow, 'storageKey'>,
     momentsSec: number[],
     signal?: AbortSignal
-): Promise<VideoFrame[]> =>
-    context.storage.withFile(video.storageKey, (path) =>
+): Promise<VideoFrame[]> {
+    const frames = await context.storage.withFile(video.storageKey, (path) =>
         toolsOf(context).decoders.run(
             'videoFrames',
             { path, momentsSec, shortEdge: FRAME_SHORT_EDGE },
             { timeoutMs: TIMEOUT_PER_FRAME_MS * (momentsSec.length + 1), signal }
         )
     );
+    // A Buffer arrives from another process as a plain Uint8Array.
+    return frames.map(({ atSec, jpeg }) => ({ atSec, jpeg: Buffer.from(jpeg) }));
+}
 
 /** Players ask for several ranges at once, and all of them wait for the one copy. */
 const copying = new Map<string, Promise<void>>();

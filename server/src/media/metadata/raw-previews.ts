@@ -6,6 +6,7 @@ export interface RawPreviews {
     /** The RAW file's own: its previews are stored unturned, and mostly do not say so. */
     orientation?: number;
     sensor?: Size;
+    hasSensorData: boolean;
 }
 
 const PICTURES = [
@@ -13,10 +14,15 @@ const PICTURES = [
     ...['PreviewTIFF', 'ThumbnailTIFF'],
 ];
 
+/** TIFF's codes for a colour filter array and for linear RAW. */
+const SENSOR_DATA = [32_803, 34_892];
+
 /** `-G4` numbers the copies of a tag, so that all of them are listed. The first has no number. */
 export const RAW_PREVIEW_ARGS = [
     ...['-G4', '-a', '-b', '-n'],
-    ...[...PICTURES, 'Orientation', 'ImageSize'].map((tag) => `-${tag}`),
+    ...[...PICTURES, 'Orientation', 'ImageSize', 'PhotometricInterpretation'].map(
+        (tag) => `-${tag}`
+    ),
 ];
 
 export function rawPreviewsOf(tags: Tags): RawPreviews {
@@ -27,6 +33,9 @@ export function rawPreviewsOf(tags: Tags): RawPreviews {
             .filter((value) => value.startsWith('base64:'))
             .map((value) => Buffer.from(value.slice('base64:'.length), 'base64')),
         orientation: Number(tags[':Orientation']) || undefined,
+        hasSensorData: Object.entries(tags).some(
+            ([key, value]) => key.endsWith('Interpretation') && SENSOR_DATA.includes(Number(value))
+        ),
         sensor: width && height ? { width, height } : undefined,
     };
 }

@@ -23,14 +23,8 @@ function fullSize(shown: Size, sensor: Size | undefined): Size {
     return shapes.find(isSameShape) ?? shown;
 }
 
-/** An ordinary TIFF holds at most a thumbnail, where a RAW that passes for one holds more. */
-export async function hasRealPreview({ previews }: RawPreviews): Promise<boolean> {
-    const sizes = await Promise.all(previews.map(pixelsIn));
-    return sizes.some((pixels) => pixels > 256 * 256);
-}
-
 /** Draws the largest of the pictures that the camera left in the file. */
-export async function decodeRaw(
+async function decodePreview(
     { previews, orientation, sensor }: RawPreviews,
     sizeFor: Sizing
 ): Promise<Decoded> {
@@ -42,4 +36,17 @@ export async function decodeRaw(
         if (decoded) return { ...decoded, size: fullSize(decoded.size, sensor) };
     }
     throw new Undrawable('The RAW file holds no preview that can be drawn');
+}
+
+/** What the first bytes say is not enough: RAW files pass for TIFF, and TIFF files for Sony's RAW. */
+export function decodeRaw(
+    file: Buffer,
+    mimeType: string,
+    raw: RawPreviews,
+    sizeFor: Sizing
+): Promise<Decoded> {
+    if (raw.hasSensorData || !/tiff|arw/.test(mimeType)) return decodePreview(raw, sizeFor);
+    return decodeStill(file, sizeFor).catch((error) =>
+        decodePreview(raw, sizeFor).catch(() => Promise.reject(error))
+    );
 }
