@@ -40,14 +40,14 @@ function areaAndCentre(points) {
     return { area: Math.abs(area) / 2, x: (x / (3 * area) + 1) % 1, y: y / (3 * area) };
 }
 
+// Antarctica comes with a ring round the pole itself, which is left out.
 const atlas = JSON.parse(read('node_modules/world-atlas/countries-50m.json'));
 const countries = feature(atlas, atlas.objects.countries).features.map(
     ({ geometry, properties }) => ({
         name: properties.name,
-        rings: (geometry.type === 'Polygon'
-            ? geometry.coordinates
-            : geometry.coordinates.flat()
-        ).map(unbroken),
+        rings: (geometry.type === 'Polygon' ? geometry.coordinates : geometry.coordinates.flat())
+            .filter((ring) => ring.some(([, latitude]) => latitude > -89))
+            .map(unbroken),
     })
 );
 

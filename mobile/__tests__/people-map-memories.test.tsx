@@ -68,7 +68,7 @@ test.each([true, false])('markers split, filter and open (with a Maps key: %s)',
     const markers = () => screen.queryAllByRole('button', { name: '1 item here' });
     await waitFor(() => expect(markers()).toHaveLength(2));
     expect(screen.queryByTestId('google-map')?.props.provider).toBe(hasKey ? 'google' : undefined);
-    for (let step = 0; step < 4; step++)
+    for (let step = 0; step < 5; step++)
         await act(async () => fireEvent.press(screen.getByLabelText('Zoom out')));
     await screen.findByRole('button', { name: '2 items here' });
 
