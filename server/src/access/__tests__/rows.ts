@@ -63,6 +63,7 @@ export const ROWS: Row[] = [
     ['GET /api/assets/{photo}', MEMBERS, {}, MEMBERS],
     ['GET /api/assets/{photo}/thumbnail', MEMBERS],
     ['GET /api/assets/{photo}/preview', MEMBERS],
+    ['GET /api/assets/{photo}/detail', MEMBERS],
     ['GET /api/assets/{photo}/playback', MEMBERS],
     ['GET /api/assets/{photo}/original', MEMBERS],
     ['PATCH /api/assets/{photo}', OWNER, { description: 'Mine now' }],
