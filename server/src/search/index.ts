@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { endpoints } from '@gallery/api';
+import { endpoints, searchRequest } from '@gallery/api';
 import { CLIP, modelsFor, SEARCH_MODELS, SMALL } from '../models/catalogue';
 import { runSearchModel } from '../models/search-model';
 import type { Context, Feature } from '../platform/context';
@@ -40,9 +41,17 @@ export function search(context: Context): Feature {
     }
 
     async function follow(): Promise<void> {
-        while (config.role !== 'worker' && !signal.aborted) {
-            await mirror.refresh(runner?.ready?.name).catch(report);
+        if (config.role === 'worker' || signal.aborted) return;
+        // A search on nobody's behalf reads the library and loads all that the first real one needs.
+        await find(
+            searcher,
+            getModel,
+            randomUUID(),
+            searchRequest.parse({ text: 'dog last summer' })
+        ).catch(report);
+        while (!signal.aborted) {
             await sleep(FOLLOW_MS, undefined, { signal });
+            await mirror.refresh(runner?.ready?.name).catch(report);
         }
     }
 
