@@ -61,7 +61,7 @@ export const WorldDrawing = memo(function WorldDrawing({
             <Text
                 tone="soft"
                 allowFontScaling={false}
-                className="absolute right-2 bottom-1 text-[10px] leading-[14px]"
+                className="absolute right-1 bottom-1 rounded bg-surface/80 px-1 text-[10px] leading-[14px]"
             >
                 Natural Earth · GeoNames
             </Text>
