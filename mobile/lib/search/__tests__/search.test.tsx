@@ -1,5 +1,5 @@
 import { timedOut, unreachable } from '@gallery/api';
-import { addFakeAsset, addFakePerson } from '@gallery/api/fake';
+import { addFakeAsset } from '@gallery/api/fake';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addUser, fake, openApp, press, type } from '@/__tests__/support/app';
 
@@ -13,7 +13,6 @@ async function openSearch(user = addUser()) {
         city: 'Lisbon',
         takenAt: '2021-07-15T10:00:00',
     });
-    addFakePerson(fake.world, { ownerId: user.id, name: 'Ben' }, [tram]);
     await openApp(user);
     fireEvent.press(
         await screen.findByRole('tab', { name: 'Search', includeHiddenElements: true })
@@ -36,11 +35,11 @@ test('a sentence gives chips and results, and "No matches" says what to drop', a
 
 test('filters are set by hand, and a search is remembered for its account alone', async () => {
     await openSearch();
-    await press('Person');
-    await press(/Ben\s*1/);
+    await press('Place');
+    await press('Lisbon');
     await screen.findByText('1 item');
     await press('Clear search');
-    await screen.findByRole('button', { name: 'Forget Ben' });
+    await screen.findByRole('button', { name: 'Forget Lisbon' });
     screen.unmount();
     await openSearch();
     await screen.findByText('Photos in 2021');
