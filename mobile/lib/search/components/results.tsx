@@ -30,11 +30,12 @@ function ShowClosest({ answer: { query, result }, onAsk }: Props): ReactElement 
 
 function NoMatches(props: Props): ReactElement {
     const { query, result } = props.answer;
-    const { chips, subject } = result.reading;
+    const { chips, subject, without } = result.reading;
     const droppable = chips.filter((_, index) => result.droppable.includes(index));
-    const hint = subject
-        ? `Nothing ${result.isWordsOnly ? 'has the words' : 'looks like'} ${quoted(subject)}.`
-        : 'Nothing in your library fits this.';
+    const hint =
+        subject && without.length === 0
+            ? `Nothing ${result.isWordsOnly ? 'has the words' : 'looks like'} ${quoted(subject)}.`
+            : 'Nothing in your library fits this.';
     return (
         <Notice
             icon={SearchX}

@@ -91,7 +91,9 @@ describe('for any sentence', () => {
         const oneOf = (texts: string[]) => fc.constantFrom(...texts);
         const parts = fc.tuple(
             oneOf(NAMES.map((name) => `with ${name}`)),
-            oneOf(CITIES.filter(([city]) => city !== 'Orange').map(([city]) => `in ${city}`)),
+            oneOf(
+                CITIES.filter(([city]) => !/^(Orange|Of)$/.test(city)).map(([city]) => `in ${city}`)
+            ),
             oneOf(['in 2019', 'last summer', 'on 5 March 2020', 'before 2015', 'two years ago']),
             oneOf(['without screenshots', 'but no videos'])
         );

@@ -28,6 +28,7 @@ export const CITIES = [
     ['Reading', 'England', 'United Kingdom'],
     ['Sandwich', 'England', 'United Kingdom'],
     ['Istanbul', 'Istanbul', 'Türkiye'],
+    ['Of', 'Trabzon', 'Türkiye'],
     ['Split', 'Split-Dalmatia', 'Croatia'],
     ['Florence', 'Tuscany', 'Italy'],
     ['Köln', 'North Rhine-Westphalia', 'Germany'],

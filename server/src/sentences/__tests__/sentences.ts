@@ -35,6 +35,8 @@ yesterday => 2026-10-13
 the day before yesterday => 2026-10-12
 last night => 2026-10-13..2026-10-14
 monday => 2026-10-12
+saturday night => 2026-10-10
+1998 wedding => 1998-01-01..1998-12-31; wedding
 last wednesday => 2026-10-07
 dog on friday => 2026-10-09; dog
 this week => 2026-10-12..2026-10-18
@@ -98,6 +100,9 @@ christmas 2021 or 2022 => 2021-12-24..2021-12-26 2022-12-24..2022-12-26
 2019 and 2021 => 2019-01-01..2019-12-31; 2021-01-01..2021-12-31
 the 90s => 1990-01-01..1999-12-31
 cars from the eighties => 1980-01-01..1989-12-31; cars
+early 90s => 1990-01-01..1992-12-31
+late summer 2020 => 2020-08-01..2020-08-31
+bus 2019 => 2019-01-01..2019-12-31; bus
 2010s => 2010-01-01..2019-12-31
 mid-June 2020 => 2020-06-11..2020-06-20
 end of 2019 => 2019-09-01..2019-12-31
@@ -282,6 +287,9 @@ jack russell
 mother and child
 bent tree
 Marty
+cake that says Anna
+non-stop
+family at reunion
 banana
 video game
 kids watching a video

@@ -47,9 +47,13 @@ function stretch(first: Period, last: Period, calendar: Calendar): Period | unde
     return periodOf({ from, to });
 }
 
-function rangeIn(phrase: string, calendar: Calendar): Found<Period> | undefined {
+function rangeIn(
+    phrase: string,
+    lone: Found<Period> | undefined,
+    calendar: Calendar
+): Found<Period> | undefined {
     const isBetween = phrase.startsWith('between ');
-    const first = periodAfter(/^(?:between |since )?/, phrase, calendar);
+    const first = lone ?? periodAfter(/^(?:between|since) /, phrase, calendar);
     if (!first) return undefined;
     const link = isBetween ? /^(?:and|to|-) / : /^(?:-|(?:up )?to|until|till?|through|thru) /;
     const last = periodAfter(link, first.rest.replace(/^(\S+) now /, '$1 today '), calendar);
@@ -114,7 +118,7 @@ function dateIn(phrase: string, calendar: Calendar): Found<Period> | undefined {
     return longest([
         lone,
         lone && pairIn(lone, calendar),
-        rangeIn(phrase, calendar),
+        rangeIn(phrase, lone, calendar),
         ...openRangesIn(phrase, lone, calendar),
     ]);
 }

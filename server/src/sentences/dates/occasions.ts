@@ -6,6 +6,7 @@ import {
     daysFrom,
     lengthOf,
     MONTHS,
+    monthOf,
     monthsFrom,
     type Occasion,
     oneDay,
@@ -136,12 +137,20 @@ export const OCCASIONS: Rule<Occasion, Calendar>[] = [
 /** A stretch within a longer one, such as "early" or "first week of". */
 export type Part = (whole: Span) => Span;
 
+/** A month is cut between days, a season or a year between months, and a decade between years. */
 const share =
     (index: number, parts: number): Part =>
     (whole) => {
-        const edge = (at: number): number => Math.round((lengthOf(whole) * at) / parts);
-        const length = Math.max(1, edge(index + 1) - edge(index));
-        return daysFrom(daysAfter(whole.from, Math.min(edge(index), lengthOf(whole) - 1)), length);
+        const days = lengthOf(whole);
+        const cut = (count: number): [skipped: number, taken: number] => {
+            const skipped = Math.min(Math.round((count * index) / parts), count - 1);
+            return [skipped, Math.max(1, Math.round((count * (index + 1)) / parts) - skipped)];
+        };
+        const months = Math.round(days / 30.44);
+        if (months < parts) return daysFrom(daysAfter(whole.from, cut(days)[0]), cut(days)[1]);
+        const step = months > 24 ? 12 : 1;
+        const [skipped, taken] = cut(Math.round(months / step));
+        return monthsFrom(yearOf(whole.from), monthOf(whole.from) + skipped * step, taken * step);
     };
 
 export const PARTS: Rule<Part, undefined>[] = [

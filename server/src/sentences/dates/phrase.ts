@@ -19,18 +19,21 @@ export const pattern = (strings: TemplateStringsArray, ...parts: string[]): RegE
 export const longest = <Value>(finds: (Found<Value> | undefined)[]): Found<Value> | undefined =>
     finds.filter((found) => found !== undefined).sort((a, b) => a.rest.length - b.rest.length)[0];
 
-export const applyRules = <Value, Context>(
+/** What the rule that reaches furthest makes of a phrase. */
+export function applyRules<Value, Context>(
     rules: Rule<Value, Context>[],
     phrase: string,
     context: Context
-): Found<Value> | undefined =>
-    longest(
-        rules.map(([expression, read]) => {
-            const [whole, ...parts] = expression.exec(phrase) ?? [];
-            const value = whole === undefined ? undefined : read(parts, context);
-            return value === undefined ? undefined : { value, rest: phrase.slice(whole?.length) };
-        })
-    );
+): Found<Value> | undefined {
+    const finds: Found<Value>[] = [];
+    for (const rule of rules) {
+        const match = rule[0].exec(phrase);
+        const value = match ? rule[1](match.slice(1), context) : undefined;
+        if (match && value !== undefined)
+            finds.push({ value, rest: phrase.slice(match[0].length) });
+    }
+    return longest(finds);
+}
 
 const CARDINALS = `one two three four five six seven eight nine ten eleven twelve thirteen fourteen
     fifteen sixteen seventeen eighteen nineteen twenty`.split(/\s+/);

@@ -137,7 +137,10 @@ export const RELATIVE: Rule<Period, Calendar>[] = [
         ([name], now) => weekday(name, 1, now),
     ],
     [pattern`this ${WEEKDAY} `, ([name], now) => weekday(name, 0, now)],
-    [pattern`${WEEKDAY} `, ([name], now) => ({ ...weekday(name, 0, now), doubt: 'word' })],
+    [
+        pattern`${WEEKDAY} (?:${TIME_OF_DAY} )?`,
+        ([name], now) => ({ ...weekday(name, 0, now), doubt: 'word' }),
+    ],
     [
         pattern`${WEEKDAY} (?:of )?last week `,
         ([name = ''], { today }) => {

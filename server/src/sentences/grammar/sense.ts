@@ -31,12 +31,17 @@ const LEADS_TO_PLACE = words('in at to from near around visiting visited outside
 const LEADS_TO_DATE = words('in during from on at over around since for throughout of');
 
 /** A number after one of these is a label, not a year. */
-const NUMBERING = words(`number num numbered room flight route bus train platform gate model
-    code pin order invoice plate bib jersey apartment apt suite page version windows office class
-    says saying said reads reading written labeled labelled marked with img dsc`);
+const NUMBERING = words(`number num numbered room flight route platform model code pin order
+    invoice plate bib suite page version reading with img dsc`);
+
+/** What follows one of these is writing in the picture. */
+const QUOTING = words('says saying said reads word written labeled labelled marked');
 
 const UNITS = words(`piece pieces dollars dollar euros euro pounds usd eur m km meters metres miles
     feet fort kg g ml steps calories people pixels px watts rpm cc years times written printed`);
+
+const EVENTS = words(`wedding birthday trip vacation holiday holidays party graduation reunion
+    honeymoon family camping school concert`);
 
 /** Names that do not describe a noun: "Will beach" is Will, where "rose garden" is no one. */
 const NO_ADJECTIVES = words(`will mark bill frank grace hope joy faith drew chase miles max guy
@@ -100,7 +105,7 @@ const isYear: Test = ({ from, to }, { key, before, after, endsPhrase }, setting)
     if ((isLabel && !setting.followsFilter && !isNegated) || UNITS.has(after)) return false;
     if (LEADS_TO_DATE.has(before) || subjectWords === 0) return true;
     // "Cyberpunk 2077" is a title, and "1967 Mustang" a car.
-    const isModel = !endsPhrase && Number(key) < 2000;
+    const isModel = !endsPhrase && Number(key) < 2000 && !EVENTS.has(after);
     return Number(key) <= thisYear && !isModel && !(isShownOn && !setting.followsFilter);
 };
 
@@ -166,6 +171,7 @@ function holds(meaning: Meaning, setting: Setting): boolean {
     const around = surroundings(meaning, setting);
     // "A London bus" and "a 2019 Honda" need be neither there nor then.
     const isAdjective = /^an?$/.test(around.before) && !PHOTO_NOUNS.has(around.after);
+    if (QUOTING.has(around.before) && meaning.to === meaning.from + 1) return false;
     if (isAdjective && meaning.chip.type !== 'kind') return false;
     return !meaning.doubt || TESTS[meaning.chip.type](meaning, around, setting);
 }

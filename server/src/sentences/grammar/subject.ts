@@ -35,7 +35,7 @@ function negatesAt(tokens: Token[], at: number): boolean {
     const [token, next] = [tokens[at], tokens[at + 1]];
     if (!token || !next || !NEGATORS.has(token.key) || followsPause(next)) return false;
     if (
-        token.key === 'never' ||
+        /^(?:never|non)$/.test(token.key) ||
         /^(?:a|do|does|did|can|will|has|have)$/.test(tokens[at - 1]?.key ?? '')
     )
         return false;

@@ -1,5 +1,5 @@
 import type { Chip, Place } from '@gallery/api';
-import { isEverydayWord } from '../grammar/english';
+import { GLUE, isEverydayWord } from '../grammar/english';
 import type { Doubt, Meaning } from '../grammar/meaning';
 import { nameKey, type Token } from '../grammar/tokens';
 import { FAMOUS, OTHER_NAMES, WORLD_PARTS } from './atlas';
@@ -56,6 +56,8 @@ function isWordLike(key: string): boolean {
 
 function add(byName: PlaceIndex['byName'], label: string, places: Place[], isAbsent: boolean) {
     for (const key of keysFor(label)) {
+        // There are towns called Of and As.
+        if (GLUE.has(key) && key !== 'us') continue;
         const entry = byName.get(key) ?? { label, places: [], isWord: isWordLike(key), isAbsent };
         if (key === nameKey(label)) entry.label = label;
         entry.places = [...entry.places, ...places].slice(0, MOST_PLACES);
