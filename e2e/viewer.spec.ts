@@ -25,6 +25,8 @@ const days = (count: number, more: Seed = {}): Seed[] =>
 const stage = (page: Page): Locator => page.getByTestId('stage');
 const button = (page: Page, name: string): Locator =>
     page.getByRole('button', { name, exact: true });
+const undoDeletion = (page: Page): Locator =>
+    page.getByRole('status').filter({ hasText: 'Trash' }).getByRole('button');
 const showing = (page: Page, day: string) =>
     expect(stage(page)).toHaveAccessibleName(new RegExp(`, ${day} at`));
 const drawnWidth = (page: Page) =>
@@ -108,7 +110,7 @@ test('by touch: open, swipe, zoom, edit, delete with undo, and drag shut', async
     // The edited photo is the oldest now, so the one before it takes its place.
     await button(page, 'Delete').tap();
     await showing(page, '3 March 2024');
-    await button(page, 'Undo').tap();
+    await undoDeletion(page).tap();
     await expect(page.getByTestId(`tile-${second}`)).toHaveAttribute(
         'aria-label',
         /1 June 1962.*favorite/
@@ -151,7 +153,7 @@ test.describe('with a mouse and keys', () => {
         gallery,
         member,
     }) => {
-        const ids = await gallery.seed(member, days(200));
+        const ids = await gallery.seed(member, days(200, { mimeType: 'image/heic' }));
         await page.goto(`/photo/${ids[119]}`);
         await showing(page, '7 November 2023');
         await button(page, 'Next').click();
@@ -160,7 +162,9 @@ test.describe('with a mouse and keys', () => {
         await expect(page).toHaveURL(`/photo/${ids[121]}`);
 
         await drawnWidth(page).toBe(1064);
+        const detail = page.waitForResponse(`**/${ids[121]}/detail`);
         await page.mouse.dblclick(640, 400);
+        expect((await detail).ok()).toBe(true);
         await drawnWidth(page).toBe(2660);
         await page.keyboard.press('Escape');
         await drawnWidth(page).toBe(1064);
@@ -260,7 +264,7 @@ test.describe('with a mouse and keys', () => {
         await selectTwo();
         await button(page, 'Delete').click();
         await expect(tiles).toHaveCount(1);
-        await page.getByRole('status').filter({ hasText: 'Trash' }).getByRole('button').click();
+        await undoDeletion(page).click();
         await expect(tiles).toHaveCount(3);
     });
 });

@@ -46,6 +46,8 @@ export const moveToTrash: AssetAction = {
     async run({ onServer, count, done }) {
         const ids = await changeEach(onServer, (selection) => api.assets.trashMany({ selection }));
         done();
+        // A second press, before the photo has left the screen.
+        if (ids.length === 0 && count === 1) return;
         const rest = count - ids.length;
         const stayed = rest > 0 ? `. ${formatNumber(rest)} not in your library stayed` : '';
         showToast(`Moved ${counted(ids.length, 'item')} to Trash${stayed}`, {

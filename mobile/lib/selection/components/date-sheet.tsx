@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { create } from 'zustand';
 import { longPeriodName } from '@/components/media/model/labels';
 import { Chip } from '@/components/ui/chip';
+import { confirm } from '@/components/ui/confirm';
 import { Field } from '@/components/ui/field';
 import { FormBody } from '@/components/ui/form-sheet';
 import { Sheet } from '@/components/ui/sheet';
@@ -27,15 +28,28 @@ const close = (): void => useAsked.setState({ isOpen: false });
 const redate = (selections: Selection[], edit: { takenAt: string } | { shiftSeconds: number }) =>
     changeEach(selections, (selection) => api.assets.editMany({ selection, ...edit }));
 
+const confirmOneDate = (count: number): Promise<boolean> =>
+    confirm({
+        title: `Give ${counted(count, 'item')} the same date?`,
+        message: 'Their present dates and their order are lost. This cannot be undone.',
+        action: 'Change',
+    });
+
 function SetDate({ target }: { target: ActionTarget }): ReactElement {
     const { tiles, count, onServer, done } = target;
     const before = wallClockText(tiles[0]?.takenAtMs ?? deviceWallClockMs(new Date()));
     const form = useForm(dateForm, dateFields(before), async (takenAt) => {
+        if (count > 1 && !(await confirmOneDate(count))) return;
         const ids = await redate(onServer, { takenAt });
         close();
         done();
+        const undo = {
+            label: 'Undo',
+            onPress: () => redate(selectionsOf(ids), { takenAt: before }).catch(showError),
+        };
         showToast(
-            `Moved ${counted(ids.length, 'item')} to ${longPeriodName(takenAt.slice(0, 10))}`
+            `Moved ${counted(ids.length, 'item')} to ${longPeriodName(takenAt.slice(0, 10))}`,
+            count === 1 && tiles.length === 1 ? undo : undefined
         );
     });
     const day = readDay(form.field('day').value);

@@ -30,9 +30,9 @@ export function Pages({ tiles, slot, pose, stage, pictures, playback }: Props): 
                 <Picture
                     tile={tile}
                     isCurrent={isCurrent}
-                    hasDetail={isCurrent && pictures.hasDetail}
+                    detail={isCurrent ? pictures.detail : undefined}
                     attempt={pictures.attemptOf(tile.id)}
-                    onState={pictures.onState}
+                    onOutcome={pictures.onOutcome}
                 />
                 {isCurrent && playback.isShown && (
                     <VideoView

@@ -3,19 +3,20 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { GridTile } from '@/components/media/types';
 import { isPhoneTile, usePhonePicture } from '@/lib/sync';
-import { assetSource } from '@/services/api';
+import { assetSource, serverSource } from '@/services/api';
 import { has } from '../utils/tiles';
 
-export type PictureState = 'loaded' | 'failed';
+export type Detail = 'original' | 'detail';
+export type Layer = 'thumbnail' | 'preview';
 
 interface Props {
     tile: GridTile;
     isCurrent: boolean;
-    /** Also draws the original, at its full size. */
-    hasDetail: boolean;
+    /** Drawn over the preview, at its full size. */
+    detail?: Detail;
     /** Changes when a failed picture should be asked for again. */
     attempt: number;
-    onState(id: string, state: PictureState): void;
+    onOutcome(id: string, layer: Layer, hasFailed: boolean): void;
 }
 
 const LAYER = {
@@ -35,7 +36,7 @@ const DETAIL = {
     testID: 'detail',
 } satisfies ImageProps;
 
-function PhonePicture({ tile, hasDetail, attempt, onState }: Props): ReactElement {
+function PhonePicture({ tile, detail, attempt, onOutcome }: Props): ReactElement {
     const source = usePhonePicture(tile.id, has(tile, 'video'));
     return (
         <>
@@ -45,20 +46,20 @@ function PhonePicture({ tile, hasDetail, attempt, onState }: Props): ReactElemen
                 source={source}
                 cachePolicy="memory"
                 testID="preview"
-                onError={() => onState(tile.id, 'failed')}
+                onError={() => onOutcome(tile.id, 'preview', true)}
             />
-            {hasDetail && <Image {...DETAIL} source={source} />}
+            {detail && <Image {...DETAIL} source={source} />}
         </>
     );
 }
 
-/** The thumbnail at once, the preview over it, and over that the original when it is wanted. */
+/** The thumbnail at once, the preview over it, and over that the full detail when it is wanted. */
 function ServerPicture({
     tile: { id },
     isCurrent,
-    hasDetail,
+    detail,
     attempt,
-    onState,
+    onOutcome,
 }: Props): ReactElement {
     const [isSharp, setIsSharp] = useState(false);
     return (
@@ -69,6 +70,8 @@ function ServerPicture({
                     source={assetSource(id, 'thumbnail')}
                     contentFit="cover"
                     testID="thumbnail"
+                    onLoad={() => onOutcome(id, 'thumbnail', false)}
+                    onError={() => onOutcome(id, 'thumbnail', true)}
                 />
             )}
             <Image
@@ -79,11 +82,11 @@ function ServerPicture({
                 testID="preview"
                 onDisplay={() => {
                     setIsSharp(true);
-                    onState(id, 'loaded');
+                    onOutcome(id, 'preview', false);
                 }}
-                onError={() => onState(id, 'failed')}
+                onError={() => onOutcome(id, 'preview', true)}
             />
-            {hasDetail && <Image {...DETAIL} source={assetSource(id, 'original')} />}
+            {detail && <Image {...DETAIL} source={serverSource(`/api/assets/${id}/${detail}`)} />}
         </>
     );
 }

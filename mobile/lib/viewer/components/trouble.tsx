@@ -7,6 +7,7 @@ import { ActivityIndicator, View } from 'react-native';
 import type { GridTile } from '@/components/media/types';
 import { isPhoneTile } from '@/lib/sync';
 import { useIsOffline } from '@/stores/connection';
+import type { Pictures } from '../hooks/use-pictures';
 import type { Playback } from '../hooks/use-playback';
 import { has } from '../utils/tiles';
 import { StageNotice } from './stage-notice';
@@ -15,7 +16,7 @@ interface Props {
     tile: GridTile;
     asset?: Asset;
     playback: Playback;
-    hasPictureFailed: boolean;
+    pictures: Pictures;
     onRetry(): void;
     onDownload(): void;
 }
@@ -33,7 +34,7 @@ export function Trouble({
     tile,
     asset,
     playback,
-    hasPictureFailed,
+    pictures,
     onRetry,
     onDownload,
 }: Props): ReactElement | null {
@@ -76,7 +77,17 @@ export function Trouble({
     }
     if (playback.isShown)
         return playback.status === 'loading' && !playback.isPlaying ? <Spinner /> : null;
-    // Offline, the thumbnail is still worth looking at, and the title says why it is blurred.
-    if (!hasPictureFailed || isOffline) return null;
-    return <StageNotice icon={ImageOff} message="The photo did not load" action={retry} />;
+    if (!pictures.hasFailed('preview')) return null;
+    if (!isOffline)
+        return <StageNotice icon={ImageOff} message="The photo did not load" action={retry} />;
+    // The thumbnail is still worth looking at, and the title says why it is blurred.
+    if (!pictures.hasFailed('thumbnail')) return null;
+    return (
+        <StageNotice
+            icon={CloudOff}
+            message="Offline"
+            detail="This photo is not stored on this device."
+            action={retry}
+        />
+    );
 }

@@ -169,8 +169,7 @@ export function Viewer({
                 </GestureDetector>
                 <Animated.View pointerEvents="box-none" style={[StyleSheet.absoluteFill, overlay]}>
                     <Trouble
-                        {...{ tile, asset, playback }}
-                        hasPictureFailed={pictures.hasFailed}
+                        {...{ tile, asset, pictures, playback }}
                         onRetry={() => {
                             pictures.retry();
                             playback.reload();

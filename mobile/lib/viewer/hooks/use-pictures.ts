@@ -4,15 +4,15 @@ import { PixelRatio } from 'react-native';
 import type { GridTile } from '@/components/media/types';
 import { isPhoneTile } from '@/lib/sync';
 import { useIsOffline } from '@/stores/connection';
-import type { PictureState } from '../components/picture';
+import type { Detail, Layer } from '../components/picture';
 import type { Size } from '../utils/geometry';
 import { has } from '../utils/tiles';
 
 /** Drawn larger than this many pixels, a preview looks soft. */
 const PREVIEW_REACH = 2000;
 
-/** For the rest, such as RAW, the preview is the best there is. */
-const DRAWABLE = /^image\/(jpeg|a?png|webp|avif|gif|hei[cf])$/;
+/** What every client draws. For the rest, such as HEIC and RAW, the server makes a large JPEG. */
+const DRAWABLE = /^image\/(jpeg|a?png|webp|avif|gif)$/;
 
 /** Beyond these, decoding an original risks the memory of a phone. */
 const MOST_PIXELS = 64e6;
@@ -20,19 +20,26 @@ const MOST_BYTES = 60e6;
 
 export interface Pictures {
     /** Of the tile in view. */
-    hasDetail: boolean;
-    hasFailed: boolean;
+    detail?: Detail;
+    hasFailed(layer: Layer): boolean;
     attemptOf(id: string): number;
-    onState(id: string, state: PictureState): void;
+    onOutcome(id: string, layer: Layer, hasFailed: boolean): void;
     retry(): void;
 }
 
-function isDetailWorthIt(asset: Asset | undefined, picture: Size, isZoomed: boolean): boolean {
-    if (!asset || !DRAWABLE.test(asset.mimeType) || asset.problem) return false;
-    if (asset.width * asset.height > MOST_PIXELS || asset.byteSize > MOST_BYTES) return false;
+function wantedDetail(
+    asset: Asset | undefined,
+    picture: Size,
+    isZoomed: boolean
+): Detail | undefined {
+    if (asset?.type !== 'image' || asset.problem) return undefined;
+    const isLight = asset.width * asset.height <= MOST_PIXELS && asset.byteSize <= MOST_BYTES;
+    if (!isLight || !DRAWABLE.test(asset.mimeType)) return isZoomed ? 'detail' : undefined;
     const drawn = Math.max(picture.width, picture.height) * PixelRatio.get();
     // Only the original of a GIF moves.
-    return isZoomed || asset.mimeType === 'image/gif' || drawn > PREVIEW_REACH;
+    return isZoomed || asset.mimeType === 'image/gif' || drawn > PREVIEW_REACH
+        ? 'original'
+        : undefined;
 }
 
 /** Decides which layers are drawn, and asks again for those that failed when the server is back. */
@@ -42,25 +49,24 @@ export function usePictures(
     picture: Size,
     isZoomed: boolean
 ): Pictures {
-    const [failed, setFailed] = useState<string[]>([]);
+    const [failed, setFailed] = useState<Record<Layer, string[]>>({ thumbnail: [], preview: [] });
     const [attempts, setAttempts] = useState<Record<string, number>>({});
-    const [detailedId, setDetailedId] = useState<string>();
+    const [kept, setKept] = useState<{ id: string; detail?: Detail }>({ id: tile.id });
     const isOffline = useIsOffline();
 
-    const wantsDetail = isPhoneTile(tile.id)
-        ? isZoomed && !has(tile, 'video')
-        : isDetailWorthIt(asset, picture, isZoomed);
+    const isPhoneStill = isPhoneTile(tile.id) && !has(tile, 'video');
+    const wanted = isPhoneStill && isZoomed ? 'original' : wantedDetail(asset, picture, isZoomed);
     // It stays after zooming out, so that zooming in again costs nothing.
-    if (wantsDetail && detailedId !== tile.id) setDetailedId(tile.id);
-    if (!wantsDetail && detailedId && detailedId !== tile.id) setDetailedId(undefined);
+    const detail = wanted ?? (kept.id === tile.id ? kept.detail : undefined);
+    if (kept.id !== tile.id || kept.detail !== detail) setKept({ id: tile.id, detail });
 
     function retry(): void {
-        if (failed.length === 0) return;
+        if (failed.preview.length === 0) return;
         setAttempts({
             ...attempts,
-            ...Object.fromEntries(failed.map((id) => [id, (attempts[id] ?? 0) + 1])),
+            ...Object.fromEntries(failed.preview.map((id) => [id, (attempts[id] ?? 0) + 1])),
         });
-        setFailed([]);
+        setFailed({ ...failed, preview: [] });
     }
     const onReturn = useEffectEvent(retry);
     useEffect(() => {
@@ -68,13 +74,14 @@ export function usePictures(
     }, [isOffline]);
 
     return {
-        hasDetail: detailedId === tile.id,
-        hasFailed: failed.includes(tile.id),
+        detail,
+        hasFailed: (layer) => failed[layer].includes(tile.id),
         attemptOf: (id) => attempts[id] ?? 0,
-        onState: (id, state) =>
-            setFailed((ids) => {
-                if (ids.includes(id) === (state === 'failed')) return ids;
-                return state === 'failed' ? [...ids, id] : ids.filter((each) => each !== id);
+        onOutcome: (id, layer, hasFailed) =>
+            setFailed((known) => {
+                if (known[layer].includes(id) === hasFailed) return known;
+                const others = known[layer].filter((each) => each !== id);
+                return { ...known, [layer]: hasFailed ? [...others, id] : others };
             }),
         retry,
     };

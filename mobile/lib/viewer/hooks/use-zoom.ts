@@ -25,22 +25,22 @@ export function useZoom(
     stage: Size,
     isAllowed: boolean
 ): Zooming {
-    const [isZoomed, setIsZoomed] = useState(false);
+    const [zoomedId, setZoomedId] = useState<string>();
     const range = zoomRange(picture, stage);
     const most = isAllowed ? range.most : 1;
     useAnimatedReaction(
         () => scale.get() > 1.01,
         (is, was) => {
-            if (is !== was) scheduleOnRN(setIsZoomed, is);
+            if (is !== was && was !== null) scheduleOnRN(setZoomedId, is ? id : undefined);
         },
-        [scale]
+        [scale, id]
     );
     // biome-ignore lint/correctness/useExhaustiveDependencies: another photo or a turned phone starts whole
     useLayoutEffect(() => {
         scale.set(1);
         x.set(0);
         y.set(0);
-        setIsZoomed(false);
+        setZoomedId(undefined);
     }, [id, stage.width]);
 
     const now = (): Zoom => {
@@ -65,5 +65,5 @@ export function useZoom(
         'worklet';
         put(keptInView({ scale: scale.get(), x: x.get() + byX, y: y.get() + byY }, picture, stage));
     };
-    return { isZoomed, step: range.step, now, put, to, panBy };
+    return { isZoomed: zoomedId === id, step: range.step, now, put, to, panBy };
 }

@@ -45,7 +45,8 @@ async function inDatedList(
     const place = { list, filter, photo: Math.min(wanted, list.index.total - 1) };
     if (list.index.total > 0) await loadAround(place);
     // During an import the list moves on between two calls.
-    return { ...place, photo: list.find(id) ?? place.photo };
+    const photo = list.find(id) ?? place.photo;
+    return list.at(photo) || list.index.total === 0 ? { ...place, photo } : undefined;
 }
 
 export async function findPlace(id: string, filter: ListFilter): Promise<Place> {
