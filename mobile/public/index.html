@@ -25,6 +25,11 @@
                 display: flex;
                 flex: 1;
             }
+            /* Focusing a field in a sheet that is still sliding in would scroll the sheet's host. */
+            [style*="overflow: hidden"]:has([role="dialog"]) {
+                /* biome-ignore lint/complexity/noImportantStyles: the host's style is inline */
+                overflow: clip !important;
+            }
             input:focus,
             textarea:focus {
                 outline: none;
