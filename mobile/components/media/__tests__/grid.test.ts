@@ -71,7 +71,7 @@ describe('a change in the library', () => {
 
     it('is news only if it came by itself, and a late reply never replaces a newer one', async () => {
         const grid = await gridOf(listOf(tilesOf(MIDDLE)));
-        grid.moving.toPeriod('2020-05');
+        await grid.moving.toPeriod('2020-05');
         await grid.changing.update(listOf(tilesOf({ '2021-01-01': 1, ...MIDDLE })), false);
         expect(grid.sight.getState().news).toBeUndefined();
         const newest = listOf(tilesOf({ '2021-01-01': 1, '2020-12-24': 3, ...MIDDLE }));
@@ -89,7 +89,7 @@ describe('a change in the library', () => {
         grid.choosing.toggle(1500);
         grid.choosing.toggle(1501);
         const [kept, deleted] = idsOf(grid);
-        grid.moving.toPeriod('2020-06-02');
+        await grid.moving.toPeriod('2020-06-02');
         const added = tilesOf({ '2020-07-01': 1, '2020-06-02': 2 }, 5000);
         const next = listOf([...first.all.filter(({ id }) => id !== deleted), ...added]);
         await grid.changing.update(next, true);

@@ -88,7 +88,8 @@ export function createChanging(state: GridState, viewport: Viewport): Changing {
                 focus: undefined,
                 keptPhoto: undefined,
             };
-            viewport.jump(0, arrange(state, fresh).change);
+            const { height } = scene.getState().frame;
+viewport.jump(0, { ...arrange(state, fresh).change, drawn: { from: 0, to: height } });
             sight.setState({ news: undefined });
         },
         async update(list, isNews) {

@@ -37,7 +37,7 @@ function moveFocus(grid: Grid, { key, shiftKey }: Keystroke): void {
 
 function scrollBy(grid: Grid, screens: number): void {
     const { from, to } = inSight(grid);
-    grid.viewport.jump(grid.sight.getState().top + screens * (to - from), { focus: undefined });
+    grid.viewport.leap(grid.sight.getState().top + screens * (to - from), { focus: undefined });
 }
 
 /** What a key does to the grid, if anything. */

@@ -9,6 +9,11 @@ import type { GridState, Scene } from './state';
 const MOST_AT_ONCE = 4;
 const RETRY_MS = 3000;
 
+/** A place that is shown with its colours does not flash grey, which is worth waiting this long. */
+export const PATIENCE_MS = 60;
+
+export const pause = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
+
 /** The cover of a day with this few photos comes in a page, which brings its neighbours' too. */
 const FEW_PHOTOS = 40;
 
@@ -27,7 +32,7 @@ export function runsToDraw({ layout, keptPhoto }: Scene, from: number, to: numbe
 export interface Loading {
     /** Keeps what is in and near the viewport loaded, until the returned function is called. */
     follow(): () => void;
-    /** Loads a viewport that is not shown yet, if the source is not busy. It never fails. */
+    /** Loads a viewport that is about to be shown, but gives up waiting after a moment. */
     ahead(top: number): Promise<unknown>;
 }
 
@@ -50,17 +55,21 @@ export function createLoading({ scene, sight }: GridState): Loading {
         underWay.add(key);
         await list.load(run).catch(() => isFollowing && retryLater());
         underWay.delete(key);
-        scene.setState(({ loads }) => ({ loads: loads + 1 }));
+        const now = scene.getState();
+const isShown = !now.drawn || runsToDraw(now, now.drawn.from, now.drawn.to).some(({ from }) => from === run.from);
+if (isShown) scene.setState({ loads: now.loads + 1 });
+else loadNear();
     }
 
     function loadNear(): void {
         const now = scene.getState();
-        if (!isFollowing || retryTimer || now.hurried) return;
+        if (!isFollowing || retryTimer || now.isHurried) return;
         const { top } = sight.getState();
         const { height } = now.frame;
         const reach = now.layout.outline.level === 'days' ? 3 * height : height / 2;
         for (const run of runsToDraw(now, top, top + height)) void start(run);
-        for (const run of runsToDraw(now, top - reach, top + height + reach)) void start(run);
+        if (now.drawn) return;
+for (const run of runsToDraw(now, top - reach, top + height + reach)) void start(run);
     }
 
     return {
@@ -79,7 +88,8 @@ export function createLoading({ scene, sight }: GridState): Loading {
         },
         ahead(top) {
             const now = scene.getState();
-            return Promise.all(runsToDraw(now, top, top + now.frame.height).map(start));
+            const runs = runsToDraw(now, top, top + now.frame.height);
+return Promise.race([Promise.all(runs.map(start)), pause(PATIENCE_MS)]);
         },
     };
 }

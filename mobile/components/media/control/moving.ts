@@ -2,7 +2,7 @@ import type { Position } from '@/lib/sync';
 import { photoNear, photosOf, positionOf } from '../model/day-index';
 import { type Rect, rectOf, sectionOf } from '../model/layout';
 import { arrange, firstCellInSight, isAtBeginning } from './arranging';
-import type { Loading } from './loading';
+import { type Loading, pause } from './loading';
 import { coverHeight, type GridState, inSight } from './state';
 import type { Viewport } from './viewport';
 
@@ -11,7 +11,7 @@ export interface Moving {
     position(): Position | undefined;
     toPosition(position: Position): void;
     /** A day, a month or a year. If it has no photos, the next older ones are shown. */
-    toPeriod(period: string): void;
+    toPeriod(period: string): Promise<void>;
     /** Scrolls just far enough to show the whole cell. */
     revealCell(cell: number): void;
     centrePhoto(photo: number): void;
@@ -21,61 +21,64 @@ export interface Moving {
     scrub(top: number, isLast: boolean): void;
 }
 
-/** A scrub waits this long for a place's colours before it shows the place without them. */
-const PATIENCE_MS = 50;
+/** Between two places of a fast scrub, one frame is left to the handle and its bubble. */
+const FRAME_MS = 16;
 
 /** Leaps that follow each other more quickly than this are drawn without pictures. */
-const HURRY_MS = 110;
+const HURRY_MS = 120;
 
 export function createMoving(state: GridState, viewport: Viewport, loading: Loading): Moving {
     const { scene, sight } = state;
     let wanted: number | undefined;
     let isWaiting = false;
-    let leapedAt = 0;
+    let skimmedAt = 0;
     let calmTimer: ReturnType<typeof setTimeout> | undefined;
 
-    /** A jump is the moment to drop a short first row that an earlier zoom or change left. */
-    function toPhoto(photo: number): void {
-        const { change } = arrange(state, { focus: undefined });
-        const layout = change.layout ?? scene.getState().layout;
-        if (layout.outline.cells === 0) return;
+    function topOfPhoto(photo: number): number {
+        const { layout } = scene.getState();
+        if (photo <= 0 || layout.outline.cells === 0) return 0;
         const cell = layout.outline.cellOf(photo);
         const section = sectionOf(layout, cell);
-        const isInFirstRow = cell - section.firstCell < layout.columns;
-        const y = isInFirstRow ? section.top : rectOf(layout, cell).y;
-        viewport.jump(photo === 0 ? 0 : y - coverHeight(state), change);
+        const isInFirstRow = cell - section.firstCell + section.indent < layout.columns;
+        return (isInFirstRow ? section.top : rectOf(layout, cell).y) - coverHeight(state);
+    }
+
+    function firstPhotoOf(period: string): number {
+        const { index } = scene.getState().list;
+        const photo = photosOf(index, period).from;
+        return photo < index.total ? photo : (index.starts[index.days.length - 1] ?? 0);
+    }
+
+    function toPhoto(photo: number): void {
+        // Going elsewhere is the moment to drop a short first row that a zoom or a change left.
+        const isIndented = scene.getState().layout.sections.some(({ indent }) => indent > 0);
+        if (isIndented) scene.setState(arrange(state, {}).change);
+        viewport.leap(topOfPhoto(photo), { focus: undefined });
     }
 
     function centrePhoto(photo: number): void {
         const { layout, frame } = scene.getState();
         const { y, height } = rectOf(layout, layout.outline.cellOf(photo));
-        viewport.jump(Math.round(y + (height - frame.height) / 2));
+        viewport.leap(Math.round(y + (height - frame.height) / 2));
     }
 
-    function leap(top: number): void {
-        const { frame, hurried } = scene.getState();
+    function skim(top: number): void {
+        const { frame, isHurried } = scene.getState();
         const isFar = Math.abs(top - sight.getState().top) > frame.height / 2;
-        const isHurried = isFar && Date.now() - leapedAt < HURRY_MS;
-        const from = viewport.offset();
-        viewport.slide(
-            top,
-            isHurried && !hurried ? { hurried: { from, to: from + frame.height } } : {}
-        );
+        viewport.skim(top, { isHurried: isHurried || (isFar && Date.now() - skimmedAt < HURRY_MS) });
         if (!isFar) return;
-        leapedAt = Date.now();
+        skimmedAt = Date.now();
         clearTimeout(calmTimer);
-        calmTimer = setTimeout(() => scene.setState({ hurried: undefined }), HURRY_MS);
+        calmTimer = setTimeout(() => scene.setState({ isHurried: false }), HURRY_MS);
     }
 
     async function followScrub(): Promise<void> {
         isWaiting = true;
         while (wanted !== undefined && wanted !== sight.getState().top) {
             const top: number = wanted;
-            await Promise.race([
-                loading.ahead(top),
-                new Promise((resolve) => setTimeout(resolve, PATIENCE_MS)),
-            ]);
-            if (wanted !== undefined) leap(top);
+            await loading.ahead(top);
+            if (wanted !== undefined) skim(top);
+            if (scene.getState().isHurried) await pause(FRAME_MS);
             if (wanted === top) break;
         }
         isWaiting = false;
@@ -88,10 +91,9 @@ export function createMoving(state: GridState, viewport: Viewport, loading: Load
             return positionOf(list.index, layout.outline.runOf(firstCellInSight(state)).from);
         },
         toPosition: (position) => toPhoto(photoNear(scene.getState().list.index, position)),
-        toPeriod(period) {
-            const { index } = scene.getState().list;
-            const photo = photosOf(index, period).from;
-            toPhoto(photo < index.total ? photo : (index.starts[index.days.length - 1] ?? 0));
+        async toPeriod(period) {
+            await loading.ahead(topOfPhoto(firstPhotoOf(period)));
+            toPhoto(firstPhotoOf(period));
         },
         revealCell(cell) {
             const { y, height } = rectOf(scene.getState().layout, cell);
@@ -115,7 +117,7 @@ export function createMoving(state: GridState, viewport: Viewport, loading: Load
             wanted = isLast ? undefined : top;
             if (isLast) {
                 clearTimeout(calmTimer);
-                viewport.slide(top, { hurried: undefined });
+                viewport.skim(top, { isHurried: false });
             } else if (!isWaiting) void followScrub();
             viewport.hold(!isLast);
         },

@@ -22,8 +22,10 @@ export interface Scene {
     isPicker: boolean;
     /** The cell that the keyboard is on, or that is being pointed out. */
     focus?: number;
-    /** While the list races past: the stretch of the window to draw, and that without pictures. */
-    hurried?: Run;
+    /** After a leap, the stretch of the page to draw. What lies around it waits for rest. */
+drawn?: Run;
+/** The list is racing past, so tiles show their colours and fetch no pictures. */
+isHurried: boolean;
     /** Grows as tiles arrive. */
     loads: number;
 }
@@ -59,7 +61,7 @@ export function createState(frame: Frame, zoom: Zoom, isPicker: boolean): GridSt
             origin: 0,
             choice: NO_CHOICE,
             isPicker,
-            loads: 0,
+            isHurried: false, loads: 0,
         })),
         sight: createStore<Sight>(() => ({
             top: 0,

@@ -19,7 +19,7 @@ export interface TileList {
 }
 
 /** Three screens of a phone, or one of a desktop with small tiles. */
-const PAGE = 120;
+export const PAGE = 120;
 
 /** Beyond this many, the tiles that were loaded first are let go. */
 const MOST_TILES = 6000;
@@ -31,7 +31,8 @@ export const pagesOf = ({ from, to }: Run): Run[] =>
         to: (page + 1) * PAGE,
     }));
 
-export function datedList(source: TileSource, index: DayIndex): TileList {
+/** `firstPage` may be asked for together with the counts, which saves a round trip. */
+export function datedList(source: TileSource, index: DayIndex, firstPage?: Promise<GridTile[] | undefined>): TileList {
     const tiles = new Map<number, GridTile | undefined>();
     const loading = new Map<string, Promise<void>>();
 
@@ -42,7 +43,8 @@ export function datedList(source: TileSource, index: DayIndex): TileList {
 
     async function fetchRun({ from, to }: Run): Promise<void> {
         const position = positionOf(index, from);
-        const page = await source.page({ ...position, limit: to - from });
+        const early = from === 0 && to === PAGE ? await firstPage : undefined;
+const page = early ?? (await source.page({ ...position, limit: to - from }));
         for (const photo of range(from, to)) {
             tiles.delete(photo);
             tiles.set(photo, undefined);

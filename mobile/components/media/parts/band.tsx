@@ -39,7 +39,7 @@ function tileAt(scene: Scene, section: Section, cell: number, from: number, slot
             count={run.to - run.from}
             isChosen={scene.isPicker || choice.size > 0 ? isChosen(choice, list, cell) : undefined}
             isFocused={scene.focus === cell}
-            isHurried={scene.hurried !== undefined}
+            isHurried={scene.isHurried}
         />
     );
 }
@@ -80,18 +80,30 @@ function draw(scene: Scene, from: number, to: number): ReactElement[] {
     });
 }
 
-/** One item of the list: whatever has its middle in this stretch of the window. */
-export function Band({ index, isLast }: { index: number; isLast: boolean }): ReactElement {
-    const { focal, pinch, easing } = useGrid().zooming.lens;
-    const scene = useScene((whole) => whole);
-    const { hurried, origin, layout, frame } = scene;
-    const start = index * BAND;
-    const end = start + (isLast ? 2 : 1) * BAND;
-    const overhang = layout.tileHeight / 2;
-    const isDrawn = !hurried || (end + overhang > hurried.from && start - overhang < hurried.to);
+interface Props {
+    index: number;
+    isLast: boolean;
+}
 
-    const middleX = frame.width / 2;
-    const middleY = start + BAND / 2;
+function Pieces({ index, isLast }: Props): ReactElement[] | null {
+    const boundsIn = ({ origin }: Scene): [number, number] => [
+        origin + index * BAND,
+        origin + (index + (isLast ? 2 : 1)) * BAND,
+    ];
+    const scene = useScene((whole) => {
+        const { drawn, layout } = whole;
+        const [from, to] = boundsIn(whole);
+        const overhang = layout.tileHeight / 2;
+        return !drawn || (to + overhang > drawn.from && from - overhang < drawn.to) ? whole : null;
+    });
+    return scene && draw(scene, ...boundsIn(scene));
+}
+
+/** One item of the list: whatever has its middle in this stretch of the window. */
+export function Band(props: Props): ReactElement {
+    const { focal, pinch, easing } = useGrid().zooming.lens;
+    const middleX = useScene(({ frame }) => frame.width / 2);
+    const middleY = (props.index + 0.5) * BAND;
     const magnified = useAnimatedStyle(() => {
         const scale = pinch.get() * easing.get();
         const { x, y } = focal.get();
@@ -106,7 +118,7 @@ export function Band({ index, isLast }: { index: number; isLast: boolean }): Rea
 
     return (
         <Animated.View style={[styles.band, magnified]}>
-            {isDrawn && draw(scene, origin + start, origin + end)}
+            <Pieces {...props} />
         </Animated.View>
     );
 }

@@ -10,7 +10,7 @@ import type { SurfaceProps } from './surface-props';
 
 // The browser's own scroll anchoring would undo the grid's, and its touch menu would end a drag.
 const SURFACE =
-    'relative flex min-h-0 flex-1 select-none flex-col outline-none [-webkit-touch-callout:none] [overflow-anchor:none] [&_[data-testid=photo-grid]]:touch-pan-y [&_[data-testid=photo-grid]]:overscroll-contain';
+    'relative flex min-h-0 flex-1 select-none flex-col outline-none [-webkit-touch-callout:none] [overflow-anchor:none] ';
 
 function PullIndicator({ pull }: { pull: number }): ReactElement {
     const share = Math.min(1, pull / PULL_TO_REFRESH);

@@ -38,7 +38,7 @@ export const Tile = memo(function Tile(props: Props): ReactElement {
         <TileFrame
             grid={useGrid()}
             cell={cell}
-            id={tile?.id}
+            id={isHurried ? undefined : tile?.id}
             label={spoken}
             isPhoto={!period}
             isChosen={period ? undefined : props.isChosen}

@@ -3,8 +3,9 @@ import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { type ListFilter, tileSource, useLibraryChange } from '@/lib/sync';
 import { useConnection } from '@/stores/connection';
 import type { Grid } from '../control/grid';
+import { PATIENCE_MS, pause } from '../control/loading';
 import { indexDays } from '../model/day-index';
-import { datedList, pagesOf, rankedList } from '../model/tile-list';
+import { datedList, PAGE, rankedList } from '../model/tile-list';
 import type { GridTile } from '../types';
 
 interface Options {
@@ -29,10 +30,13 @@ export function useList(
         structuralSharing: false,
         async queryFn({ signal }) {
             const source = tileSource(filter ?? {});
-            const list = datedList(source, indexDays(await source.days({ signal })));
-            // Another list is on show, and stays until this one can replace it without a flash.
-            const isReplacing = shownName.current !== undefined && shownName.current !== name;
-            if (isReplacing) await Promise.all(pagesOf({ from: 0, to: 1 }).map(list.load));
+            const isNew = shownName.current !== name;
+            const firstPage = isNew ? source.page({ limit: PAGE }).catch(() => undefined) : undefined;
+            const list = datedList(source, indexDays(await source.days({ signal })), firstPage);
+            if (firstPage && list.index.total > 0) {
+                const loaded = list.load({ from: 0, to: PAGE }).catch(() => {});
+                await Promise.race([loaded, pause(2 * PATIENCE_MS)]);
+            }
             return { list, isAsked };
         },
     });

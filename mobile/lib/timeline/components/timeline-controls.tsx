@@ -1,5 +1,5 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGrid } from '@/components/media/control/grid';
 import { ChoiceSheet } from '@/components/ui/choices';
@@ -21,16 +21,16 @@ interface Props {
 
 /** All that Timeline lays over its grid. */
 export function TimelineControls({ address, isRefreshing, onRefresh }: Props): ReactElement {
-    const { viewport } = useGrid();
+    const grid = useGrid();
     const navigation = useNavigation<TimelineNavigation>();
     const { top } = useSafeAreaInsets();
     const areAway = useSlidingBars(top + BAR_HEIGHT, top);
     const [sheet, setSheet] = useState<'views' | 'date'>();
     const current = viewNamed(address.view);
-    const close = (): void => setSheet(undefined);
+    const close = useCallback(() => setSheet(undefined), []);
     useAddress(address);
     useShortcut('g', () => setSheet('date'));
-    useScrollToTop(useRef({ scrollToTop: () => viewport.jump(0) }));
+    useScrollToTop(useRef({ scrollToTop: () => grid.viewport.leap(0) }));
 
     return (
         <>
@@ -44,7 +44,7 @@ export function TimelineControls({ address, isRefreshing, onRefresh }: Props): R
                 onCalendar={() => setSheet('date')}
                 onRefresh={onRefresh}
             />
-            <DateSheet isOpen={sheet === 'date'} onClose={close} />
+            <DateSheet grid={grid} isOpen={sheet === 'date'} onClose={close} />
             <ChoiceSheet
                 title="Show"
                 isOpen={sheet === 'views'}

@@ -14,7 +14,7 @@ export function goToAddress(grid: Grid, address: Address): void {
     const position = positionOf(address);
     grid.zooming.to(zoomOf(address));
     if (position) grid.moving.toPosition(position);
-    else grid.viewport.jump(0);
+    else grid.viewport.leap(0);
 }
 
 async function pointOut(grid: Grid, id: string): Promise<void> {
@@ -31,7 +31,7 @@ async function pointOut(grid: Grid, id: string): Promise<void> {
         if (isOffline(error)) throw error;
         // It is someone else's, or in the trash. Its day is still worth seeing.
         const { takenAt } = await api.assets.get({ id });
-        moving.toPeriod(takenAt.slice(0, 10));
+        await moving.toPeriod(takenAt.slice(0, 10));
         showToast('That photo is not in your library. This is its date.');
     }
 }
