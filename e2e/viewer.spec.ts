@@ -153,7 +153,7 @@ test.describe('with a mouse and keys', () => {
         gallery,
         member,
     }) => {
-        const ids = await gallery.seed(member, days(200, { mimeType: 'image/heic' }));
+        const ids = await gallery.seed(member, days(200, { mimeType: 'image/tiff' }));
         await page.goto(`/photo/${ids[119]}`);
         await showing(page, '7 November 2023');
         await button(page, 'Next').click();

@@ -1,0 +1,144 @@
+import { unreachable } from '@gallery/api';
+import { addFakeAsset } from '@gallery/api/fake';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Asset, library } from 'expo-media-library';
+import { shareAsync } from 'expo-sharing';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import Share from 'react-native-share';
+import { addUser, fake, openApp, press, SERVER_URL } from '@/__tests__/support/app';
+import { forgetLibrary } from '@/lib/sync';
+
+jest.mock('expo-battery', () => ({
+    ...jest.requireActual('expo-battery'),
+    addBatteryStateListener: () => ({ remove() {} }),
+}));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+beforeEach(() => {
+    // Sync and animations work by themselves, outside any `act`.
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+afterEach(async () => {
+    Object.assign(library, { access: undefined, assets: [] });
+    await forgetLibrary();
+});
+
+/** Opens the app on these assets, the first of them the newest. */
+async function openLibrary(...details) {
+    const user = addUser();
+    const assets = details.map((each, at) =>
+        addFakeAsset(fake.world, {
+            ownerId: user.id,
+            takenAt: `2024-03-0${9 - at}T12:00:00`,
+            ...each,
+        })
+    );
+    await openApp(user);
+    return assets;
+}
+
+const tile = ({ id }) => screen.findByTestId(`tile-${id}`);
+const showing = (words) =>
+    waitFor(() => expect(screen.getByTestId('stage').props['aria-label']).toMatch(words));
+const inView = (testID) => within(screen.getByTestId('current-picture')).getByTestId(testID);
+
+const drag = (translationX, translationY) =>
+    act(async () =>
+        fireGestureHandler(getByGestureTestId('stage-pan'), [
+            { translationX: 0, translationY: 0 },
+            { translationX: translationX / 2, translationY: translationY / 2 },
+            { translationX, translationY },
+        ])
+    );
+
+test('swipes through a photo, a video, a Live Photo and a broken file, and drags shut', async () => {
+    const [photo, video, live] = await openLibrary(
+        {},
+        { type: 'video', durationSec: 10 },
+        { isLive: true },
+        { problem: 'The file is cut off' }
+    );
+    fireEvent.press(await tile(photo));
+    await showing(/9 March/);
+    expect(inView('preview').props.source).toMatchObject([
+        {
+            uri: `${SERVER_URL}/api/assets/${photo.id}/preview`,
+            headers: { Authorization: expect.any(String) },
+        },
+    ]);
+
+    await drag(-300, 0);
+    await screen.findByRole('button', { name: 'Pause' });
+    const { player } = inView('video').props;
+    expect(player.source).toMatchObject({
+        uri: expect.stringContaining(video.id),
+        headers: expect.any(Object),
+    });
+    act(() => player.emit('statusChange', { status: 'error' }));
+    await press('Retry');
+    expect(screen.queryByText('The video did not play')).toBeNull();
+
+    await drag(-300, 0);
+    await press('Play Live Photo');
+    expect(inView('video').props.player.source.uri).toContain(`${live.id}/playback`);
+    act(() => inView('video').props.player.emit('playToEnd'));
+    expect(screen.queryByTestId('video')).toBeNull();
+
+    await drag(-300, 0);
+    await screen.findByText(/The file is cut off/);
+    await drag(0, 300);
+    await waitFor(() => expect(screen.queryByTestId('stage')).toBeNull());
+});
+
+test('saves one original to the phone, shares several, and refuses an edit offline', async () => {
+    const assets = await openLibrary(
+        { originalFileName: '../a.jpg' },
+        { originalFileName: '../a.jpg' }
+    );
+    fireEvent(await tile(assets[0]), 'accessibilityAction');
+    fireEvent.press(await tile(assets[1]));
+    await press('Share');
+    await waitFor(() => expect(Share.open).toHaveBeenCalled());
+    const { urls } = Share.open.mock.lastCall[0];
+    expect(new Set(urls).size).toBe(2);
+    for (const url of urls) expect(url).toMatch(/outgoing\/[\d-]+\/__a\.jpg$/);
+
+    await waitFor(() => expect(screen.queryByText('2 selected')).toBeNull());
+    fireEvent.press(await tile(assets[0]));
+    await press('Share');
+    await waitFor(() => expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/a\.jpg$/)));
+    await press('Download');
+    await screen.findByText('Saved to your photos');
+    expect(Asset.create).toHaveBeenCalledTimes(1);
+
+    fake.failures.set('*', unreachable());
+    await press('Delete');
+    await screen.findByText('Offline');
+    expect(assets[0].deletedAt).toBeNull();
+    const failure = () => ({ nativeEvent: { error: 'No connection' } });
+    fireEvent(inView('preview'), 'error', failure());
+    expect(screen.queryByText(/not stored on this device/)).toBeNull();
+    fireEvent(inView('thumbnail'), 'error', failure());
+    expect(screen.getByText(/not stored on this device/)).toBeTruthy();
+});
+
+test('a photo that is only on the phone can be seen and shared, but not edited', async () => {
+    library.access = 'all';
+    global.fetch = () => Promise.reject(new Error('No network'));
+    library.assets.push({
+        id: 'ph://1',
+        filename: 'a.jpg',
+        album: 'Camera',
+        mediaType: 'image',
+        creationTime: 1e12,
+    });
+    await openLibrary();
+    await press('Start backup');
+    fireEvent.press(await tile({ id: 'phone:ph://1' }));
+    await press('Info');
+    await screen.findByText('Only on this phone');
+    expect(inView('preview').props.source).toMatchObject([{ uri: 'ph://1' }]);
+    expect(screen.getByRole('button', { name: 'Share' })).toBeTruthy();
+    expect(screen.queryByRole('button', { name: /Delete|Favorite|Download|Edit date/ })).toBeNull();
+});
