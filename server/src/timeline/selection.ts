@@ -1,8 +1,7 @@
 import { dayTextToNumber, type ParsedSelection } from '@gallery/api';
 import { type Expression, type SqlBool, sql } from 'kysely';
 import { anyOf, type Queries } from '../platform/database';
-import { matchesFilter } from './filter';
-import { inDateOrder } from './queries';
+import { datedList } from './lists';
 
 /** Every id that a selection names. The caller may have no right to some of them. */
 export async function idsOfSelection(
@@ -13,15 +12,12 @@ export async function idsOfSelection(
     const chosen = new Set(ids);
     if (spans.length > 0) {
         const days = spans.map((span) => dayTextToNumber(span.day));
-        const rows = await inDateOrder(
-            db
-                .selectFrom('assets')
-                .select(['id', 'day'])
-                .where(matchesFilter(userId, filter))
-                .where('day', 'in', days)
-        ).execute();
-        const idsByDay = new Map<number, string[]>(days.map((day) => [day, []]));
-        for (const row of rows) idsByDay.get(row.day)?.push(row.id);
+        // A string a day: a span may be a small part of its day, and rows cost far more to hand over.
+        const { rows } = await sql<{ day: number; ids: string }>`
+            select day, string_agg(id, ',' order by "takenAt" desc, id desc) as ids
+            from (${datedList(userId, filter).rows}) as list
+            where day in (${sql.join([...new Set(days)])}) group by day`.execute(db);
+        const idsByDay = new Map(rows.map((row) => [row.day, row.ids.split(',')]));
         for (const { day, offset, count = Infinity } of spans) {
             const ofDay = idsByDay.get(dayTextToNumber(day)) ?? [];
             for (const id of ofDay.slice(offset, offset + count)) chosen.add(id);

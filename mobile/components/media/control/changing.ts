@@ -89,7 +89,7 @@ export function createChanging(state: GridState, viewport: Viewport): Changing {
                 keptPhoto: undefined,
             };
             const { height } = scene.getState().frame;
-viewport.jump(0, { ...arrange(state, fresh).change, drawn: { from: 0, to: height } });
+            viewport.jump(0, { ...arrange(state, fresh).change, drawn: { from: 0, to: height } });
             sight.setState({ news: undefined });
         },
         async update(list, isNews) {

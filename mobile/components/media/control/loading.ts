@@ -12,7 +12,8 @@ const RETRY_MS = 3000;
 /** A place that is shown with its colours does not flash grey, which is worth waiting this long. */
 export const PATIENCE_MS = 60;
 
-export const pause = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
+export const pause = (ms: number): Promise<void> =>
+    new Promise((resolve) => setTimeout(resolve, ms));
 
 /** The cover of a day with this few photos comes in a page, which brings its neighbours' too. */
 const FEW_PHOTOS = 40;
@@ -56,9 +57,11 @@ export function createLoading({ scene, sight }: GridState): Loading {
         await list.load(run).catch(() => isFollowing && retryLater());
         underWay.delete(key);
         const now = scene.getState();
-const isShown = !now.drawn || runsToDraw(now, now.drawn.from, now.drawn.to).some(({ from }) => from === run.from);
-if (isShown) scene.setState({ loads: now.loads + 1 });
-else loadNear();
+        const isShown =
+            !now.drawn ||
+            runsToDraw(now, now.drawn.from, now.drawn.to).some(({ from }) => from === run.from);
+        if (isShown) scene.setState({ loads: now.loads + 1 });
+        else loadNear();
     }
 
     function loadNear(): void {
@@ -69,7 +72,7 @@ else loadNear();
         const reach = now.layout.outline.level === 'days' ? 3 * height : height / 2;
         for (const run of runsToDraw(now, top, top + height)) void start(run);
         if (now.drawn) return;
-for (const run of runsToDraw(now, top - reach, top + height + reach)) void start(run);
+        for (const run of runsToDraw(now, top - reach, top + height + reach)) void start(run);
     }
 
     return {
@@ -89,7 +92,7 @@ for (const run of runsToDraw(now, top - reach, top + height + reach)) void start
         ahead(top) {
             const now = scene.getState();
             const runs = runsToDraw(now, top, top + now.frame.height);
-return Promise.race([Promise.all(runs.map(start)), pause(PATIENCE_MS)]);
+            return Promise.race([Promise.all(runs.map(start)), pause(PATIENCE_MS)]);
         },
     };
 }

@@ -65,7 +65,9 @@ export function createMoving(state: GridState, viewport: Viewport, loading: Load
     function skim(top: number): void {
         const { frame, isHurried } = scene.getState();
         const isFar = Math.abs(top - sight.getState().top) > frame.height / 2;
-        viewport.skim(top, { isHurried: isHurried || (isFar && Date.now() - skimmedAt < HURRY_MS) });
+        viewport.skim(top, {
+            isHurried: isHurried || (isFar && Date.now() - skimmedAt < HURRY_MS),
+        });
         if (!isFar) return;
         skimmedAt = Date.now();
         clearTimeout(calmTimer);

@@ -23,9 +23,9 @@ export interface Scene {
     /** The cell that the keyboard is on, or that is being pointed out. */
     focus?: number;
     /** After a leap, the stretch of the page to draw. What lies around it waits for rest. */
-drawn?: Run;
-/** The list is racing past, so tiles show their colours and fetch no pictures. */
-isHurried: boolean;
+    drawn?: Run;
+    /** The list is racing past, so tiles show their colours and fetch no pictures. */
+    isHurried: boolean;
     /** Grows as tiles arrive. */
     loads: number;
 }
@@ -61,7 +61,8 @@ export function createState(frame: Frame, zoom: Zoom, isPicker: boolean): GridSt
             origin: 0,
             choice: NO_CHOICE,
             isPicker,
-            isHurried: false, loads: 0,
+            isHurried: false,
+            loads: 0,
         })),
         sight: createStore<Sight>(() => ({
             top: 0,

@@ -17,9 +17,9 @@ export interface Viewport {
     /** Likewise, but leaves the scroll view alone until it rests: a fling goes on undisturbed. */
     slide(top: number, change?: Partial<Scene>): void;
     /** `jump` and `slide` for going somewhere else, where nothing on show is of any use. */
-leap(top: number, change?: Partial<Scene>): void;
-skim(top: number, change?: Partial<Scene>): void;
-offset(): number;
+    leap(top: number, change?: Partial<Scene>): void;
+    skim(top: number, change?: Partial<Scene>): void;
+    offset(): number;
     /** While the scrubber holds it, the viewport does not come to rest. */
     hold(isHeld: boolean): void;
 }
@@ -36,10 +36,10 @@ export function createViewport({ scene, sight }: GridState): Viewport {
     let restTimer: ReturnType<typeof setTimeout> | undefined;
 
     function moved(isScrolled: boolean): void {
-const top = scene.getState().origin + offset;
-const { drawn } = scene.getState();
-if (drawn && Math.abs(drawn.from - top) >= 1) drawAround();
-sight.setState({ top, isScrolled, isResting: false });
+        const top = scene.getState().origin + offset;
+        const { drawn } = scene.getState();
+        if (drawn && Math.abs(drawn.from - top) >= 1) drawAround();
+        sight.setState({ top, isScrolled, isResting: false });
         clearTimeout(restTimer);
         if (scroller && !sight.getState().isScrubbing) restTimer = setTimeout(rest, REST_MS);
     }
@@ -60,19 +60,19 @@ sight.setState({ top, isScrolled, isResting: false });
     }
 
     /** Drawing only the viewport halves the cost of a leap, and lets its pictures load first. */
-function drawnAt(top: number, change?: Partial<Scene>): Partial<Scene> {
- const { layout, frame, drawn } = { ...scene.getState(), ...change };
- const from = clamp(top, 0, lastTop(extentOf({ layout, frame })));
- const isLeap = drawn || Math.abs(from - sight.getState().top) > frame.height;
- return { ...change, drawn: isLeap ? { from, to: from + frame.height } : undefined };
-}
+    function drawnAt(top: number, change?: Partial<Scene>): Partial<Scene> {
+        const { layout, frame, drawn } = { ...scene.getState(), ...change };
+        const from = clamp(top, 0, lastTop(extentOf({ layout, frame })));
+        const isLeap = drawn || Math.abs(from - sight.getState().top) > frame.height;
+        return { ...change, drawn: isLeap ? { from, to: from + frame.height } : undefined };
+    }
 
-function drawAround(): void {
- if (scene.getState().drawn) scene.setState({ drawn: undefined });
-}
+    function drawAround(): void {
+        if (scene.getState().drawn) scene.setState({ drawn: undefined });
+    }
 
-function rest(): void {
-drawAround();
+    function rest(): void {
+        drawAround();
         makeRoom();
         sight.setState({ top: scene.getState().origin + offset, isResting: true });
     }
@@ -105,10 +105,10 @@ drawAround();
             moved(true);
         },
         jump,
-slide,
-leap: (top, change) => jump(top, drawnAt(top, change)),
-skim: (top, change) => slide(top, drawnAt(top, change)),
-offset: () => offset,
+        slide,
+        leap: (top, change) => jump(top, drawnAt(top, change)),
+        skim: (top, change) => slide(top, drawnAt(top, change)),
+        offset: () => offset,
         hold(isScrubbing) {
             sight.setState({ isScrubbing });
             if (!isScrubbing) makeRoom();

@@ -32,7 +32,11 @@ export const pagesOf = ({ from, to }: Run): Run[] =>
     }));
 
 /** `firstPage` may be asked for together with the counts, which saves a round trip. */
-export function datedList(source: TileSource, index: DayIndex, firstPage?: Promise<GridTile[] | undefined>): TileList {
+export function datedList(
+    source: TileSource,
+    index: DayIndex,
+    firstPage?: Promise<GridTile[] | undefined>
+): TileList {
     const tiles = new Map<number, GridTile | undefined>();
     const loading = new Map<string, Promise<void>>();
 
@@ -44,7 +48,7 @@ export function datedList(source: TileSource, index: DayIndex, firstPage?: Promi
     async function fetchRun({ from, to }: Run): Promise<void> {
         const position = positionOf(index, from);
         const early = from === 0 && to === PAGE ? await firstPage : undefined;
-const page = early ?? (await source.page({ ...position, limit: to - from }));
+        const page = early ?? (await source.page({ ...position, limit: to - from }));
         for (const photo of range(from, to)) {
             tiles.delete(photo);
             tiles.set(photo, undefined);

@@ -62,7 +62,7 @@ export function Scroller({
             ref={view}
             onScroll={scrolled}
             scrollEventThrottle={1}
-className="web:touch-pan-y web:overscroll-contain"
+            className="web:touch-pan-y web:overscroll-contain"
             onContentSizeChange={() => {
                 // Android scrolls before it mounts, so a jump may have met the old content's end.
                 if (isFresh()) view.current?.scrollTo({ y: viewport.offset(), animated: false });

@@ -31,7 +31,9 @@ export function useList(
         async queryFn({ signal }) {
             const source = tileSource(filter ?? {});
             const isNew = shownName.current !== name;
-            const firstPage = isNew ? source.page({ limit: PAGE }).catch(() => undefined) : undefined;
+            const firstPage = isNew
+                ? source.page({ limit: PAGE }).catch(() => undefined)
+                : undefined;
             const list = datedList(source, indexDays(await source.days({ signal })), firstPage);
             if (firstPage && list.index.total > 0) {
                 const loaded = list.load({ from: 0, to: PAGE }).catch(() => {});

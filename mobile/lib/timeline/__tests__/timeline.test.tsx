@@ -24,7 +24,8 @@ test('Acceptance 4 and 12: days stand newest first, and stay when the server goe
     const add = (details) => addFakeAsset(fake.world, { ownerId: user.id, ...details });
     add({ takenAt: '2024-03-03T09:00:00', type: 'video', durationSec: 75 });
     add({ takenAt: '2024-03-05T09:00:00', city: 'Lisbon', isFavorite: true });
-    const pull = () => act(() => screen.getByTestId('photo-grid').props.refreshControl.props.onRefresh());
+    const pull = () =>
+        act(() => screen.getByTestId('photo-grid').props.refreshControl.props.onRefresh());
     await pull();
     expect(await screen.findByRole('heading', { name: 'Tue 5 March · Lisbon' })).toBeVisible();
     expect(headings()).toEqual(['March 2024', 'Tue 5 March', 'Sun 3 March']);
@@ -51,7 +52,11 @@ test('the scrubber, the calendar, a pinch and a drag each lead where they should
     await openApp(user);
     await screen.findByTestId(`tile-${assets[0].id}`);
 
-    gesture('scrubber', { absoluteX: 740, absoluteY: 130 }, { absoluteX: 740, absoluteY: 700, y: 0 });
+    gesture(
+        'scrubber',
+        { absoluteX: 740, absoluteY: 130 },
+        { absoluteX: 740, absoluteY: 700, y: 0 }
+    );
     await waitFor(() => stickyMonth(/June 20(19|20)/));
 
     await press('Go to a date');
@@ -66,7 +71,12 @@ test('the scrubber, the calendar, a pinch and a drag each lead where they should
     await press('Clear selection');
 
     const fingers = { focalX: 30, focalY: 200 };
-    gesture('grid-pinch', { ...fingers, scale: 1 }, { ...fingers, scale: 0.7 }, { ...fingers, scale: 0.5 });
+    gesture(
+        'grid-pinch',
+        { ...fingers, scale: 1 },
+        { ...fingers, scale: 0.7 },
+        { ...fingers, scale: 0.5 }
+    );
     expect(await screen.findByRole('button', { name: '15 June 2022, 12 items' })).toBeVisible();
 
     act(() => showInTimeline(assets[90].id));
