@@ -1,4 +1,4 @@
-import { momentPath, type SearchStatus } from '@gallery/api';
+import type { SearchStatus } from '@gallery/api';
 import { useIsFocused } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
 import Search from 'lucide-react-native/icons/search';
@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/text';
 import { useTabBarInset } from '@/stores/bars';
 import { useChoices, useSubjects } from '../hooks/queries';
 import { recentTitle, useRecents } from '../stores/recents';
+import { pictureOf } from '../utils/labels';
 import { BLANK, type Query } from '../utils/query';
 import { PersonFace } from './person-face';
 import { StatusNote } from './status-note';
@@ -132,7 +133,7 @@ export function Start({
                             ))}
                         </Section>
                         <Section title="In your photos" isStrip>
-                            {subjects.map(({ text, cover: { id, color, momentSec } }) => (
+                            {subjects.map(({ text, cover }) => (
                                 <Card
                                     key={text}
                                     label={text}
@@ -141,13 +142,9 @@ export function Start({
                                 >
                                     <View className="h-[104px] w-[104px] overflow-hidden rounded-[10px]">
                                         <Thumbnail
-                                            id={id}
-                                            color={color}
-                                            path={
-                                                momentSec === undefined
-                                                    ? undefined
-                                                    : momentPath(id, momentSec)
-                                            }
+                                            id={cover.id}
+                                            color={cover.color}
+                                            path={pictureOf(cover)}
                                         />
                                     </View>
                                 </Card>

@@ -3,8 +3,8 @@ import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react'
 import type { Flat } from '@/utils/screens';
 import { BLANK, type Query, withText } from '../utils/query';
 
-/** Shorter than the gap between two words, and longer than most between two letters. */
-const TYPING_PAUSE_MS = 100;
+/** Keys that fall faster than this send one search. It counts towards the time to results. */
+const TYPING_PAUSE_MS = 60;
 /** After this long with no key, the user is taken to have finished. */
 const REST_MS = 600;
 

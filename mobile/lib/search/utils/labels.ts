@@ -57,15 +57,17 @@ const isWeaker = ({ why }: SearchHit): boolean => why === 'closest';
 const momentOf = ({ momentSec }: SearchHit): string | undefined =>
     momentSec ? `At ${durationLabel(momentSec)}` : undefined;
 
+/** A video's very start is shown by its own thumbnail. */
+export const pictureOf = ({ id, momentSec }: SearchHit): string | undefined =>
+    momentSec ? momentPath(id, momentSec) : undefined;
+
 /** A match by its picture needs no label: that is what the tile shows. */
 export function tilesOf({ assets }: SearchResult): GridTile[] {
     const isMixed = !assets.every(isWeaker);
     return assets.map((hit) => {
         const [source] = WORD_SOURCES[hit.why] ?? [];
         const label = source ?? (isMixed && isWeaker(hit) ? 'Closest' : momentOf(hit));
-        if (hit.momentSec === undefined) return { ...hit, label };
-        const thumbnailPath = momentPath(hit.id, hit.momentSec);
-        return { ...hit, label, thumbnailPath, startSec: hit.momentSec };
+        return { ...hit, label, thumbnailPath: pictureOf(hit), startSec: hit.momentSec };
     });
 }
 
