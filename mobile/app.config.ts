@@ -27,6 +27,13 @@ const config: ExpoConfig = {
         googleServicesFile: hasFirebase ? FIREBASE_FILES.ios : undefined,
         infoPlist: {
             NSLocalNetworkUsageDescription: 'Gallery connects to your own server on this network.',
+            NSAppTransportSecurity: {
+                NSAllowsLocalNetworking: true,
+                // iOS does not count the range of VPNs such as Tailscale as local.
+                NSExceptionDomains: {
+                    '100.64.0.0/10': { NSExceptionAllowsInsecureHTTPLoads: true },
+                },
+            },
         },
     },
     android: {

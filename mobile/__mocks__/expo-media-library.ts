@@ -12,6 +12,7 @@ export const library = {
 };
 
 export const AssetField = { MEDIA_TYPE: 'mediaType' };
+export const MediaSubtype = { LIVE_PHOTO: 'livePhoto' };
 export const MediaType = { IMAGE: 'image', VIDEO: 'video' };
 
 export function getPermissionsAsync() {
@@ -61,5 +62,6 @@ export class Asset {
         this.metadata = library.assets.find((asset) => asset.id === id);
     }
     getUri = async () => `file:///roll/${encodeURIComponent(this.metadata.filename)}`;
+    getMediaSubtypes = async () => ('motionUri' in this.metadata ? ['livePhoto'] : []);
     getLivePhotoVideoUri = async () => this.metadata.motionUri ?? null;
 }

@@ -5,7 +5,12 @@ import { createClient } from './transport';
 
 const baseUrl = (): string => useSession.getState().server?.url ?? '';
 
+// A phone's own cookie jar would keep the session outside the keychain, and past signing out. A
+// browser sends its cookie to its own origin regardless.
+const axios = { withCredentials: false };
+
 export const api: Client = createClient({
+    axios,
     baseUrl,
     token: sessionToken,
     onSignedOut: () => endSession('expired'),
@@ -18,7 +23,7 @@ export const api: Client = createClient({
 
 /** Asks an address that may not be our server, so it sends no token. */
 export const pingServer = (url: string): Promise<ServerInfo> =>
-    createClient({ baseUrl: () => url, token: () => null }).accounts.ping();
+    createClient({ axios, baseUrl: () => url, token: () => null }).accounts.ping();
 
 export interface ServerSource {
     uri: string;

@@ -7,6 +7,7 @@ import {
     addListener,
     type GranularPermission,
     getPermissionsAsync,
+    MediaSubtype,
     MediaType,
     type PermissionResponse,
     presentPermissionsPicker,
@@ -77,6 +78,16 @@ function toItem(asset: AssetMetadata): RollItem {
 
 const localFile = (uri: string): LocalFile => ({ uri, byteSize: new File(uri).size });
 
+/** The library gives no video both for a plain photo and when iCloud has failed to deliver one. */
+async function motionUriOf(id: string): Promise<string | undefined> {
+    if (Platform.OS !== 'ios') return undefined;
+    const asset = new Asset(id);
+    if (!(await asset.getMediaSubtypes()).includes(MediaSubtype.LIVE_PHOTO)) return undefined;
+    const uri = await asset.getLivePhotoVideoUri();
+    if (!uri) throw new Error('The video of this Live Photo could not be read');
+    return uri;
+}
+
 export const cameraRoll: CameraRoll = {
     async list(albumId) {
         const access = await photoAccess();
@@ -93,7 +104,7 @@ export const cameraRoll: CameraRoll = {
 
     async open(id) {
         const uri = await originalUri(id);
-        const motionUri = Platform.OS === 'ios' ? await new Asset(id).getLivePhotoVideoUri() : null;
+        const motionUri = await motionUriOf(id);
         return {
             file: localFile(uri),
             motion: motionUri ? localFile(motionUri) : undefined,

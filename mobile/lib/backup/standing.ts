@@ -2,7 +2,7 @@ import { counted, formatNumber } from '@/utils/format';
 import type { BackupView } from './store';
 
 export interface Standing {
-    kind: 'off' | 'working' | 'stalled' | 'safe';
+    kind: 'off' | 'empty' | 'working' | 'stalled' | 'safe';
     text: string;
 }
 
@@ -31,5 +31,8 @@ export function standingOf(view: BackupView): Standing {
     if (counts.failed > 0) return stalled(`${counted(counts.failed, 'item')} failed`);
     if (!view.isScanned) return { kind: 'working', text: 'Looking for photos' };
     const what = access === 'limited' ? 'Allowed photos' : 'Chosen albums';
-    return { kind: 'safe', text: `${what} are backed up` };
+    // Also when an album has gone, or has another id on a phone that was restored.
+    if (counts.done + counts.skipped === 0) return { kind: 'empty', text: 'No photos to back up' };
+    const but = counts.skipped > 0 ? `, except ${formatNumber(counts.skipped)} skipped` : '';
+    return { kind: 'safe', text: `${what} are backed up${but}` };
 }

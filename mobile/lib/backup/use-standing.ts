@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Cloud from 'lucide-react-native/icons/cloud';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -15,6 +16,7 @@ interface Look {
 
 const LOOKS: Record<Standing['kind'], Look> = {
     off: { icon: CloudOff, tint: 'grey' },
+    empty: { icon: Cloud, tint: 'grey' },
     working: { icon: CloudUpload, tint: 'blue' },
     stalled: { icon: CloudAlert, tint: 'orange' },
     safe: { icon: CloudCheck, tint: 'green' },

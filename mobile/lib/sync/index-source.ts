@@ -27,6 +27,19 @@ const KINDS: Record<AssetKind, string> = {
 
 const NEWEST_FIRST = 'order by takenAtMs desc, id desc';
 
+const UNSENT = `backupState not in ('done', 'skipped')`;
+
+/*
+ * The phone may hold more than the tile that stands for it: an edit, the video of a Live Photo, or
+ * the original of a compressed copy with the same name. Such a tile has not earned the cloud.
+ */
+const SHOWN_FLAGS = `flags | iif(
+    exists (select 1 from localAssets where assetId = tiles.id and ${UNSENT})
+        or exists (select 1 from localAssets indexed by local_by_likeness
+            where likeness = tiles.likeness and assetId is null and ${UNSENT}
+                and (checksum is null or backupState = 'uploading')),
+    ${PhoneFlag.unproven}, 0)`;
+
 /** The index knows the user's own library and the kind of each photo. Other lists are the server's. */
 export function isInIndex(filter: ListFilter): boolean {
     const { scope = 'own', kinds, withoutKinds, notBackedUp, ...rest } = filter;
@@ -54,8 +67,8 @@ export function indexSource(db: DeviceDatabase, filter: ListFilter): TileSource 
 
         page: ({ day = '9999-12-31', offset = 0, limit }) =>
             db.sql<Tile>(
-                `select id, takenAtMs, flags, color, ratio, durationSec, city from tiles
-                where takenAtMs < ? and ${matches} ${NEWEST_FIRST} limit ? offset ?`,
+                `select id, takenAtMs, ${SHOWN_FLAGS} as flags, color, ratio, durationSec, city
+                from tiles where takenAtMs < ? and ${matches} ${NEWEST_FIRST} limit ? offset ?`,
                 dayEndMs(day),
                 limit,
                 offset

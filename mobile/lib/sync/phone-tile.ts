@@ -9,4 +9,4 @@ export const phoneUri = (id: string): string => id.slice(PHONE_TILE_PREFIX.lengt
 
 /** Whether the tile shows the cloud or the phone. */
 export const isBackedUp = ({ id, flags }: Pick<Tile, 'id' | 'flags'>): boolean =>
-    !isPhoneTile(id) || (flags & PhoneFlag.backedUp) !== 0;
+    isPhoneTile(id) ? (flags & PhoneFlag.backedUp) !== 0 : (flags & PhoneFlag.unproven) === 0;

@@ -4,6 +4,8 @@ export const PhoneFlag = {
     backedUp: 1 << 17,
     /** Left out of Timeline: the server's tile stands for it, or the user deleted it there. */
     hidden: 1 << 18,
+    /** On a server's tile, as it is read: it stands for a photo of this phone that is not done. */
+    unproven: 1 << 19,
 } as const;
 
 export const PHONE_TILE_PREFIX = 'phone:';

@@ -34,9 +34,14 @@ export async function updateItems(sql: Sql, changes: [LocalAsset, ItemChange][])
     );
     await sql(
         `update localAssets set ${columns.join(', ')} from json_each(?)
-        where deviceAssetId = value ->> 0 and modifiedAt = value ->> 1`,
+        where deviceAssetId = value ->> 0 and modifiedAt = value ->> 1 and fileName = value ->> 3`,
         JSON.stringify(
-            changes.map(([item, change]) => [item.deviceAssetId, item.modifiedAt, change])
+            changes.map(([item, change]) => [
+                item.deviceAssetId,
+                item.modifiedAt,
+                change,
+                item.fileName,
+            ])
         )
     );
 }

@@ -1,6 +1,6 @@
 import { deviceWallClockMs, TileFlag } from '@gallery/api';
 import type { DeviceDatabase } from '../../../stores/db/database';
-import { FRESH_START, type LocalAsset } from '../../../stores/db/local-assets';
+import { FRESH_START } from '../../../stores/db/local-assets';
 import { inBatches } from '../../sync/batches';
 import type { CameraRoll, RollItem } from './phone';
 
@@ -30,7 +30,18 @@ const toRow = (item: RollItem) => [
     item.durationSec,
 ];
 
-/** An edited photo has new bytes, so it is queued again. */
+type Known = Pick<RollItem, 'id' | 'fileName' | 'modifiedAt' | 'ratio'>;
+
+/**
+ * The time alone would not do. Android keeps it in whole seconds, deals out the ids anew when it
+ * rebuilds its index, and has editors that put the old time back.
+ */
+const isUnchanged = (item: RollItem, known: Known): boolean =>
+    item.modifiedAt === known.modifiedAt &&
+    item.fileName === known.fileName &&
+    Math.abs(item.ratio - known.ratio) < 0.005;
+
+/** An edited photo has new bytes, so it is queued again. Under another name it may be another photo. */
 const UPSERT = `insert into localAssets
         (deviceAssetId, fileName, createdAt, modifiedAt, takenAtMs, flags, ratio, durationSec)
     select value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
@@ -38,6 +49,7 @@ const UPSERT = `insert into localAssets
     on conflict do update set fileName = excluded.fileName, createdAt = excluded.createdAt,
         modifiedAt = excluded.modifiedAt, takenAtMs = excluded.takenAtMs, flags = excluded.flags,
         ratio = excluded.ratio, durationSec = excluded.durationSec,
+        assetId = iif(fileName = excluded.fileName, assetId, null),
         checksum = null, motionChecksum = null, ${FRESH_START}`;
 
 /**
@@ -53,14 +65,14 @@ export async function scanAlbums(
     for (const albumId of albumIds) {
         for (const item of await roll.list(albumId)) found.set(item.id, item);
     }
-    const known = await db.sql<Pick<LocalAsset, 'deviceAssetId' | 'modifiedAt'>>(
-        'select deviceAssetId, modifiedAt from localAssets'
+    const known = await db.sql<Known>(
+        'select deviceAssetId as id, fileName, modifiedAt, ratio from localAssets'
     );
     const gone: string[] = [];
-    for (const { deviceAssetId, modifiedAt } of known) {
-        const item = found.get(deviceAssetId);
-        if (!item) gone.push(deviceAssetId);
-        else if (item.modifiedAt === modifiedAt) found.delete(deviceAssetId);
+    for (const row of known) {
+        const item = found.get(row.id);
+        if (!item) gone.push(row.id);
+        else if (isUnchanged(item, row)) found.delete(row.id);
     }
     const changed = [...found.values()]
         .map(withPossibleDate)

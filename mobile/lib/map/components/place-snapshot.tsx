@@ -1,7 +1,7 @@
 import type { Asset } from '@gallery/api';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { useOpenFromViewer } from '@/hooks/use-open-from-viewer';
 import { useSession } from '@/stores/session';
 import { cartographer } from './cartographer';
 import { Sized } from './sized';
@@ -14,7 +14,7 @@ export function PlaceSnapshot({
     asset: Asset;
     onLeave(): void;
 }): ReactElement | null {
-    const navigation = useNavigation();
+    const open = useOpenFromViewer();
     const isOnMap = useSession(({ user }) => user?.id === asset.ownerId) && !asset.deletedAt;
     const { latitude, longitude } = asset;
     if (latitude === null || longitude === null) return null;
@@ -26,7 +26,7 @@ export function PlaceSnapshot({
             disabled={!isOnMap}
             onPress={() => {
                 onLeave();
-                navigation.navigate('Map', { latitude, longitude });
+                open('Map', { latitude, longitude });
             }}
             className="mx-4 my-2 h-[200px] overflow-hidden rounded-xl border border-line active:opacity-80"
         >

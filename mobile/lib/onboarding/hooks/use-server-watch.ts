@@ -1,7 +1,9 @@
+import { ApiError } from '@gallery/api';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { showToast } from '@/components/ui/toast';
+import { oneAtATime } from '@/lib/sync/one-at-a-time';
 import { api } from '@/services/api';
 import { NetInfo } from '@/services/network';
 import { queryClient } from '@/services/query-client';
@@ -16,11 +18,17 @@ async function checkIn(): Promise<void> {
     const { server, user } = useSession.getState();
     if (!server || !user) return;
     try {
-        const [{ version }, current] = await Promise.all([api.accounts.ping(), api.accounts.me()]);
-        if (useSession.getState().user?.id !== user.id) return;
+        const { version } = await api.accounts.ping();
+        const current = await api.accounts.me();
+        const now = useSession.getState();
+        if (now.user?.id !== user.id || now.server !== server) return;
         useSession.setState({ server: { ...server, version }, user: current });
-    } catch {
-        // The client has noted what went wrong.
+    } catch (error) {
+        // Away from home, a private address does not refuse: it never answers. The client takes
+        // that for a slow call, and has noted any other failure.
+        if (error instanceof ApiError && error.code === 'timeout') {
+            useConnection.setState({ isReachable: false });
+        }
     }
 }
 
@@ -52,7 +60,7 @@ export function useServerWatch(): void {
             });
             return;
         }
-        const timer = setInterval(checkIn, RETRY_MS);
+        const timer = setInterval(oneAtATime(checkIn), RETRY_MS);
         return () => clearInterval(timer);
     }, [isReachable]);
 }

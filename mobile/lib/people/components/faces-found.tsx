@@ -1,8 +1,8 @@
 import type { Asset } from '@gallery/api';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Text } from '@/components/ui/text';
+import { useOpenFromViewer } from '@/hooks/use-open-from-viewer';
 import { FaceCircle } from './face-circle';
 import { UNNAMED } from './people-grid';
 
@@ -14,7 +14,7 @@ export function FacesFound({
     asset: Asset;
     onLeave(): void;
 }): ReactElement | null {
-    const navigation = useNavigation();
+    const open = useOpenFromViewer();
     if (asset.faces.length === 0) return null;
     const faces = asset.faces.map(({ id, personId, personName }) => {
         const name = personId && (personName || UNNAMED);
@@ -27,7 +27,7 @@ export function FacesFound({
                 onPress={() => {
                     if (!personId) return;
                     onLeave();
-                    navigation.navigate('Person', { id: personId });
+                    open('Person', { id: personId });
                 }}
                 className="w-[72px] items-center gap-1 active:opacity-70"
             >

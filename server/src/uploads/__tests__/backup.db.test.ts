@@ -66,10 +66,10 @@ test('Acceptance 3: after a reinstall a photo is shown once, and done with no up
     const again = await install();
     await processedAndSynced(again);
     await again.engine.scan();
-    expect(await shown(again)).toEqual(['server cloud']);
+    expect(await shown(again)).toEqual(['server phone']);
     await again.engine.run();
     await again.backUp();
-    expect(await again.states()).toEqual(['done']);
+    expect([await again.states(), await shown(again)]).toEqual([['done'], ['server cloud']]);
     expect(again.state).toMatchObject({ sentBytes: 0, hashed: 1 });
 });
 
@@ -117,6 +117,36 @@ test('an emptied album stays chosen, and an edited photo is sent again', async (
     }
     const checksums = versions.map((version) => hash('sha1', version));
     expect((await owner.api.assets.check({ checksums })).held).toHaveLength(2);
+});
+
+test('a tile of the server has no cloud while the phone holds an edit or a half that it lacks', async () => {
+    const { app, owner } = await newPhone();
+    const still = await makeJpeg();
+    await owner.api.upload(still, { fileName: 'imported.jpg' });
+    await processedAndSynced(app);
+    await app.take('Camera/live.jpg', still);
+    await app.take(`Camera/live.jpg${MOTION}`, await makeJpeg());
+    vi.spyOn(app.phone, 'send').mockResolvedValueOnce(answer(500));
+    await app.backUp();
+    expect(await shown(app)).toEqual(['server phone']);
+    app.state.now += MINUTE;
+    await app.backUp();
+    expect(await shown(app)).toEqual(['server cloud']);
+
+    await app.take('Camera/live.jpg', await makeJpeg());
+    await app.engine.scan();
+    expect(await shown(app)).toEqual(['server phone']);
+});
+
+test('an id that the phone gives to another photo of the same second is not done', async () => {
+    const { app } = await newPhone();
+    await app.take('Camera/IMG_1.jpg', await makeJpeg());
+    await app.backUp();
+    await processedAndSynced(app);
+    const [item] = await app.phone.roll.list('Camera');
+    app.phone.roll.list = async () => [{ ...item, fileName: 'IMG_2.jpg' }];
+    await app.engine.scan();
+    expect((await shown(app)).sort()).toEqual(['own phone', 'server cloud']);
 });
 
 test('a photo that is edited while it is being sent is not called done', async () => {
@@ -304,6 +334,7 @@ test('a server restored from copied files is noticed, though it has since moved 
     await app.backUp();
     expect(await app.states()).toEqual(['pending', 'done']);
     await app.sync();
+    await app.backUp();
     expect(await shown(app)).toEqual(['own phone', 'server cloud']);
 
     await app.configure();

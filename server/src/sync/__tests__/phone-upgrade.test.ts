@@ -1,0 +1,39 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { endpoints } from '@gallery/api';
+import { expect, test } from 'vitest';
+import { summarise } from '../../../../mobile/lib/backup/engine/queue';
+import { indexSource } from '../../../../mobile/lib/sync/index-source';
+import { isBackedUp } from '../../../../mobile/lib/sync/phone-tile';
+import { type DeviceDatabase, deviceDatabase } from '../../../../mobile/stores/db/database';
+import { readFact } from '../../../../mobile/stores/db/facts';
+import { memorySql } from '../../../../testing/device-sql';
+
+/** The database as each release left it: two photos of the server, and one of the phone in each state. */
+const STORED = join(import.meta.dirname, 'fixtures');
+
+const schemaOf = (db: DeviceDatabase) =>
+    db.sql('select name, sql from sqlite_schema order by name');
+
+test.each(readdirSync(STORED))('%s opens with its index, queue and settings', async (name) => {
+    const db = deviceDatabase(async () => memorySql(readFileSync(join(STORED, name))));
+
+    // This fails when a released migration was edited, where a new one was needed.
+    expect(await schemaOf(db)).toEqual(await schemaOf(deviceDatabase(async () => memorySql())));
+
+    const timeline = indexSource(db, {});
+    const clouds = (await timeline.page({ limit: 10 })).map(isBackedUp);
+    expect(clouds).toEqual([true, false, false, false, true]);
+    expect((await timeline.days()).counts).toEqual([1, 1, 1, 1, 1]);
+    expect(await summarise(db.sql)).toMatchObject({
+        counts: { pending: 1, uploading: 1, done: 1, failed: 1, skipped: 1 },
+        failures: [{ fileName: 'failed.jpg', lastError: 'Quota reached' }],
+    });
+    expect(await db.sql('select path from transfers')).toHaveLength(1);
+    expect(await readFact(db.sql, 'backupSettings')).toMatchObject({
+        enabled: true,
+        albumIds: ['all'],
+    });
+    const cursor = await readFact(db.sql, 'syncCursor');
+    expect(endpoints.sync.changes.input.parse({ cursor }).cursor?.mark).toBeTruthy();
+});
