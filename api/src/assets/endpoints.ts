@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
 import { checksum, id, instant, userText, wallClock } from '../fields';
+import { deviceTime } from './device-time';
 import { selection } from './filter';
 
 export const dateSource = z.enum(['edit', 'sidecar', 'capture', 'fileName', 'fileTime']);
@@ -78,12 +79,7 @@ export type Sidecar = z.infer<typeof sidecar>;
 /** What is sent with a file's bytes: the query of `POST /api/assets`, or tus metadata. */
 export const uploadDetails = z.object({
     fileName: userText(1024).min(1),
-    /** With the device's offset. An unescaped `+` arrives as a space. */
-    fileCreatedAt: z
-        .string()
-        .transform((text) => text.replace(/ (?=\d\d:\d\d$)/, '+'))
-        .pipe(instant)
-        .optional(),
+    fileCreatedAt: deviceTime.optional(),
     deviceAssetId: userText(1024).optional(),
     /** When given, the upload is refused unless the bytes that arrive have this SHA-1. */
     checksum: checksum.optional(),

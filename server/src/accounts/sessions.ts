@@ -1,5 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
-import { DAY_MS, forbidden, type Session, signedOut } from '@gallery/api';
+import { DAY_MS, forbidden, type Session, signedOut, wrongCredentials } from '@gallery/api';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../platform/context';
 import { prepared } from '../platform/database/prepared';
@@ -37,6 +37,13 @@ export async function startSession(
     const token = randomBytes(32).toString('base64url');
     const expiresAt = Date.now() + LIFETIME_MS;
     await db.write(async (tx) => {
+        // The password may have been reset, or the user deleted, while it was being checked.
+        await tx
+            .selectFrom('users')
+            .select('id')
+            .where('id', '=', user.id)
+            .where('passwordHash', '=', user.passwordHash)
+            .executeTakeFirstOrThrow(wrongCredentials);
         await tx.deleteFrom('sessions').where('expiresAt', '<', Date.now()).execute();
         await tx
             .insertInto('sessions')

@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { lastAdminRefusal } from '@gallery/api';
 import { ownedBy } from '../access';
 import { hashPassword, setPassword } from '../accounts/users';
-import { purgeWhere, removeDoomedFiles } from '../assets/trash';
+import { purgeWhere } from '../assets/trash';
 import { releaseCollections } from '../collections/members';
 import type { Context } from '../platform/context';
+import { removeDoomedFiles } from '../platform/storage/doomed';
 
 /** A large library takes many writes, so the user is first locked out. A cut deletion can be repeated. */
 export async function deleteUser(context: Context, id: string): Promise<void> {

@@ -7,6 +7,7 @@ import { mayOpen } from '../access';
 import type { Context } from '../platform/context';
 import { anyOf, type Queries } from '../platform/database';
 import type { App } from '../platform/http/app';
+import { unlessHead } from '../platform/http/send-stored';
 import type { Storage } from '../platform/storage';
 import { resolveSelection } from '../timeline/selection';
 import { distinctNames } from './file-names';
@@ -110,7 +111,7 @@ export function downloadRoute(app: App, { db, storage }: Context): void {
                 .type('application/zip')
                 .header('cache-control', 'no-store')
                 .header('content-disposition', 'attachment; filename="Photos.zip"')
-                .send(zipOriginals(storage, originals));
+                .send(unlessHead(reply, () => zipOriginals(storage, originals)));
         }
     );
 }

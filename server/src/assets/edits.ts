@@ -1,4 +1,5 @@
 import { invalid, notFound, type Sidecar, wallClockMs } from '@gallery/api';
+import { sql } from 'kysely';
 import { ownedBy } from '../access';
 import type { Context } from '../platform/context';
 import { anyOf, flag, type Queries, type Transaction } from '../platform/database';
@@ -42,11 +43,18 @@ export async function shiftDates(tx: Transaction, ids: string[], seconds: number
         .where('id', 'in', anyOf(ids))
         .execute();
     const version = await nextVersion(tx);
+    // One statement for each day, not for each photo, since other writes wait meanwhile.
+    const idsByDay = new Map<number, string[]>();
     for (const { id, takenAt } of rows) {
+        const { day } = editedDate(takenAt + seconds * 1000);
+        if (!idsByDay.get(day)?.push(id)) idsByDay.set(day, [id]);
+    }
+    const takenAt = sql<number>`"takenAt" + ${seconds * 1000}`;
+    for (const [day, ofDay] of idsByDay) {
         await tx
             .updateTable('assets')
-            .set({ ...editedDate(takenAt + seconds * 1000), version })
-            .where('id', '=', id)
+            .set({ takenAt, day, dateSource: 'edit', version })
+            .where('id', 'in', anyOf(ofDay))
             .execute();
     }
 }

@@ -4,13 +4,14 @@ import { isInOwnLibrary, isInOwnTrash, ownedBy } from '../access';
 import type { Context, Feature } from '../platform/context';
 import type { Transaction } from '../platform/database';
 import { type Handlers, implement } from '../platform/http/implement';
+import { removeDoomedFiles } from '../platform/storage/doomed';
 import { resolveSelection } from '../timeline/selection';
 import { checkChecksums } from './checksums';
 import { describeAsset } from './details';
 import { downloadRoute, prepareDownload } from './downloads';
 import { attachSidecar, editAssets, getOwnAsset, shiftDates } from './edits';
 import { fileRoutes } from './files';
-import { emptyOldTrash, purgeAssets, removeDoomedFiles, restoreAssets, trashAssets } from './trash';
+import { emptyOldTrash, purgeAssets, restoreAssets, trashAssets } from './trash';
 import { uploadRoute } from './upload';
 
 function handlers(context: Context): Handlers<typeof endpoints.assets> {

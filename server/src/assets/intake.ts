@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError, quotaReached, type UploadDetails, withDeviceOffset } from '@gallery/api';
+import { parseClock } from '../media/dates/stamp';
 import { detectMediaType } from '../media/media-type';
 import type { Context } from '../platform/context';
 import type { Queries, Transaction } from '../platform/database';
@@ -59,7 +60,7 @@ async function addAsset(
         ownerId,
         status: 'processing' as const,
         // Until the metadata job finds a better date.
-        ...dated(Date.parse(fileCreatedAt.replace(/(Z|[+-]\d\d:\d\d)$/, 'Z'))),
+        ...dated(parseClock(fileCreatedAt)?.local ?? Date.now()),
         dateSource: 'fileTime' as const,
         type,
         mimeType,

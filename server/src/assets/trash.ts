@@ -3,6 +3,8 @@ import { type Expression, type SqlBool, sql } from 'kysely';
 import type { Context } from '../platform/context';
 import { anyOf, type Database, type Transaction } from '../platform/database';
 import { nextVersion } from '../platform/database/version';
+import { madeKeys } from '../platform/storage';
+import { doomFiles, removeDoomedFiles } from '../platform/storage/doomed';
 import { changeAssets } from './changes';
 
 const TRASH_DAYS = 30;
@@ -26,36 +28,34 @@ export async function restoreAssets(tx: Transaction, ids: string[]): Promise<voi
     await changeAssets(tx, await withCompanions(tx, ids), { deletedAt: null });
 }
 
-/** Deletes the rows, and notes their files for `removeDoomedFiles`: no row outlives its file. */
-export async function purgeAssets(tx: Transaction, ids: string[]): Promise<void> {
+async function purgeBatch(tx: Transaction, ids: string[]): Promise<void> {
     const isPurged = sql<boolean>`id in ${anyOf(await withCompanions(tx, ids))}`;
     const version = sql.lit(await nextVersion(tx));
     await sql`insert into "purgedAssets" (id, "ownerId", checksum, version)
         select id, "ownerId", checksum, ${version} from assets where ${isPurged}`.execute(tx);
-    for (const column of ['storageKey', 'thumbKey', 'previewKey', 'playbackKey']) {
-        const key = sql.ref(column);
-        await sql`insert into "doomedFiles" (key)
-            select ${key} from assets where ${isPurged} and ${key} is not null
-            on conflict do nothing`.execute(tx);
-    }
-    await tx.deleteFrom('assets').where(isPurged).execute();
+    const purged = await tx
+        .deleteFrom('assets')
+        .where(isPurged)
+        .returning(['id', 'storageKey'])
+        .execute();
+    // Not only those that the row names: a job may have stored a file and never saved its key.
+    const keys = purged.flatMap(({ id, storageKey }) => [
+        storageKey,
+        ...Object.values(madeKeys(id)),
+    ]);
+    await doomFiles(tx, keys);
 }
 
-export async function removeDoomedFiles({ db, storage }: Context): Promise<void> {
-    for (;;) {
-        const rows = await db.read.selectFrom('doomedFiles').select('key').limit(BATCH).execute();
-        if (rows.length === 0) return;
-        const keys = rows.map((row) => row.key);
-        await storage.remove(keys);
-        await db.write((tx) =>
-            tx.deleteFrom('doomedFiles').where('key', 'in', anyOf(keys)).execute()
-        );
+/** Deletes the rows, and notes their files for `removeDoomedFiles`: no row outlives its file. */
+export async function purgeAssets(tx: Transaction, ids: string[]): Promise<void> {
+    for (let start = 0; start < ids.length; start += BATCH) {
+        await purgeBatch(tx, ids.slice(start, start + BATCH));
     }
 }
 
 /** In batches, so that other writes get their turn. */
 export async function purgeWhere(db: Database, condition: Expression<SqlBool>): Promise<void> {
-    async function purgeBatch(tx: Transaction): Promise<number> {
+    async function purgeSome(tx: Transaction): Promise<number> {
         const rows = await tx
             .selectFrom('assets')
             .select('id')
@@ -63,10 +63,10 @@ export async function purgeWhere(db: Database, condition: Expression<SqlBool>): 
             .limit(BATCH)
             .execute();
         const ids = rows.map((row) => row.id);
-        if (ids.length > 0) await purgeAssets(tx, ids);
+        await purgeAssets(tx, ids);
         return ids.length;
     }
-    while ((await db.write(purgeBatch)) === BATCH);
+    while ((await db.write(purgeSome)) === BATCH);
 }
 
 export async function emptyOldTrash(context: Context): Promise<void> {

@@ -7,6 +7,7 @@ import { pipeline } from 'node:stream/promises';
 import { ApiError, errorBody, type UploadDetails, uploadDetails, uploaded } from '@gallery/api';
 import type { Context } from '../platform/context';
 import type { App } from '../platform/http/app';
+import { leaveBodiesUnread } from '../platform/http/bodies';
 import { assertRoomFor } from '../platform/storage/room';
 import { type ReceivedFile, takeIn } from './intake';
 
@@ -43,9 +44,7 @@ export async function receive(body: Readable, path: string): Promise<ReceivedFil
 
 export function uploadRoute(app: App, context: Context): void {
     app.register(async (scope) => {
-        // The body is the file, whatever type the client calls it.
-        scope.removeAllContentTypeParsers();
-        scope.addContentTypeParser('*', (_request, _body, done) => done(null));
+        leaveBodiesUnread(scope);
         scope.post<{ Querystring: UploadDetails }>(
             '/api/assets',
             {

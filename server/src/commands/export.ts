@@ -1,13 +1,13 @@
 import { createHash } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
 import { mkdir, rename, rm, utimes, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { type Asset, type AssetFilter, assetPath, type Client } from '@gallery/api';
 import { writeXmp } from '@gallery/api/sidecars';
 import pLimit from 'p-limit';
-import { distinctNames } from '../assets/file-names';
-import { Problem, reasonOf } from '../platform/problem';
+import { distinctNames, folded } from '../assets/file-names';
+import { errorCode, Problem, reasonOf } from '../platform/problem';
 import { printable, withProgress } from './progress';
 import { whileSignedIn } from './sign-in';
 
@@ -42,7 +42,8 @@ async function checksumAt(path: string): Promise<string | undefined> {
     const hash = createHash('sha1');
     return pipeline(createReadStream(path), hash).then(
         () => hash.digest('hex'),
-        () => undefined
+        // A file that cannot be read must not be taken for a free name.
+        (error) => (errorCode(error) === 'ENOENT' ? undefined : 'unknown')
     );
 }
 
@@ -51,7 +52,7 @@ async function download({ baseUrl, token }: Session, asset: Asset, path: string)
         headers: { authorization: `Bearer ${token}` },
     });
     if (!response.ok || !response.body) throw new Error(`The server answered ${response.status}`);
-    const draft = `${path}.${asset.id.slice(0, 4)}`;
+    const draft = join(dirname(path), `.${asset.id}`);
     try {
         await pipeline(response.body, createWriteStream(draft));
         if ((await checksumAt(draft)) !== asset.checksum) throw new Error('It arrived damaged');
@@ -70,7 +71,7 @@ function createSaver(session: Session): (asset: Asset, folder: string) => Promis
         await mkdir(folder, { recursive: true });
         for (const nextName = distinctNames(); ; ) {
             const path = join(folder, nextName(asset.originalFileName));
-            const slot = path.toLowerCase();
+            const slot = folded(path);
             const found = checksums.get(slot) ?? (await checksumAt(path));
             if (!checksums.has(slot)) {
                 checksums.set(slot, found ?? asset.checksum);
@@ -102,14 +103,21 @@ export function exportLibrary(destination: string, { server }: { server: string 
         await mkdir(destination, { recursive: true }).catch((error) => {
             throw new Problem(`Cannot write to ${destination}: ${reasonOf(error)}`);
         });
+        const { processing } = await client.assets.progress();
         const [ids, albums] = [await idsOf(client, {}), await albumTitlesByAsset(client)];
         const save = createSaver(session);
         const failures: string[] = [];
 
         async function exportOne(id: string): Promise<void> {
-            const asset = await client.assets.get({ id });
-            const folder = join(destination, asset.takenAt.slice(0, 4), asset.takenAt.slice(0, 10));
+            let name = id;
             try {
+                const asset = await client.assets.get({ id });
+                name = asset.originalFileName;
+                const folder = join(
+                    destination,
+                    asset.takenAt.slice(0, 4),
+                    asset.takenAt.slice(0, 10)
+                );
                 await writeFile(
                     `${await save(asset, folder)}.xmp`,
                     sidecarOf(asset, albums.get(id) ?? [])
@@ -117,7 +125,7 @@ export function exportLibrary(destination: string, { server }: { server: string 
                 if (asset.liveVideoId)
                     await save(await client.assets.get({ id: asset.liveVideoId }), folder);
             } catch (error) {
-                failures.push(`${printable(asset.originalFileName)}: ${reasonOf(error)}`);
+                failures.push(`${printable(name)}: ${reasonOf(error)}`);
             }
         }
 
@@ -129,6 +137,11 @@ export function exportLibrary(destination: string, { server }: { server: string 
         );
         console.log(`Exported ${ids.length - failures.length} of ${ids.length} to ${destination}`);
         for (const failure of failures) console.log(`Failed: ${failure}`);
-        if (failures.length > 0) process.exitCode = 1;
+        if (processing > 0) {
+            console.log(
+                `Left out, as the server is still reading them: ${processing}. Export again later.`
+            );
+        }
+        if (failures.length + processing > 0) process.exitCode = 1;
     });
 }

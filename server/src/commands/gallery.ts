@@ -36,6 +36,11 @@ Settings, from the environment:
 const SAME_SETTINGS = '\nOn PostgreSQL or S3, give it the same GALLERY_ settings as the server.';
 const SIGNS_IN = '\nSigns in with GALLERY_EMAIL and GALLERY_PASSWORD, or asks.';
 
+// A library is for its owner's eyes alone, also in a folder that others may enter.
+program.hook('preAction', (_, command) => {
+    if (command.options.includes(dataOption)) process.umask(0o077);
+});
+
 // Each command loads only its own code, which keeps the start quick.
 program
     .command('serve')

@@ -1,7 +1,8 @@
 import { networkInterfaces } from 'node:os';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { type Config, type Flags, readConfig } from '../platform/config';
 import { VERSION } from '../platform/package';
-import { Problem } from '../platform/problem';
+import { Problem, reasonOf } from '../platform/problem';
 import { isBackup } from '../upkeep/folders';
 import { type RunningServer, startServer } from './server';
 
@@ -34,6 +35,17 @@ function greeting(config: Config, { port, setUpKey }: RunningServer): string {
     return lines.join('\n');
 }
 
+/** Under the 10 s after which Docker kills. Ending early loses nothing, as with any crash. */
+const STOP_MS = 8000;
+
+async function stopAndExit({ context, stop }: RunningServer): Promise<void> {
+    const late = sleep(STOP_MS).then(() => Promise.reject(new Error('Some work did not end')));
+    await Promise.race([stop(), late]).catch((error) => {
+        context.log.warn({ reason: reasonOf(error) }, 'Stopped without handing all jobs back');
+    });
+    process.exit(0);
+}
+
 export async function serve(flags: Flags): Promise<void> {
     const config = readConfig(flags);
     if (isBackup(config.dataDir)) {
@@ -42,8 +54,6 @@ export async function serve(flags: Flags): Promise<void> {
         );
     }
     const server = await startServer(config);
-    for (const signal of ['SIGINT', 'SIGTERM']) {
-        process.once(signal, () => server.stop().then(() => process.exit(0)));
-    }
+    for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => stopAndExit(server));
     console.log(greeting(config, server));
 }

@@ -71,9 +71,14 @@ async function listen(app: App, context: Context, features: Feature[]): Promise<
 export async function startServer(config: Config): Promise<RunningServer> {
     const context = await openContext(config);
     const stops: (() => Promise<unknown>)[] = [context.db.close];
-    async function stop(): Promise<void> {
-        for (const stopPart of stops.splice(0).reverse()) await stopPart();
+    async function stopParts(): Promise<void> {
+        for (const stopPart of stops.toReversed()) await stopPart();
     }
+    let stopping: Promise<void> | undefined;
+    const stop = (): Promise<void> => {
+        stopping ??= stopParts();
+        return stopping;
+    };
 
     try {
         const setUpKey = await prepareFirstAdmin(context);
@@ -92,7 +97,8 @@ export async function startServer(config: Config): Promise<RunningServer> {
         for (const feature of features) feature.start?.();
         if (config.role !== 'api') {
             const chores = features.flatMap((feature) => feature.chores ?? []);
-            stops.push(runJobs(context), runChores(chores, context.log));
+            // Last in, first stopped: a long chore must not keep the jobs from being handed back.
+            stops.push(runChores(chores, context.log), runJobs(context));
         }
         stops.push(runChores([sweepScratch(context.scratchDir)], context.log));
         return { context, port, setUpKey, stop };

@@ -1,6 +1,6 @@
 import { ApiError, type Client, createClient } from '@gallery/api';
 import prompts from 'prompts';
-import { Problem } from '../platform/problem';
+import { errorCode, Problem, reasonOf } from '../platform/problem';
 
 async function askCredentials(): Promise<{ email: string; password: string }> {
     const { GALLERY_EMAIL: email, GALLERY_PASSWORD: password } = process.env;
@@ -16,6 +16,26 @@ async function askCredentials(): Promise<{ email: string; password: string }> {
         { onCancel: () => process.exit(130) }
     );
     return { email: email || answers.email, password: password || answers.password };
+}
+
+/** The client tells only that no answer came. A certificate is the cause that nobody would guess. */
+async function whyUnreachable(url: string): Promise<string> {
+    const cause = await fetch(`${url}/api/ping`, { signal: AbortSignal.timeout(5000) }).then(
+        () => undefined,
+        (error) => error.cause
+    );
+    const code = errorCode(cause) ?? '';
+    if (/CERT|SIGNATURE/.test(code)) {
+        return (
+            `The certificate of ${url} is not trusted: ${reasonOf(cause)}\nUse the name that it ` +
+            'was made for. If you signed it yourself, name its file in NODE_EXTRA_CA_CERTS.'
+        );
+    }
+    const advice =
+        /^(UND_ERR_SOCKET|ECONNRESET)$/.test(code) && url.startsWith('http:')
+            ? 'If it was started with --cert, give its https:// address with --server.'
+            : 'Start it with "gallery serve", or name yours with --server.';
+    return `Server not reachable at ${url}. ${advice}`;
 }
 
 /** Runs a command's work in a session of its own on the server at `url`. */
@@ -34,11 +54,7 @@ export async function whileSignedIn<Result>(
         axios: { timeout: 120_000, proxy: false },
     });
     const server = await client.accounts.ping().catch(() => undefined);
-    if (!server?.serverId) {
-        throw new Problem(
-            `Server not reachable at ${url}. Start it with "gallery serve", or name yours with --server.`
-        );
-    }
+    if (!server?.serverId) throw new Problem(await whyUnreachable(session.baseUrl));
     if (server.needsSetUp) {
         throw new Problem('The server has no account yet. Open the set-up link that it printed.');
     }

@@ -5,6 +5,7 @@ import { mayOpen } from '../access';
 import type { ChildPool } from '../platform/child-pool';
 import type { Context } from '../platform/context';
 import type { App } from '../platform/http/app';
+import { absentAsNotFound } from '../platform/http/send-stored';
 import { BOX_COLUMNS, boxOf } from './detection';
 import type * as worker from './faces.worker';
 
@@ -37,7 +38,8 @@ export function facePictureRoute(
             if (!face?.previewKey) throw notFound('Face');
             let picture = recent.get(params.id);
             if (!picture) {
-                const input = { preview: await storage.read(face.previewKey), box: boxOf(face) };
+                const preview = await storage.read(face.previewKey).catch(absentAsNotFound);
+                const input = { preview, box: boxOf(face) };
                 picture = Buffer.from(await pool.run('crop', input, { timeoutMs: 60_000 }));
                 recent.set(params.id, picture);
             }

@@ -5,13 +5,22 @@ export const diskFull = (): ApiError => new ApiError(507, 'disk_full', "The serv
 
 /** 53100 is PostgreSQL's code. */
 export const isDiskFull = (error: unknown): boolean =>
-    /^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/.test(errorCode(error) ?? '');
+    /^(disk_full|ENOSPC|EDQUOT|SQLITE_FULL|53100)$/.test(errorCode(error) ?? '');
 
-const OUTAGE_CODES = /^(STORAGE_OUTAGE|EROFS|EMFILE|ECONNRE\w+|SQLITE_IOERR\w*|57P0\d|08\d{3})$/;
+const OUTAGE_CODES = [
+    /^(STORAGE_OUTAGE|EROFS|EMFILE|ENFILE)$/,
+    /^(ECONNRE\w+|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN)$/,
+    /^SQLITE_(IOERR|BUSY|CANTOPEN|READONLY)/,
+    // PostgreSQL: stopping, connection lost, too many clients, read-only, idle for too long.
+    /^(57P0\d|08\d{3}|53300|25006|25P03)$/,
+];
+
+/** pg gives these no code. */
+const OUTAGE_MESSAGES =
+    /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying)/;
 
 /** The disk, the bucket or the database is at fault, so the same work will succeed later. */
 export const isOutage = (error: unknown): boolean =>
     isDiskFull(error) ||
-    OUTAGE_CODES.test(errorCode(error) ?? '') ||
-    // pg gives these no code.
-    /^(Connection terminated|Client has encountered a connection error)/.test(reasonOf(error));
+    OUTAGE_CODES.some((codes) => codes.test(errorCode(error) ?? '')) ||
+    OUTAGE_MESSAGES.test(reasonOf(error));

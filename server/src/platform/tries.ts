@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { ApiError } from '@gallery/api';
+import pLimit from 'p-limit';
 import type { Database, Transaction } from './database';
 
 const WINDOW_MS = 15 * 60_000;
@@ -27,7 +28,7 @@ async function countTry(tx: Transaction, subject: string, limit: number): Promis
  * Runs a check of a password unless `target` has had too many wrong ones. The try is counted before
  * the check, so that parallel guesses gain nothing, and is taken back when the password is right.
  */
-export async function limitTries(
+async function countedCheck(
     db: Database,
     { target, address }: { target: string; address: string },
     isRight: () => Promise<boolean>
@@ -49,3 +50,11 @@ export async function limitTries(
     });
     return true;
 }
+
+/**
+ * Few at a time: a burst of right passwords then never counts as many tries, and a flood of wrong
+ * ones leaves threads for reading files.
+ */
+const inTurn = pLimit(2);
+
+export const limitTries: typeof countedCheck = (...check) => inTurn(countedCheck, ...check);

@@ -20,6 +20,9 @@ export async function checkLibrary(
         for (const key of [storageKey, thumbKey, previewKey, playbackKey]) strays.delete(key ?? '');
         return verify(storage, original);
     });
+    for (const { key } of await db.read.selectFrom('doomedFiles').select('key').execute()) {
+        strays.delete(key);
+    }
     const { faulty } = await lessPurged(db.read, found.faulty);
     return { total: found.total, faulty, strays: [...strays] };
 }

@@ -5,7 +5,8 @@ import pLimit from 'p-limit';
 import { receive } from '../assets/upload';
 import { anyOf, type Queries } from '../platform/database';
 import type { AssetRow } from '../platform/database/tables/assets';
-import { errorCode } from '../platform/problem';
+import { isDiskFull } from '../platform/outage';
+import { errorCode, Problem } from '../platform/problem';
 import type { Storage } from '../platform/storage';
 
 const COLUMNS = [
@@ -90,6 +91,9 @@ export async function copyOriginal(
         if (file.checksum !== original.checksum) return 'damaged';
         await to.storage.putFile(original.storageKey, path);
         return undefined;
+    } catch (error) {
+        if (!isDiskFull(error)) throw error;
+        throw new Problem(`The disk of ${to.scratchDir} is full. Make room, and run this again.`);
     } finally {
         await rm(path, { force: true });
     }

@@ -28,11 +28,18 @@ async function queuePictures(tx: Transaction): Promise<void> {
         tx
     );
     await sql`delete from jobs where name = 'playback'`.execute(tx);
-    // A still plays its companion's original again; a motion photo has its clip cut out again.
+    // A still plays its companion's original again. Without a key, the thumbnail job cuts out a
+    // motion photo's clip again, and queues a copy of each video that needs one.
     const companion = sql`from assets as video where video."companionOf" = assets.id`;
     await sql`update assets set "playbackKey" = (select min("storageKey") ${companion}),
         "isLive" = case when exists (select 1 ${companion}) then 1 else 0 end
-        where "playbackKey" like 'playback/%'`.execute(tx);
+        where "playbackKey" is not null`.execute(tx);
+}
+
+/** Rows about files in passing. A clip that was doomed would be removed after it is cut out again. */
+async function forgetPassingFiles(tx: Transaction): Promise<void> {
+    await tx.deleteFrom('doomedFiles').where('key', 'like', 'playback/%').execute();
+    await tx.deleteFrom('uploads').where('assetId', 'is', null).execute();
 }
 
 /**
@@ -75,6 +82,7 @@ export async function restore(
         );
         await writeMarker(target.storage, serverId);
         await snapshot.write(queuePictures);
+        await snapshot.write(forgetPassingFiles);
         await loadSnapshot(snapshot, db);
         return result;
     } finally {

@@ -1,6 +1,7 @@
 import { UPLOADS_PATH } from '@gallery/api';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Context, Feature } from '../platform/context';
+import { leaveBodiesUnread } from '../platform/http/bodies';
 import { sweepUploads } from './parts';
 
 export function uploads(context: Context): Feature {
@@ -11,8 +12,7 @@ export function uploads(context: Context): Feature {
     return {
         routes: (app) =>
             app.register(async (scope) => {
-                scope.removeAllContentTypeParsers();
-                scope.addContentTypeParser('*', (_request, _body, done) => done(null));
+                leaveBodiesUnread(scope);
                 scope.route({
                     method: ['POST', 'OPTIONS'],
                     url: UPLOADS_PATH,

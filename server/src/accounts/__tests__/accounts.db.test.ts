@@ -3,6 +3,8 @@ import { describe, expect, test } from 'vitest';
 import { signIn } from '../../../../testing/accounts';
 import { describeContract } from '../../../../testing/contract';
 import { serverForTests } from '../../../../testing/server';
+import { startSession } from '../sessions';
+import { getUser } from '../users';
 
 describeContract('accounts', (backend) => {
     test('signs in whatever the letter case, and tells no more than that it failed', async () => {
@@ -120,6 +122,21 @@ describe('sessions', () => {
         expect((await Promise.all(guesses)).filter((status) => status === 401)).toHaveLength(10);
         expect(await from('203.0.113.7', password)).toBe(429);
         expect(await from('203.0.113.8', password)).toBe(200);
+    });
+
+    test('many devices can sign in at once, but none with a password that was reset meanwhile', async () => {
+        const anna = await server.addAccount();
+        const sessions = await Promise.all(
+            Array.from({ length: 14 }, () => signIn(server.url, anna))
+        );
+        expect(new Set(sessions.map(({ token }) => token)).size).toBe(14);
+
+        const { db } = server.context;
+        const checked = await getUser(db.read, anna.id);
+        await server.admin.api.admin.editUser({ id: anna.id, password: 'something else' });
+        await expect(startSession(server.context, checked, undefined)).rejects.toMatchObject({
+            code: 'wrong_credentials',
+        });
     });
 
     test('bad input gets a reason', async () => {

@@ -155,13 +155,17 @@ test('a selection downloads as one zip, for the user who asked alone', async () 
 test('file names are safe and distinct, whatever is asked for', () => {
     const name = fc.oneof(
         fc.string({ unit: 'binary' }),
-        fc.constantFrom('a.jpg', 'A.JPG', 'a (2).jpg', '..', 'é'.repeat(300))
+        fc.constantFrom('a.jpg', 'A.JPG', 'a (2).jpg', '..', `${'é'.repeat(300)}.jpg`)
     );
     fc.assert(
         fc.property(fc.array(name, { maxLength: 30 }), (wanted) => {
             const names = wanted.map(distinctNames());
             expect(new Set(names.map((each) => each.toLowerCase())).size).toBe(wanted.length);
-            for (const each of names) expect(each).toMatch(/^[^./\\][^/\\]*$/);
+            for (const [index, each] of names.entries()) {
+                expect(each).toMatch(/^[^./\\][^/\\]*$/);
+                expect(Buffer.byteLength(`${each}.xmp`)).toBeLessThan(256);
+                if (wanted[index].endsWith('é.jpg')) expect(each).toMatch(/\.jpg$/);
+            }
         }),
         { seed: 1 }
     );

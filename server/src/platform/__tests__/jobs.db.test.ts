@@ -1,11 +1,15 @@
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { createSandbox } from '../../../../testing/environment';
 import { seedAssets } from '../../../../testing/seed';
+import { storedKeys } from '../../../../testing/storage';
 import { prepareFirstAdmin } from '../../accounts/first-admin';
+import { purgeAssets } from '../../assets/trash';
 import { readConfig } from '../config';
 import { openContext } from '../context';
 import { claimJobs, finishJob, recoverLapsedJobs } from '../jobs/leases';
 import { runJobs } from '../jobs/runner';
+import { madeKeys } from '../storage';
+import { removeDoomedFiles } from '../storage/doomed';
 
 let [sandbox, context, ids, stop] = [];
 beforeEach(async () => {
@@ -67,4 +71,40 @@ test('a job whose lease lapsed is taken over, and its late result is dropped', a
     stop = runJobs(context);
     await expect.poll(() => countsOf('metadata')).toMatchObject({ done: 1 });
     expect(saved).toEqual(['second']);
+});
+
+test('a job is not left waiting for one that ended while its own kind was off', async () => {
+    addKind('metadata', { run: async () => undefined });
+    addKind('thumbnail', { after: 'metadata', run: async () => undefined });
+    await queue('metadata', ids);
+    await queue('thumbnail', ids);
+    const thumbnail = context.jobs.kinds.get('thumbnail');
+    context.jobs.kinds.delete('thumbnail');
+    stop = runJobs(context);
+    await expect.poll(() => countsOf('metadata')).toMatchObject({ done: 3 });
+    await stop();
+
+    context.jobs.kinds.set('thumbnail', thumbnail);
+    stop = runJobs(context);
+    await expect.poll(() => countsOf('thumbnail')).toMatchObject({ done: 3, queued: 0 });
+});
+
+test('a purge leaves no picture that a job stored just before it, or just after', async () => {
+    const { db, storage } = context;
+    const [early, late] = ids;
+    await storage.put(madeKeys(early).copy, Buffer.from('never saved in its row'));
+    const stored = new Promise((resolve) =>
+        addKind('thumbnail', {
+            async run() {
+                await db.write((tx) => purgeAssets(tx, [early, late]));
+                await removeDoomedFiles(context);
+                resolve(await storage.put(madeKeys(late).preview, Buffer.from('late')));
+            },
+        })
+    );
+    await queue('thumbnail', [late]);
+    stop = runJobs(context);
+    await stored;
+    await stop();
+    expect((await storedKeys(storage)).filter((key) => !/seed|library-id/.test(key))).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Database } from './database';
@@ -6,18 +7,52 @@ import type { Tables } from './tables';
 
 const WRITER_LOCK = 2380;
 
-export function openPostgres(connectionString: string): Database {
+/** Well past any pause inside a write, which waits for nothing but its own statements. */
+const LONGEST_IDLE_TURN = '60s';
+
+/** Any reply counts, a refusal too. */
+async function isAnswering(settings: pg.ClientConfig): Promise<boolean> {
+    const client = new pg.Client(settings).on('error', () => {});
+    const failure = await client.connect().then(
+        () => void client.end(),
+        (error) => error
+    );
+    return !failure || failure instanceof pg.DatabaseError;
+}
+
+/** A statement may take any time, so a silent connection is cut only if the server is silent too. */
+function watchedSocket(settings: pg.ClientConfig, patienceMs: number): Socket {
+    const socket = new Socket().setTimeout(patienceMs);
+    return socket.on('timeout', async () => {
+        if (await isAnswering(settings)) socket.setTimeout(patienceMs);
+        else socket.destroy();
+    });
+}
+
+export function openPostgres(connectionString: string, patienceMs = 10_000): Database {
     const types = new pg.TypeOverrides();
     types.setTypeParser(pg.types.builtins.INT8, Number);
     types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-    const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000 });
+    const settings = { connectionString, connectionTimeoutMillis: patienceMs };
+    const pool = new pg.Pool({
+        ...settings,
+        types,
+        // Finds the connections that a failover or a firewall dropped without a word.
+        keepAlive: true,
+        keepAliveInitialDelayMillis: patienceMs,
+        stream: () => watchedSocket(settings, 2 * patienceMs),
+    });
     // A lost connection fails the query that uses it, and the pool makes a new one.
     pool.on('error', () => {});
     pool.on('connect', (client) => client.on('error', () => {}));
 
     const queries = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+    // A machine that freezes in its turn must not keep all the others from writing.
     const { write, drained } = groupCommits(queries, (tx) =>
-        sql`select pg_advisory_xact_lock(${sql.lit(WRITER_LOCK)})`.execute(tx)
+        sql`select pg_advisory_xact_lock(${sql.lit(WRITER_LOCK)}),
+            set_config('idle_in_transaction_session_timeout', ${sql.lit(LONGEST_IDLE_TURN)}, true)`.execute(
+            tx
+        )
     );
     return {
         engine: 'postgres',

@@ -30,22 +30,44 @@ function onThisThread(options: SqliteOptions): Channel {
     };
 }
 
-function onOwnThread(options: SqliteOptions): Channel {
+function startThread(options: SqliteOptions) {
     const worker = new Worker(workerPath('sqlite'), { workerData: options, execArgv: [] });
-    const exited = new Promise((resolve) => worker.once('exit', resolve));
+    const life = new AbortController();
+    worker.on('error', (error) => life.abort(error));
+    const exited = new Promise((resolve) => worker.once('exit', resolve)).then(() =>
+        life.abort(new Error("The database's thread ended"))
+    );
+    return {
+        async ask(query: Pick<CompiledQuery, 'sql' | 'parameters'>) {
+            worker.postMessage(query);
+            const [answer] = await once(worker, 'message', { signal: life.signal }).catch(() =>
+                Promise.reject(life.signal.reason)
+            );
+            return answer;
+        },
+        close(): Promise<void> {
+            worker.postMessage('close');
+            return exited;
+        },
+    };
+}
+
+function onOwnThread(options: SqliteOptions): Channel {
     const inTurn = pLimit(1);
+    let thread: ReturnType<typeof startThread> | undefined;
     return {
         run: ({ sql, parameters }) =>
             inTurn(async () => {
-                worker.postMessage({ sql, parameters });
-                const [{ result, failure }] = await once(worker, 'message');
+                thread ??= startThread(options);
+                // A thread that died fails one query, and with it the transaction that it held.
+                const { result, failure } = await thread.ask({ sql, parameters }).catch((error) => {
+                    thread = undefined;
+                    throw error;
+                });
                 if (failure) throw Object.assign(new Error(failure.message), failure);
                 return result;
             }),
-        async close() {
-            await inTurn(() => worker.postMessage('close'));
-            await exited;
-        },
+        close: () => inTurn(async () => thread?.close()),
     };
 }
 

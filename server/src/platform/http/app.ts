@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { createSecureContext } from 'node:tls';
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import swagger from '@fastify/swagger';
@@ -9,6 +10,7 @@ import type { Context } from '../context';
 import { currentVersion } from '../database/version';
 import { VERSION } from '../package';
 import { Problem, reasonOf } from '../problem';
+import { acceptJsonBodies } from './bodies';
 import { answerError } from './errors';
 
 export type App = FastifyInstance;
@@ -35,15 +37,22 @@ const MAX_JSON_BYTES = 4 * 2 ** 20;
 /** Frees the sockets of clients that vanished without a word, as phones do. */
 const SILENCE_MS = 10 * 60_000;
 
-const readPem = (path: string): Promise<Buffer> =>
-    readFile(path).catch((error) => {
-        throw new Problem(`Cannot read ${path}: ${reasonOf(error)}`);
-    });
+async function readCertificate(paths: { cert: string; key: string }) {
+    try {
+        const pems = { cert: await readFile(paths.cert), key: await readFile(paths.key) };
+        createSecureContext(pems);
+        return pems;
+    } catch (error) {
+        throw new Problem(
+            `Cannot use ${paths.cert} and ${paths.key} as a PEM certificate and its key: ${reasonOf(error)}`
+        );
+    }
+}
 
 export async function createApp({ log, config, db }: Context): Promise<App> {
     const { https } = config;
     const app = Fastify({
-        ...(https && { https: { cert: await readPem(https.cert), key: await readPem(https.key) } }),
+        ...(https && { https: await readCertificate(https) }),
         trustProxy: config.trustedProxies,
         connectionTimeout: SILENCE_MS,
         loggerInstance: log as FastifyBaseLogger,
@@ -57,6 +66,7 @@ export async function createApp({ log, config, db }: Context): Promise<App> {
     app.setSerializerCompiler(() => JSON.stringify);
     app.setErrorHandler(answerError);
     app.decorateRequest('user');
+    acceptJsonBodies(app);
     await app.register(cookie, { hook: false });
     await app.register(compress, {
         encodings: ['gzip'],

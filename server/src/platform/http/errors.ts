@@ -1,9 +1,11 @@
-import { ApiError, invalid } from '@gallery/api';
+import { ApiError, invalid, notFound } from '@gallery/api';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { diskFull, isDiskFull, isOutage } from '../outage';
 
 function toApiError(error: FastifyError): ApiError {
     if (error instanceof ApiError) return error;
+    // An id of the wrong form names nothing, like any unknown one.
+    if (error.validationContext === 'params') return notFound('Page');
     if (error.validation) {
         const [issue] = error.validation;
         const field = issue?.instancePath.slice(1).replaceAll('/', '.') || error.validationContext;

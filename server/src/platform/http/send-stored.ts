@@ -1,7 +1,9 @@
 import { hash } from 'node:crypto';
+import { Readable } from 'node:stream';
 import { ApiError } from '@gallery/api';
 import type { FastifyReply } from 'fastify';
 import parseRange from 'range-parser';
+import { errorCode } from '../problem';
 import type { Storage } from '../storage';
 
 export interface StoredFile {
@@ -13,6 +15,18 @@ export interface StoredFile {
     mayChange?: boolean;
     headers?: Record<string, string>;
 }
+
+/** After a restore, pictures are absent until they are made again. `gallery check` names lost originals. */
+export function absentAsNotFound(error: unknown): never {
+    if (errorCode(error) !== 'ENOENT') throw error;
+    throw new ApiError(404, 'file_missing', "The file is not in the server's storage");
+}
+
+/** To answer HEAD, Fastify would read the whole stream and throw it away. */
+export const unlessHead = <Content>(
+    reply: FastifyReply,
+    open: () => Content
+): Content | Readable => (reply.request.method === 'HEAD' ? Readable.from([]) : open());
 
 /** Sends a stored file, or the range of it that was asked for. */
 export async function sendStored(
@@ -37,17 +51,19 @@ export async function sendStored(
     const { range: wanted, 'if-range': ifRange = etag } = reply.request.headers;
     const asked = ifRange === etag ? wanted : undefined;
     if (isSmall && !asked) {
-        const bytes = await storage.read(key);
+        const bytes = await storage.read(key).catch(absentAsNotFound);
         return describe().send(bytes);
     }
-    const size = await storage.size(key);
+    const size = await storage.size(key).catch(absentAsNotFound);
     const ranges = asked ? parseRange(size, asked, { combine: true }) : undefined;
     if (ranges === -1) {
         reply.header('content-range', `bytes */${size}`);
         throw new ApiError(416, 'invalid', 'The range lies outside the file');
     }
     const range = Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
-    const content = await storage.stream(key, range);
+    const content = await unlessHead(reply, () =>
+        storage.stream(key, range).catch(absentAsNotFound)
+    );
     // The client may have left while the storage was answering.
     if (reply.raw.destroyed) content.destroy();
     if (range) reply.code(206).header('content-range', `bytes ${range.start}-${range.end}/${size}`);

@@ -36,7 +36,7 @@ export async function serveWebApp(app: App): Promise<void> {
     });
     app.setNotFoundHandler((request, reply) => {
         const isScreen =
-            request.method === 'GET' &&
+            ['GET', 'HEAD'].includes(request.method) &&
             !request.url.startsWith('/api/') &&
             request.headers.accept?.includes('text/html');
         if (!isScreen) throw notFound('Page');

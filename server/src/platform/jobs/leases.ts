@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { anyOf, type Transaction } from '../database';
 import type { JobKind, JobName, Save } from './kind';
+import { mustWait } from './queue';
 
 /** How long the jobs of a process that died stay untouched. */
 export const LEASE_MS = 20_000;
@@ -82,6 +83,19 @@ async function releaseFollowers(tx: Transaction, job: Claim, kinds: JobKind[]): 
         .where('name', 'in', names)
         .where('state', '=', 'waiting')
         .execute();
+}
+
+/** A kind that was switched off when the job before it ended was not released then. */
+export async function releaseStranded(tx: Transaction, kinds: JobKind[]): Promise<void> {
+    for (const kind of kinds) {
+        await tx
+            .updateTable('jobs')
+            .set({ state: 'queued' })
+            .where('name', '=', kind.name)
+            .where('state', '=', 'waiting')
+            .where((eb) => eb.not(mustWait(kind, 'jobs.assetId')))
+            .execute();
+    }
 }
 
 export async function finishJob(

@@ -34,9 +34,13 @@ type AssetTest = (eb: ExpressionBuilder<Tables, 'assets'>) => Expression<SqlBool
 /** Small enough that queueing a whole library never keeps an upload waiting for long. */
 const ASSETS_PER_WRITE = 2000;
 
-async function queueWhere(tx: Transaction, kind: JobKind, test: AssetTest): Promise<void> {
-    const mustWait = sql`exists (select 1 from jobs as earlier where earlier."assetId" = assets.id
+/** Whether the job that `kind` comes after has yet to end, for the asset in this column. */
+export const mustWait = (kind: JobKind, assetColumn: string): Expression<SqlBool> =>
+    sql`exists (select 1 from jobs as earlier where earlier."assetId" = ${sql.ref(assetColumn)}
         and earlier.name = ${kind.after ?? ''} and earlier.state <> 'failed')`;
+
+async function queueWhere(tx: Transaction, kind: JobKind, test: AssetTest): Promise<void> {
+    const isEarly = mustWait(kind, 'assets.id');
     await tx
         .insertInto('jobs')
         .columns(['assetId', 'name', 'state', 'priority'])
@@ -46,7 +50,7 @@ async function queueWhere(tx: Transaction, kind: JobKind, test: AssetTest): Prom
                 .select([
                     'id',
                     sql.lit(kind.name).as('name'),
-                    sql`case when ${mustWait} then 'waiting' else 'queued' end`.as('state'),
+                    sql`case when ${isEarly} then 'waiting' else 'queued' end`.as('state'),
                     'takenAt',
                 ])
                 .where(test)

@@ -3,6 +3,7 @@ import type { Context } from '../context';
 import type { Transaction } from '../database';
 import { isOutage } from '../outage';
 import { reasonOf } from '../problem';
+import { removeIfPurged } from '../storage/doomed';
 import { JOB_NAMES, type JobKind } from './kind';
 import {
     type Claim,
@@ -12,6 +13,7 @@ import {
     LEASE_MS,
     recoverLapsedJobs,
     releaseJob,
+    releaseStranded,
     renewLease,
 } from './leases';
 
@@ -24,7 +26,8 @@ const POLL_MS = 500;
 const OUTAGE_PAUSE_MS = 3000;
 
 /** Runs queued jobs until the returned function is called. */
-export function runJobs({ db, jobs, log }: Context): () => Promise<void> {
+export function runJobs(context: Context): () => Promise<void> {
+    const { db, jobs, log } = context;
     const kinds = JOB_NAMES.flatMap((name) => jobs.kinds.get(name) ?? []);
     const running = new Map<Claim, Promise<void>>();
     const stopping = new AbortController();
@@ -76,6 +79,7 @@ export function runJobs({ db, jobs, log }: Context): () => Promise<void> {
             mustFillAgain = false;
             for (const [kind, job] of await db.write(claimFreeSlots)) {
                 const ended = perform(kind, job)
+                    .then(() => removeIfPurged(context, job.assetId))
                     .catch(report)
                     .finally(() => {
                         running.delete(job);
@@ -105,6 +109,7 @@ export function runJobs({ db, jobs, log }: Context): () => Promise<void> {
         setInterval(wake, POLL_MS),
         setInterval(() => db.write(tendLeases).catch(report), LEASE_MS / 4),
     ];
+    db.write((tx) => releaseStranded(tx, kinds)).catch(report);
     jobs.onQueued = wake;
     wake();
 

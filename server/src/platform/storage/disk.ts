@@ -3,6 +3,7 @@ import { readFile } from 'node:fs';
 import { mkdir, open, opendir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
+import { errorCode } from '../problem';
 import type { Storage } from './storage';
 
 /** Inside the storage's own folder, since a rename cannot leave its volume. */
@@ -13,13 +14,21 @@ const readWhole = promisify(readFile);
 
 export async function syncToDisk(path: string): Promise<void> {
     const handle = await open(path, 'r');
-    await handle.sync().finally(() => handle.close());
+    try {
+        await handle.sync();
+    } catch (error) {
+        // Some network file systems cannot sync a folder, and change it at once instead.
+        if (errorCode(error) !== 'EINVAL' || !(await handle.stat()).isDirectory()) throw error;
+    } finally {
+        await handle.close();
+    }
 }
 
 async function* filesBelow(folder: string, prefix: string): AsyncIterable<string> {
     for await (const entry of await opendir(folder)) {
         const key = prefix + entry.name;
-        if (key === SCRATCH_FOLDER) continue;
+        // A volume's own folder, which only root may read.
+        if (key === SCRATCH_FOLDER || key === 'lost+found') continue;
         if (entry.isDirectory()) yield* filesBelow(join(folder, entry.name), `${key}/`);
         else yield key;
     }

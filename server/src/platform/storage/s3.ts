@@ -41,7 +41,7 @@ export function openS3Storage(
         responseChecksumValidation: 'WHEN_REQUIRED',
         requestHandler: {
             connectionTimeout: 10_000,
-            socketTimeout: 120_000,
+            socketTimeout: 60_000,
             // A paused video holds its socket, and must not keep thumbnails waiting for one.
             httpAgent: { maxSockets: 1000 },
             httpsAgent: { maxSockets: 1000 },
@@ -103,7 +103,7 @@ export function openS3Storage(
         async withFile(key, use) {
             const path = join(scratchDir, `${randomUUID()}-${basename(key)}`);
             try {
-                await pipeline(await stream(key), createWriteStream(path));
+                await pipeline(await stream(key), createWriteStream(path)).catch(translate);
                 return await use(path);
             } finally {
                 await rm(path, { force: true });

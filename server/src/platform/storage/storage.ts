@@ -26,8 +26,18 @@ export interface Storage {
     keys(): AsyncIterable<string>;
 }
 
-export type Shelf = 'originals' | 'thumbnails' | 'previews' | 'playback';
+type Shelf = 'originals' | 'thumbnails' | 'previews' | 'playback';
 
 /** Spread over 256 folders, so that none grows slow to list. */
 export const storageKey = (shelf: Shelf, assetId: string, extension: string): string =>
     `${shelf}/${assetId.slice(0, 2)}/${assetId}.${extension}`;
+
+/** Every file that jobs may make from an asset's original. */
+export const madeKeys = (assetId: string) => ({
+    thumbnail: storageKey('thumbnails', assetId, 'webp'),
+    preview: storageKey('previews', assetId, 'jpg'),
+    /** A motion photo's video, as it was cut out of the photo. */
+    clip: storageKey('playback', assetId, 'clip.mp4'),
+    /** The video that plays everywhere and holds no metadata. */
+    copy: storageKey('playback', assetId, 'mp4'),
+});
