@@ -27,6 +27,13 @@ const button = (page: Page, name: string): Locator =>
     page.getByRole('button', { name, exact: true });
 const undoDeletion = (page: Page): Locator =>
     page.getByRole('status').filter({ hasText: 'Trash' }).getByRole('button');
+/** A tap on a sheet that is still sliding in lands on whatever is there when the finger lifts. */
+async function tapInSheet(page: Page, name: string): Promise<void> {
+    const sheet = page.getByRole('dialog').filter({ has: button(page, name) });
+    await expect(sheet).toBeInViewport({ ratio: 0.999 });
+    await button(page, name).tap();
+}
+
 const showing = (page: Page, day: string) =>
     expect(stage(page)).toHaveAccessibleName(new RegExp(`, ${day} at`));
 const drawnWidth = (page: Page) =>
@@ -94,14 +101,14 @@ test('by touch: open, swipe, zoom, edit, delete with undo, and drag shut', async
     ]);
     const info = page.getByRole('dialog', { name: 'Info' });
     await expect(info).toContainText(/Read from the file's name.*Canon EOS R.*IMG_1\.jpg12\.2 MP/);
-    await button(page, 'Add a description').tap();
+    await tapInSheet(page, 'Add a description');
     await page.getByRole('textbox', { name: 'Description' }).fill('<b>Zoë</b> & me');
-    await button(page, 'Save').tap();
+    await tapInSheet(page, 'Save');
     await expect(info).toContainText('<b>Zoë</b> & me');
     await expect(button(page, 'Save')).toBeHidden();
     await button(page, 'Edit date').tap();
     await page.getByRole('textbox', { name: 'Date' }).fill('1 june 1962');
-    await button(page, 'Save').tap();
+    await tapInSheet(page, 'Save');
     await expect(info).toContainText('Fri 1 June 1962, 12:00Set by hand');
     await expect(button(page, 'Save')).toBeHidden();
     await page.keyboard.press('Escape');

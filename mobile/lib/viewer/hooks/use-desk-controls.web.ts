@@ -33,6 +33,11 @@ export function useDeskControls({ stage, isActive, keys, zoom }: DeskControls): 
         element.focus({ preventScroll: true });
         element.style.outline = 'none';
         element.addEventListener('wheel', (event) => onWheel(event), { passive: false, signal });
+        // Otherwise Chrome counts a flick as a scroll that is still coasting, and spends the next tap on it.
+        element.addEventListener('touchmove', (event) => event.preventDefault(), {
+            passive: false,
+            signal,
+        });
         addEventListener('keydown', (event) => onKey(event), { capture: true, signal });
         // The screen behind is still drawn, and Tab must not wander into it.
         addEventListener(
