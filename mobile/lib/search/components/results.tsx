@@ -74,22 +74,36 @@ function Ending(props: Props): ReactElement {
     );
 }
 
+interface ResultsProps extends Omit<Props, 'answer'> {
+    /** Absent until the first one, while the grid already makes itself ready. */
+    answer?: Answer;
+    status?: SearchStatus;
+}
+
 /** Filters alone open the dated grid; anything else is ranked. It is not drawn again for a key. */
 export const Results = memo(function Results({
+    answer,
     status,
-    ...props
-}: Props & { status?: SearchStatus }): ReactElement {
-    const { result } = props.answer;
-    const isDated = result.isDated && result.total > 0;
-    const tiles = useMemo(() => (isDated ? undefined : tilesOf(result)), [isDated, result]);
+    onAsk,
+}: ResultsProps): ReactElement {
+    const result = answer?.result;
+    const filter = result?.isDated && result.total > 0 ? result.reading.filter : undefined;
+    const tiles = useMemo(
+        () => (filter ? undefined : result ? tilesOf(result) : []),
+        [filter, result]
+    );
     return (
         <PhotoGrid
-            filter={isDated ? result.reading.filter : undefined}
+            filter={filter}
             tiles={tiles}
-            actions={[whyItMatched(result)]}
-            header={!result.isDated && <StatusNote status={status} hasResults={result.total > 0} />}
-            footer={!isDated && <Ending {...props} />}
-            empty={<NoMatches {...props} />}
+            actions={result && [whyItMatched(result)]}
+            header={
+                result?.isDated === false && (
+                    <StatusNote status={status} hasResults={result.total > 0} />
+                )
+            }
+            footer={answer && !filter && <Ending answer={answer} onAsk={onAsk} />}
+            empty={answer && <NoMatches answer={answer} onAsk={onAsk} />}
         />
     );
 });

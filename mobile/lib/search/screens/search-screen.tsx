@@ -104,7 +104,7 @@ export function SearchScreen({ route }: TabProps<'Search'>): ReactElement {
                         onFinish={finish}
                         onAsk={ask}
                     />
-                    {answer && <Results answer={answer} status={status} onAsk={ask} />}
+                    <Results answer={answer} status={status} onAsk={ask} />
                 </>
             )}
         </View>
