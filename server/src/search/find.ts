@@ -15,7 +15,7 @@ import {
 import type { ReadyModel } from '../models/search-model';
 import { readSentence } from '../sentences/read';
 import { listTiles } from '../timeline/queries';
-import type { Frame } from './frames';
+
 import { countOf, maskOf } from './mirror/mask';
 import { pictureQueryOf } from './picture-query';
 import { type Ranking, rank, type Searcher } from './rank';
@@ -60,16 +60,16 @@ async function findAsTyped(search: Search): Promise<WordMatch[]> {
     });
 }
 
-async function framesLike(
+async function vectorsLike(
     { mirror: { shelf }, readTiles, userId }: Search,
     id: string,
     model?: ReadyModel
-): Promise<Frame[]> {
+): Promise<Float32Array[]> {
     if ((await readTiles(userId, [id])).length === 0) throw notFound('Photo');
     if (!model) throw conflict('Finding similar photos needs the search model');
     const frames = shelf.matrix.framesOf([shelf.ids.find(id)]).flat();
     if (frames.length === 0) throw conflict('This photo is not indexed yet');
-    return frames;
+    return frames.map(({ vector }) => vector.slice());
 }
 
 async function listByDate(search: Search, total: number): Promise<SearchResult> {
@@ -104,12 +104,12 @@ async function listByRank(
         reading,
         request: { like, closest, order },
     } = search;
-    const frames = like === undefined ? undefined : await framesLike(search, like, model);
+    const vectors = like === undefined ? undefined : await vectorsLike(search, like, model);
     const ranking: Ranking = {
         userId,
         reading,
         closest,
-        pictures: model && (await pictureQueryOf(model, reading, frames)),
+        pictures: model && (await pictureQueryOf(model, reading, vectors)),
         usesWords: !like,
     };
     const asTyped = like ? [] : await findAsTyped(search);

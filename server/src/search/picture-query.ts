@@ -29,11 +29,11 @@ export interface Verdict {
     isUnwanted: boolean;
 }
 
-/** With `like`, those frames rank the results, and the subject only cuts them off. */
+/** With `like`, those rotated vectors rank the results, and the subject only cuts them off. */
 export async function pictureQueryOf(
     model: ReadyModel,
     { subject, without }: Pick<Reading, 'subject' | 'without'>,
-    like?: Frame[]
+    like?: Float32Array[]
 ): Promise<PictureQuery> {
     const [wanted, ...others] = await Promise.all([
         subject === '' ? undefined : model.embedText(subject),
@@ -51,7 +51,7 @@ export async function pictureQueryOf(
                   ])
                 : other
         );
-    const toward = like?.map(({ vector }) => vector) ?? (wanted ? [rotated(wanted.vector)] : []);
+    const toward = like ?? (wanted ? [rotated(wanted.vector)] : []);
     const terms = [
         ...toward.map((vector): Term => [1 / toward.length, vector]),
         ...unwanted.map((vector): Term => [-AVERSION, vector]),

@@ -8,7 +8,9 @@ const COPY_BELOW = 0.25;
 
 /** With fewer rows than this each, starting threads costs more than they save. */
 const ROWS_PER_THREAD = 10_000;
-const THREADS = Math.min(availableParallelism(), 4);
+
+/** The scan is bound by memory, and more than two were no quicker. */
+const THREADS = Math.min(availableParallelism(), 2);
 
 export interface Near {
     slot: number;

@@ -22,6 +22,7 @@ export class Matrix {
     private readonly firstRow = new Column();
     private readonly rowCount = new Column();
     private rows = 0;
+    private vectors = new Float32Array();
     private scratch?: Scan['scratch'];
 
     constructor(private readonly blockRows = BLOCK_ROWS) {}
@@ -40,10 +41,15 @@ export class Matrix {
         );
     }
 
-    /** Each slot's frames, with rotated vectors. One that is not indexed has none. */
+    /**
+     * Each slot's frames, with rotated vectors. One that is not indexed has none. The vectors are
+     * overwritten by the next call, since fresh memory would cost more than filling it.
+     */
     framesOf(slots: number[]): Frame[][] {
         const count = slots.reduce((sum, slot) => sum + this.rowCount.get(slot), 0);
-        const vectors = new Float32Array(count * DIMENSIONS);
+        if (this.vectors.length < count * DIMENSIONS)
+            this.vectors = new Float32Array(count * DIMENSIONS);
+        const { vectors } = this;
         let used = 0;
         const nextVector = () => vectors.subarray(used * DIMENSIONS, ++used * DIMENSIONS);
         return slots.map((slot) =>
