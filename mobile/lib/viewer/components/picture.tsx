@@ -1,6 +1,6 @@
 import { Image, type ImageProps } from 'expo-image';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import type { GridTile } from '@/components/media/types';
 import { isPhoneTile, usePhonePicture } from '@/lib/sync';
 import { assetSource, serverSource } from '@/services/api';
@@ -32,7 +32,11 @@ const LAYER = {
 const DETAIL = {
     ...LAYER,
     cachePolicy: 'none',
-    allowDownscaling: false,
+    // Android crashes on a bitmap above 100 MB. With `fill` it decodes as much as it can draw.
+    ...Platform.select({
+        android: { contentFit: 'fill' as const },
+        default: { allowDownscaling: false },
+    }),
     testID: 'detail',
 } satisfies ImageProps;
 
