@@ -12,6 +12,9 @@ const QUIET = {
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
     ORT_DISABLE_TELEMETRY: '1',
+    npm_config_loglevel: 'error',
+    // Where better-sqlite3 has to be compiled, on every core.
+    JOBS: 'max',
     // node-av's library holds all that we use; this skips the download of a command-line tool.
     SKIP_FFMPEG: 'true',
 };

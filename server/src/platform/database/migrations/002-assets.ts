@@ -64,6 +64,8 @@ export const assets: Migration = ({ id, keyed }, engine) => [
         "playbackKey" text
     )`,
     `create unique index assets_by_checksum on assets ("ownerId", checksum)`,
+    // Answers a check of checksums without reading the table.
+    `create index assets_held on assets ("ownerId", checksum, "deletedAt", id)`,
     `create index assets_by_version on assets ("ownerId", version, id)`,
     // Holds all of a tile, so that a page of the timeline never reads the table.
     `create index assets_by_date on assets ("ownerId", day, "takenAt", id, type, "isFavorite",
