@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 import { version } from './package.json';
 
 const APP_ID = process.env.GALLERY_APP_ID ?? 'org.selfhosted.gallery';
@@ -40,6 +41,7 @@ const config: ExpoConfig = {
         package: APP_ID,
         // Android's own backup would copy the library's index to Google.
         allowBackup: false,
+        blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
         googleServicesFile: hasFirebase ? FIREBASE_FILES.android : undefined,
         adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: '#000000' },
     },
@@ -84,4 +86,10 @@ const config: ExpoConfig = {
     ],
 };
 
-export default config;
+// The app is in English. Android would mirror it on a phone set to Arabic or Hebrew, but not the
+// positions of touches, by which the grid selects and zooms.
+export default withAndroidManifest(config, (manifest) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest.modResults);
+    application.$['android:supportsRtl'] = 'false';
+    return manifest;
+});

@@ -4,6 +4,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { type ComponentType, type ReactElement, useEffect } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { queryClient } from '@/services/query-client';
 import { useColors, useIsDark, useIsWide } from '@/theme';
 import { features, screens, tabs } from './features';
@@ -54,6 +55,9 @@ function useNavigationTheme(): Theme {
 export function SignedIn(): ReactElement {
     // What one account loaded must never show for the next.
     useEffect(() => () => queryClient.clear(), []);
+    // A phone on its side has its camera or its buttons there.
+    const { left, right } = useSafeAreaInsets();
+    const contentStyle = { paddingLeft: left, paddingRight: right };
     return (
         <NavigationContainer
             linking={linking}
@@ -64,7 +68,9 @@ export function SignedIn(): ReactElement {
         >
             <StatusBar style="auto" />
             <BottomSheetModalProvider>
-                <Stack.Navigator screenOptions={{ headerBackButtonDisplayMode: 'minimal' }}>
+                <Stack.Navigator
+                    screenOptions={{ headerBackButtonDisplayMode: 'minimal', contentStyle }}
+                >
                     <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
                     {screens.map(([name, { component, options }]) => (
                         <Stack.Screen

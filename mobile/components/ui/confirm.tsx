@@ -35,6 +35,7 @@ export function ConfirmDialog(): ReactElement | null {
         <Modal
             transparent
             statusBarTranslucent
+            supportedOrientations={['portrait', 'landscape']}
             animationType="fade"
             onRequestClose={() => answer(false)}
         >

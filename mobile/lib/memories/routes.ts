@@ -12,7 +12,12 @@ export const memoryRoutes: FeatureRoutes = {
         Story: {
             component: StoryScreen,
             path: 'memories/:day',
-            options: { title: 'Memory', headerShown: false, animation: 'fade' },
+            options: {
+                title: 'Memory',
+                headerShown: false,
+                animation: 'fade',
+                contentStyle: { backgroundColor: 'black' },
+            },
         },
     },
 };
