@@ -3,16 +3,12 @@ import { changeAssets } from '../assets/changes';
 import type { Context } from '../platform/context';
 import type { Transaction } from '../platform/database';
 import type { JobKind } from '../platform/jobs/kind';
-import { storageKey } from '../platform/storage';
+import { madeKeys } from '../platform/storage';
+import { doomFiles } from '../platform/storage/doomed';
+import { assertRoomFor } from '../platform/storage/room';
+import { withScratchPath } from '../platform/storage/scratch';
 import { currentRow } from './rows';
-import { withScratchPath } from './scratch';
 import { CONCURRENCY, toolsOf } from './tools';
-
-/** A motion photo's video, as it was cut out of the photo. */
-export const clipKey = (assetId: string): string => storageKey('playback', assetId, 'clip.mp4');
-
-/** The copy that plays everywhere and holds no metadata. */
-export const copyKey = (assetId: string): string => storageKey('playback', assetId, 'mp4');
 
 /** A long film takes hours, so a hang shows only in that the copy stops growing. */
 const STALL_MS = 300_000;
@@ -42,21 +38,20 @@ export function storeCopy(
     }
 
     return withScratchPath(context, async (target) => {
+        // Like an upload, a copy must leave the disk's reserve alone. It is seldom larger than its source.
+        await assertRoomFor(context.scratchDir, await context.storage.size(sourceKey));
         await context.storage.withFile(sourceKey, (source) => write(source, target));
-        await context.storage.putFile(copyKey(id), target);
+        await context.storage.putFile(madeKeys(id).copy, target);
     });
 }
 
 /** A Live Photo's still plays its companion's file. Both are purged together. */
 export async function adoptCopy(tx: Transaction, id: string): Promise<void> {
     const { companionOf, playbackKey } = await currentRow(tx, id);
-    await changeAssets(tx, companionOf ? [id, companionOf] : [id], { playbackKey: copyKey(id) });
-    if (playbackKey !== clipKey(id)) return;
-    await tx
-        .insertInto('doomedFiles')
-        .values({ key: playbackKey })
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
+    await changeAssets(tx, companionOf ? [id, companionOf] : [id], {
+        playbackKey: madeKeys(id).copy,
+    });
+    if (playbackKey === madeKeys(id).clip) await doomFiles(tx, [playbackKey]);
 }
 
 export function playbackJob(context: Context): JobKind {
@@ -67,8 +62,8 @@ export function playbackJob(context: Context): JobKind {
         isForUpload: () => false,
         isMissing: (eb) => eb.lit(false),
         async run({ id, type, storageKey: original, playbackKey }, signal) {
-            if (type === 'image' && playbackKey !== clipKey(id)) return undefined;
-            const sourceKey = type === 'image' ? clipKey(id) : original;
+            if (type === 'image' && playbackKey !== madeKeys(id).clip) return undefined;
+            const sourceKey = type === 'image' ? madeKeys(id).clip : original;
             await storeCopy(context, { id, sourceKey }, { isInBackground: true, signal });
             return (tx) => adoptCopy(tx, id);
         },

@@ -4,10 +4,9 @@ import type { Context } from '../platform/context';
 import type { Transaction } from '../platform/database';
 import type { AssetRow } from '../platform/database/tables/assets';
 import type { JobKind, Save } from '../platform/jobs/kind';
-import { storageKey } from '../platform/storage';
-import { clipKey } from './playback-job';
+import { madeKeys } from '../platform/storage';
+import { withScratchPath } from '../platform/storage/scratch';
 import { currentRow } from './rows';
-import { withScratchPath } from './scratch';
 import { CONCURRENCY, drawStored } from './tools';
 
 const listed = ({ status }: AssetRow): AssetRow['status'] =>
@@ -26,13 +25,12 @@ async function store(
     { thumbnail, preview, color, width, height, moving }: Drawing,
     motionPath: string
 ): Promise<Save> {
-    const thumbKey = storageKey('thumbnails', id, 'webp');
-    const previewKey = storageKey('previews', id, 'jpg');
+    const { thumbnail: thumbKey, preview: previewKey, clip } = madeKeys(id);
     const isMotionPhoto = moving && type === 'image';
     await Promise.all([
         storage.put(thumbKey, thumbnail),
         storage.put(previewKey, preview),
-        isMotionPhoto && storage.putFile(clipKey(id), motionPath),
+        isMotionPhoto && storage.putFile(clip, motionPath),
     ]);
     return async (tx) => {
         const asset = await currentRow(tx, id);
@@ -42,7 +40,7 @@ async function store(
             status: listed(asset),
             ...(type === 'video' && { durationSec: moving?.durationSec }),
             // Until there is a copy, clients get the video as it is: most phones play it.
-            ...(isFirstVideo && { playbackKey: isMotionPhoto ? clipKey(id) : original }),
+            ...(isFirstVideo && { playbackKey: isMotionPhoto ? clip : original }),
             ...(isMotionPhoto && { isLive: 1 }),
         });
         if (isFirstVideo && !moving.playsEverywhere) await jobs.queue(tx, 'playback', [id]);

@@ -1,7 +1,9 @@
 import type { VideoFrame } from '../media/video/frames';
 import type { Context } from '../platform/context';
 import type { AssetRow } from '../platform/database/tables/assets';
-import { adoptCopy, copyKey, storeCopy } from './playback-job';
+import { madeKeys } from '../platform/storage';
+import { removeIfPurged } from '../platform/storage/doomed';
+import { adoptCopy, storeCopy } from './playback-job';
 import { toolsOf } from './tools';
 
 export type { VideoFrame };
@@ -45,15 +47,16 @@ export async function cleanPlaybackKey(context: Context, id: string): Promise<st
         .where('id', '=', id)
         .where('type', '=', 'video')
         .executeTakeFirst();
-    if (video?.playbackKey === copyKey(id)) return copyKey(id);
+    if (video?.playbackKey === madeKeys(id).copy) return madeKeys(id).copy;
     if (!video?.playbackKey || video.state) return null;
 
     const made =
         copying.get(id) ??
         storeCopy(context, { id, sourceKey: video.playbackKey }, { isInBackground: false })
             .then(() => context.db.write((tx) => adoptCopy(tx, id)))
-            .finally(() => copying.delete(id));
+            .finally(() => copying.delete(id))
+            .finally(() => removeIfPurged(context, id));
     copying.set(id, made);
     await made;
-    return copyKey(id);
+    return madeKeys(id).copy;
 }

@@ -1,8 +1,6 @@
-import { createHash, randomUUID } from 'node:crypto';
-import { rm } from 'node:fs/promises';
-import { join } from 'node:path';
+import { createHash } from 'node:crypto';
 import pLimit from 'p-limit';
-import { receive } from '../assets/upload';
+import { withReceived } from '../assets/receive';
 import { anyOf, type Queries } from '../platform/database';
 import type { AssetRow } from '../platform/database/tables/assets';
 import { isDiskFull } from '../platform/outage';
@@ -81,22 +79,18 @@ export async function copyOriginal(
     to: { storage: Storage; scratchDir: string },
     original: Original
 ): Promise<Fault | undefined> {
-    const path = join(to.scratchDir, randomUUID());
-    try {
-        const file = await from
-            .stream(original.storageKey)
-            .then((stream) => receive(stream, path))
-            .catch(faultOf);
-        if (typeof file === 'string') return file;
-        if (file.checksum !== original.checksum) return 'damaged';
+    const stream = await from.stream(original.storageKey).catch(faultOf);
+    if (typeof stream === 'string') return stream;
+    return withReceived(to, stream, async ({ path, checksum }) => {
+        if (checksum !== original.checksum) return 'damaged';
         await to.storage.putFile(original.storageKey, path);
         return undefined;
-    } catch (error) {
+    }).catch((error) => {
+        // Only the source's failure is the original's fault.
+        if (error === stream.errored) return faultOf(error);
         if (!isDiskFull(error)) throw error;
         throw new Problem(`The disk of ${to.scratchDir} is full. Make room, and run this again.`);
-    } finally {
-        await rm(path, { force: true });
-    }
+    });
 }
 
 /** Splits off the faults that are none: the running server has purged those assets meanwhile. */

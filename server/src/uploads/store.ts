@@ -1,12 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { rm } from 'node:fs/promises';
-import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { ApiError, invalid, notFound, type UploadDetails, uploadDetails } from '@gallery/api';
 import { DataStore, Upload } from '@tus/server';
 import { assertWithinQuota, type Intake, type ReceivedFile, takeIn } from '../assets/intake';
-import { assertAllowedSize, receive } from '../assets/upload';
+import { assertAllowedSize, withReceived } from '../assets/receive';
 import type { Context } from '../platform/context';
 import { assertRoomFor } from '../platform/storage/room';
 import { keepPart, readParts, sweepParts } from './parts';
@@ -46,18 +43,6 @@ export function storeOf(
         await sweepParts(context);
     }
 
-    async function withReceived<Result>(
-        bytes: Readable,
-        use: (file: ReceivedFile) => Promise<Result>
-    ): Promise<Result> {
-        const path = join(scratchDir, randomUUID());
-        try {
-            return await use(await receive(bytes, path));
-        } finally {
-            await rm(path, { force: true });
-        }
-    }
-
     /** The last part counts only once the asset is committed: a full offset means "done" in tus. */
     async function finish(id: string, start: number, last: ReceivedFile, details: UploadDetails) {
         async function* whole(): AsyncIterable<Buffer> {
@@ -71,7 +56,8 @@ export function storeOf(
             if (file.byteSize !== byteSize) throw notFound('Upload');
             return takeIn(context, userId, file, details);
         }
-        const intake = start === 0 ? take(last) : withReceived(Readable.from(whole()), take);
+        const intake =
+            start === 0 ? take(last) : withReceived(context, Readable.from(whole()), take);
         const { id: assetId } = await intake.catch(async (error) => {
             const isHopeless = error instanceof ApiError && HOPELESS.includes(error.code);
             if (isHopeless || error.code === 'ENOENT') await remove(id);
@@ -126,7 +112,7 @@ export function storeOf(
         },
 
         async write(body: Readable, id: string, start: number): Promise<number> {
-            return withReceived(body, async (part) => {
+            return withReceived(context, body, async (part) => {
                 const { byteSize, received, metadata, assetId } = await find(id);
                 if (assetId) return received;
                 const end = start + part.byteSize;

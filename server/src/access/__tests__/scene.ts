@@ -5,7 +5,7 @@ import { makeJpeg } from '../../../../testing/pictures';
 import { seedAssets, storeSeedPicture } from '../../../../testing/seed';
 import type { TestServer } from '../../../../testing/server';
 import { changeAssets } from '../../assets/changes';
-import { copyKey } from '../../processing/playback-job';
+import { madeKeys } from '../../platform/storage';
 
 export const USERS = ['admin', 'stranger', 'removed', 'viewer', 'editor', 'owner'] as const;
 /** `locked` lacks the link's password, and `unlocked` gave it. `open` holds a link with defaults. */
@@ -98,9 +98,9 @@ export async function addFiles(
     for (const id of [things.photo, things.trashed, things.unshared]) {
         const moment = { assetId: id, atMs: 0, thumbnail: Buffer.from('frame') };
         await context.db.write((tx) => tx.insertInto('moments').values(moment).execute());
-        await context.storage.put(copyKey(id), Buffer.from('video'));
+        await context.storage.put(madeKeys(id).copy, Buffer.from('video'));
         await context.db.write((tx) =>
-            changeAssets(tx, [id], { type: 'video', playbackKey: copyKey(id) })
+            changeAssets(tx, [id], { type: 'video', playbackKey: madeKeys(id).copy })
         );
     }
     const { headers } = await owner.fetch('/api/uploads', { method: 'POST', headers: TUS_HEADERS });

@@ -8,6 +8,7 @@ import { mustWait } from './queue';
 export const LEASE_MS = 20_000;
 
 const RETRY_DELAYS_MS = [1000, 5000];
+const OUTAGE_PAUSE_MS = 3000;
 
 export interface Claim {
     assetId: string;
@@ -57,18 +58,21 @@ export async function renewLease(tx: Transaction, job: Claim): Promise<void> {
 }
 
 /** Hands a job back with no attempt used: at shutdown, or when its file was not at fault. */
-export async function releaseJob(tx: Transaction, job: Claim, pauseMs = 0): Promise<void> {
+export async function releaseJob(
+    tx: Transaction,
+    job: Claim,
+    turn: { notBefore: number; priority?: number } = { notBefore: 0 }
+): Promise<void> {
     await tx
         .updateTable('jobs')
-        .set({
-            state: 'queued',
-            attempts: job.attempts - 1,
-            notBefore: Date.now() + pauseMs,
-            lease: null,
-        })
+        .set({ state: 'queued', attempts: job.attempts - 1, lease: null, ...turn })
         .where(isHeld(job))
         .execute();
 }
+
+/** After an outage. It goes to the back, as the outage may concern its file alone. */
+export const postponeJob = (tx: Transaction, job: Claim): Promise<void> =>
+    releaseJob(tx, job, { notBefore: Date.now() + OUTAGE_PAUSE_MS, priority: -Date.now() });
 
 async function releaseFollowers(tx: Transaction, job: Claim, kinds: JobKind[]): Promise<void> {
     const names = kinds.filter((kind) => kind.after === job.name).map((kind) => kind.name);

@@ -11,6 +11,7 @@ import {
     failJob,
     finishJob,
     LEASE_MS,
+    postponeJob,
     recoverLapsedJobs,
     releaseJob,
     releaseStranded,
@@ -23,13 +24,13 @@ const SLOTS = availableParallelism() + 1;
 /** How soon a retry, a finished download or another process's work is noticed. */
 const POLL_MS = 500;
 
-const OUTAGE_PAUSE_MS = 3000;
-
 /** Runs queued jobs until the returned function is called. */
 export function runJobs(context: Context): () => Promise<void> {
     const { db, jobs, log } = context;
     const kinds = JOB_NAMES.flatMap((name) => jobs.kinds.get(name) ?? []);
     const running = new Map<Claim, Promise<void>>();
+    /** Until the next poll, so that an outage does not race through the whole queue. */
+    const resting = new Set<JobKind>();
     const stopping = new AbortController();
     let filling: Promise<void> | undefined;
     let mustFillAgain = false;
@@ -49,8 +50,9 @@ export function runJobs(context: Context): () => Promise<void> {
             if (stopping.signal.aborted) return db.write((tx) => releaseJob(tx, job));
             const reason = reasonOf(error);
             log.warn({ job: job.name, assetId: job.assetId, reason }, 'A job failed');
-            if (isOutage(error)) return db.write((tx) => releaseJob(tx, job, OUTAGE_PAUSE_MS));
-            await db.write((tx) => failJob(tx, job, kinds, reason));
+            if (!isOutage(error)) return db.write((tx) => failJob(tx, job, kinds, reason));
+            resting.add(kind);
+            await db.write((tx) => postponeJob(tx, job));
         }
     }
 
@@ -68,7 +70,7 @@ export function runJobs(context: Context): () => Promise<void> {
                 claimed.push([kind, job]);
             }
         };
-        const ready = kinds.filter((kind) => kind.isReady?.() ?? true);
+        const ready = kinds.filter((kind) => !resting.has(kind) && (kind.isReady?.() ?? true));
         for (const kind of ready) await take(kind, kind.reserved ?? 0, SLOTS);
         for (const kind of ready) await take(kind, kind.concurrency, SLOTS - busy.length);
         return claimed;
@@ -106,7 +108,10 @@ export function runJobs(context: Context): () => Promise<void> {
     }
 
     const timers = [
-        setInterval(wake, POLL_MS),
+        setInterval(() => {
+            resting.clear();
+            wake();
+        }, POLL_MS),
         setInterval(() => db.write(tendLeases).catch(report), LEASE_MS / 4),
     ];
     db.write((tx) => releaseStranded(tx, kinds)).catch(report);

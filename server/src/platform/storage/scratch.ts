@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Chore } from '../jobs/chores';
@@ -6,6 +7,19 @@ const HOUR_MS = 3_600_000;
 
 /** Longer than any job holds a file, since other processes may be using the same folder. */
 export const SCRATCH_LIFETIME_MS = 12 * HOUR_MS;
+
+/** Lends a path in the scratch folder, and removes whatever is left there. */
+export async function withScratchPath<Result>(
+    { scratchDir }: { scratchDir: string },
+    use: (path: string) => Promise<Result>
+): Promise<Result> {
+    const path = join(scratchDir, randomUUID());
+    try {
+        return await use(path);
+    } finally {
+        await rm(path, { force: true });
+    }
+}
 
 /** Removes what a killed process left behind. */
 export const sweepScratch = (scratchDir: string): Chore => ({
