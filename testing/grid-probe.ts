@@ -64,6 +64,21 @@ const gridProbe = {
     opened: shown(hasPictures),
     pictures: () => shown(hasPictures),
 
+    /** By the clock, so a slow frame is a long step. Headless Chromium cannot make a touch this fast. */
+    async fling(distance: number, pixelsPerSecond: number): Promise<void> {
+        const from = scroller().scrollTop;
+        const start = await nextFrame();
+        for (let share = 0; share < 1; ) {
+            share = Math.min(
+                1,
+                (((await nextFrame()) - start) * pixelsPerSecond) / 1000 / Math.abs(distance)
+            );
+            scroller().scrollTop = from + share * distance;
+        }
+        if (Math.abs(scroller().scrollTop - from - distance) > 1)
+            throw new Error('The fling was cut short');
+    },
+
     /** From the Enter key to that day at the top, with every picture in the viewport. */
     jumpMs: async (day: string) =>
         (await shown(() => dayAtTop() === day && hasPictures())) - enterAt,

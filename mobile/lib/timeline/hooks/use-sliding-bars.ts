@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useGrid } from '@/components/media/control/grid';
 import { useBars } from '@/stores/bars';
@@ -13,6 +13,14 @@ export function useSlidingBars(barHeight: number, statusBarHeight: number): bool
     const isFocused = useIsFocused();
     const canSlide = !useIsWide();
     const areAway = useBars((bars) => bars.areAway) && canSlide;
+
+    // Back may lead to another tab, which has no way to bring the tab bar in again.
+    const isCurrentTab = useNavigationState(
+        ({ routes, index }) => routes[index]?.name === 'Timeline'
+    );
+    useEffect(() => {
+        if (isCurrentTab) return () => useBars.setState({ areAway: false });
+    }, [isCurrentTab]);
 
     useEffect(() => {
         if (!isFocused || !canSlide) return;
