@@ -8,6 +8,11 @@ import { fake, SERVER_URL } from './fake-server';
 
 export { fake, SERVER_URL };
 
+// The app syncs, backs up and loads by itself, outside any `act`. Tests wait for what shows.
+beforeEach(() => {
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 afterEach(() => {
     cleanup();
     fake.failures.clear();

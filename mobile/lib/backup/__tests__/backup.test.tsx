@@ -55,8 +55,6 @@ async function startBackup() {
 }
 
 beforeEach(() => {
-    // The engine works by itself, outside any `act`.
-    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     jest.clearAllMocks();
     Object.assign(library, { access: 'all', answer: 'all', assets: [] });
     Object.assign(wire, { refusal: undefined, hold: undefined, partSizes: [] });

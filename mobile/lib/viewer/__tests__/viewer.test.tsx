@@ -14,11 +14,6 @@ jest.mock('expo-battery', () => ({
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-beforeEach(() => {
-    // Sync and animations work by themselves, outside any `act`.
-    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-});
-
 afterEach(async () => {
     Object.assign(library, { access: undefined, assets: [] });
     await forgetLibrary();
