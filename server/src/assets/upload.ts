@@ -1,4 +1,5 @@
 import { errorBody, type UploadDetails, uploadDetails, uploaded } from '@gallery/api';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { Context } from '../platform/context';
 import type { App } from '../platform/http/app';
 import { leaveBodiesUnread } from '../platform/http/bodies';
@@ -6,12 +7,22 @@ import { assertRoomFor } from '../platform/storage/room';
 import { takeIn } from './intake';
 import { assertAllowedSize, withReceived } from './receive';
 
+/** As part of the route's own schema, the body would be validated. */
+const withFileBody: typeof jsonSchemaTransform = (route) => {
+    const { schema, url } = jsonSchemaTransform(route);
+    const body = { type: 'string', format: 'binary' };
+    return { url, schema: { ...schema, body, consumes: ['application/octet-stream'] } };
+};
+
 export function uploadRoute(app: App, context: Context): void {
     app.register(async (scope) => {
         leaveBodiesUnread(scope);
         scope.post<{ Querystring: UploadDetails }>(
             '/api/assets',
             {
+                config: { swaggerTransform: withFileBody },
+                // Fastify would refuse an empty or malformed type, and only the bytes matter.
+                onRequest: async ({ raw }) => void delete raw.headers['content-type'],
                 schema: {
                     summary: 'Upload a photo or a video as the raw body. 200 if already held',
                     querystring: uploadDetails,

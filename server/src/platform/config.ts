@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { join, resolve } from 'node:path';
 import envPaths from 'env-paths';
 import { Problem } from './problem';
@@ -65,6 +66,9 @@ function readS3(setting: Setting): S3Settings | undefined {
     return { bucket, prefix, endpoint, region: setting('S3_REGION') ?? 'us-east-1', credentials };
 }
 
+const isAddressOrRange = (text: string): boolean =>
+    /^(loopback|linklocal|uniquelocal)$/.test(text) || isIP(text.replace(/\/\d+$/, '')) > 0;
+
 const userFolders = envPaths('gallery', { suffix: '' });
 
 export function readConfig(flags: Flags, env: NodeJS.ProcessEnv = process.env): Config {
@@ -77,6 +81,16 @@ export function readConfig(flags: Flags, env: NodeJS.ProcessEnv = process.env): 
             'GALLERY_PUBLIC_URL is an address with no path, such as https://photos.example.com'
         );
     }
+    const logLevel = setting('LOG_LEVEL')?.toLowerCase() ?? 'info';
+    if (!/^(trace|debug|info|warn|error|fatal|silent)$/.test(logLevel)) {
+        throw new Problem('GALLERY_LOG_LEVEL is debug, info, warn or error.');
+    }
+    const trustedProxies = setting('TRUSTED_PROXIES') ?? 'loopback';
+    if (!trustedProxies.split(',').every((proxy) => isAddressOrRange(proxy.trim()))) {
+        throw new Problem(
+            'GALLERY_TRUSTED_PROXIES lists addresses or ranges, such as 10.0.0.2,172.16.0.0/12'
+        );
+    }
     const email = setting('ADMIN_EMAIL');
     const password = setting('ADMIN_PASSWORD');
     return {
@@ -84,11 +98,11 @@ export function readConfig(flags: Flags, env: NodeJS.ProcessEnv = process.env): 
         port: flags.port ?? DEFAULT_PORT,
         host: flags.host ?? '127.0.0.1',
         role: flags.role ?? 'all',
-        logLevel: setting('LOG_LEVEL') ?? 'info',
+        logLevel,
         publicUrl,
         s3: readS3(setting),
         https: cert && key ? { cert, key } : undefined,
-        trustedProxies: setting('TRUSTED_PROXIES') ?? 'loopback',
+        trustedProxies,
         databaseUrl: setting('DATABASE_URL'),
         firstAdmin:
             email || password ? { email: email ?? '', password: password ?? '' } : undefined,

@@ -14,6 +14,7 @@ test('JSON is read under any type, unless a page sent it so, and may be empty on
     const photo = await makeJpeg();
     const uploaded = await anna.fetch('/api/assets?fileName=a&fileCreatedAt=', {
         method: 'POST',
+        headers: { 'content-type': '' },
         body: photo,
     });
     const { id } = await uploaded.json();
@@ -32,6 +33,14 @@ test('JSON is read under any type, unless a page sent it so, and may be empty on
     const headers = { 'content-type': 'application/json' };
     expect((await anna.fetch(`/api/assets/${id}`, { method: 'DELETE', headers })).status).toBe(204);
     expect((await anna.fetch('/api/assets/no-such-id')).status).toBe(404);
+    expect(await (await anna.fetch('/api/assets/%zz')).json()).toEqual({
+        code: 'invalid',
+        message: expect.any(String),
+    });
+    const { paths } = await (await anna.fetch('/api/openapi.json')).json();
+    expect(paths['/api/assets'].post.requestBody.content).toHaveProperty(
+        'application/octet-stream'
+    );
 });
 
 test('HEAD tells the size without reading the file, and a file that is absent is a 404', async () => {

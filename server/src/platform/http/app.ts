@@ -60,6 +60,7 @@ export async function createApp({ log, config, db }: Context): Promise<App> {
         logController: new LogController({ disableRequestLogging: true }),
         bodyLimit: MAX_JSON_BYTES,
         forceCloseConnections: true,
+        frameworkErrors: answerError,
     });
     app.setValidatorCompiler(validatorCompiler);
     // Checking large answers against their schema would halve the speed; the contract tests do it.
