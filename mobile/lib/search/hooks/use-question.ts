@@ -4,7 +4,7 @@ import type { Flat } from '@/utils/screens';
 import { BLANK, type Query, withText } from '../utils/query';
 
 /** Keys that fall faster than this send one search. It counts towards the time to results. */
-const TYPING_PAUSE_MS = 60;
+const TYPING_PAUSE_MS = 30;
 /** After this long with no key, the user is taken to have finished. */
 const REST_MS = 600;
 
