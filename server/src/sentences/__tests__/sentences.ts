@@ -289,6 +289,18 @@ bent tree
 Marty
 cake that says Anna
 non-stop
+may the force be with you
+Happy New Year banner
+flight 2019
+sugar-free cake
+french fries
+home movies
+get well card
+after the rain
+between 2 trees
+bath time
+water fall
+us open
 family at reunion
 banana
 video game
