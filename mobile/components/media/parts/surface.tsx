@@ -10,11 +10,17 @@ export function Surface({ children }: SurfaceProps): ReactElement {
     const gesture = useMemo(
         () =>
             Gesture.Race(
-                Gesture.Pinch()
-                    .withTestId('grid-pinch')
-                    .runOnJS(true)
-                    .onUpdate(({ scale, focalX: x, focalY: y }) => zooming.pinch(scale, { x, y }))
-                    .onEnd(() => zooming.endPinch()),
+                Gesture.Simultaneous(
+                    Gesture.Pinch()
+                        .withTestId('grid-pinch')
+                        .runOnJS(true)
+                        .onUpdate(({ scale, focalX: x, focalY: y }) =>
+                            zooming.pinch(scale, { x, y })
+                        )
+                        .onEnd(() => zooming.endPinch()),
+                    // Claims two fingers as they land, before the list can take them for a scroll.
+                    Gesture.Pan().runOnJS(true).minPointers(2).minDistance(0)
+                ),
                 Gesture.Pan()
                     .withTestId('grid-drag')
                     .runOnJS(true)
