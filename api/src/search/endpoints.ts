@@ -61,6 +61,11 @@ export const searchResult = z.object({
     droppable: z.array(z.int()),
     /** The model is off or not there yet, so only words were searched. */
     isWordsOnly: z.boolean(),
+    /**
+     * Filters alone: assets outside the dated list have the very sentence in a description or an
+     * album's title. The sentence in quotes finds them.
+     */
+    hasMoreAsWords: z.boolean().optional(),
 });
 export type SearchResult = z.infer<typeof searchResult>;
 

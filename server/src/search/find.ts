@@ -1,6 +1,6 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
     type AssetFilter,
-    type Chip,
     conflict,
     dayText,
     deviceWallClockMs,
@@ -14,46 +14,67 @@ import {
 } from '@gallery/api';
 import type { ReadyModel } from '../models/search-model';
 import { readSentence } from '../sentences/read';
-import { listTiles } from '../timeline/queries';
-
-import { countOf, maskOf } from './mirror/mask';
+import { countDays, listTiles } from '../timeline/queries';
+import { countOf, maskOf, withoutAll } from './mirror/mask';
 import { pictureQueryOf } from './picture-query';
 import { type Ranking, rank, type Searcher } from './rank';
+import { GETTING_READY } from './status';
 import { needleOf } from './tokens';
-import { findWords, type WordMatch } from './word-matches';
+import { findWords, type WordMatch, type WordSearch } from './word-matches';
+
+/** How long a search waits for the mirror, which after a start reads the whole library. */
+const PATIENCE_MS = { filters: 50, subject: 4000 };
 
 interface Search extends Searcher {
     userId: string;
     request: SearchRequest;
     reading: Reading;
-    maskFor(chips: Chip[]): Promise<Uint8Array>;
+    today: string;
 }
 
 /** The model, if it is there or about to be. Filters alone never wait for it. */
 export type GetModel = () => Promise<ReadyModel | undefined>;
 
+const endsWithin = (ms: number, work: Promise<void>): Promise<boolean> =>
+    Promise.race([work.then(() => true), sleep(ms, false, { ref: false })]);
+
+async function maskFor({ mirror, userId, request }: Search, filter: AssetFilter) {
+    const mask = await maskOf(mirror, userId, filter);
+    const itself = request.like && mirror.shelf.ids.find(request.like);
+    return itself ? mask.slice().fill(0, itself, itself + 1) : mask;
+}
+
 async function droppableChips(
-    { reading, maskFor }: Search,
-    hasResults: (mask: Uint8Array) => Promise<boolean>
+    { reading, today }: Search,
+    hasResults: (filter: AssetFilter) => Promise<boolean>
 ): Promise<number[]> {
     const helpful: number[] = [];
     for (const index of reading.chips.keys()) {
-        if (await hasResults(await maskFor(reading.chips.toSpliced(index, 1)))) helpful.push(index);
+        const wider = filterOfChips(reading.chips.toSpliced(index, 1), today);
+        if (await hasResults(wider)) helpful.push(index);
     }
     return helpful;
 }
 
 /** "Lisbon 2019" reads as two chips, and may yet be an album's title, word for word. */
-async function findAsTyped(search: Search): Promise<WordMatch[]> {
-    const { db, mirror, userId, request, reading } = search;
+async function findAsTyped(
+    search: Search,
+    sources: WordSearch['sources'] = ['description', 'album', 'fileName'],
+    besides?: Uint8Array
+): Promise<WordMatch[]> {
+    const { db, mirror, userId, request, reading, today } = search;
     if (reading.chips.every((chip) => !chip.source) && reading.without.length === 0) return [];
+    async function makeMask(): Promise<Uint8Array> {
+        const handSet = await maskFor(search, filterOfChips(request.chips, today));
+        return besides ? withoutAll(handSet, besides) : handSet;
+    }
     let mask: Promise<Uint8Array> | undefined;
     return findWords(db.read, mirror, {
         userId,
         needle: needleOf(request.text, [request.text]),
-        sources: ['description', 'album', 'fileName'],
+        sources,
         mask() {
-            mask ??= search.maskFor(request.chips);
+            mask ??= makeMask();
             return mask;
         },
         preferred: [],
@@ -72,7 +93,11 @@ async function vectorsLike(
     return frames.map(({ vector }) => vector.slice());
 }
 
-async function listByDate(search: Search, total: number): Promise<SearchResult> {
+async function listByDate(
+    search: Search,
+    total: number,
+    count: (filter: AssetFilter) => Promise<number>
+): Promise<SearchResult> {
     const {
         db,
         userId,
@@ -89,16 +114,15 @@ async function listByDate(search: Search, total: number): Promise<SearchResult> 
         nextOffset: offset + SEARCH_LIMIT < total ? offset + SEARCH_LIMIT : null,
         isLimited: false,
         hasCloser: false,
-        droppable: total > 0 ? [] : await droppableChips(search, async (mask) => mask.includes(1)),
+        droppable:
+            total > 0
+                ? []
+                : await droppableChips(search, async (wider) => (await count(wider)) > 0),
         isWordsOnly: false,
     };
 }
 
-async function listByRank(
-    search: Search,
-    model: ReadyModel | undefined,
-    mask: Uint8Array
-): Promise<SearchResult> {
+async function listByRank(search: Search, model?: ReadyModel): Promise<SearchResult> {
     const {
         userId,
         reading,
@@ -113,9 +137,13 @@ async function listByRank(
         usesWords: !like,
     };
     const asTyped = like ? [] : await findAsTyped(search);
-    const ranked = await rank(search, { ...ranking, asTyped }, mask);
-    const hasResults = async (wider: Uint8Array): Promise<boolean> =>
-        (await rank(search, ranking, wider)).assets.length > 0;
+    const ranked = await rank(
+        search,
+        { ...ranking, asTyped },
+        await maskFor(search, reading.filter)
+    );
+    const hasResults = async (wider: AssetFilter): Promise<boolean> =>
+        (await rank(search, ranking, await maskFor(search, wider))).assets.length > 0;
     if (order === 'date') ranked.assets.sort(newestFirst);
     return {
         ...ranked,
@@ -128,6 +156,23 @@ async function listByRank(
     };
 }
 
+/** The mirror counts more quickly, but the database answers while the mirror is being filled. */
+async function listFiltered(search: Search): Promise<SearchResult> {
+    const { db, mirror, userId, reading } = search;
+    if (!(await endsWithin(PATIENCE_MS.filters, mirror.refresh(undefined)))) {
+        const count = async (filter: AssetFilter): Promise<number> =>
+            (await countDays(db, userId, filter)).counts.reduce((sum, each) => sum + each, 0);
+        return listByDate(search, await count(reading.filter), count);
+    }
+    const mask = await maskFor(search, reading.filter);
+    const total = countOf(mask);
+    if (total === 0 && (await findAsTyped(search)).length > 0)
+        return { ...(await listByRank(search)), isWordsOnly: false };
+    const others = await findAsTyped(search, ['description', 'album'], mask);
+    const count = async (filter: AssetFilter) => countOf(await maskFor(search, filter));
+    return { ...(await listByDate(search, total, count)), hasMoreAsWords: others.length > 0 };
+}
+
 export async function find(
     searcher: Searcher,
     getModel: GetModel,
@@ -137,22 +182,11 @@ export async function find(
     const { db, mirror } = searcher;
     const { like, today = dayText(deviceWallClockMs(new Date())) } = request;
     const reading = await readSentence(db, userId, request);
-    const isDated = !like && reading.subject === '' && reading.without.length === 0;
-    const model = isDated ? undefined : await getModel();
-    await mirror.refresh(model?.name);
-
-    async function maskWith(filter: AssetFilter): Promise<Uint8Array> {
-        const mask = await maskOf(mirror, userId, filter);
-        if (like) mask[mirror.shelf.ids.find(like)] = 0;
-        return mask;
-    }
-    const maskFor = (chips: Chip[]) => maskWith(filterOfChips(chips, today));
-    const search: Search = { ...searcher, userId, request, reading, maskFor };
-    const mask = await maskWith(reading.filter);
-    if (!isDated) return listByRank(search, model, mask);
-    const total = countOf(mask);
-    const isTitle = total === 0 && (await findAsTyped(search)).length > 0;
-    return isTitle
-        ? { ...(await listByRank(search, undefined, mask)), isWordsOnly: false }
-        : listByDate(search, total);
+    const search: Search = { ...searcher, userId, request, reading, today };
+    if (!like && reading.subject === '' && reading.without.length === 0)
+        return listFiltered(search);
+    const model = await getModel();
+    if (!(await endsWithin(PATIENCE_MS.subject, mirror.refresh(model?.name))))
+        throw conflict(GETTING_READY);
+    return listByRank(search, model);
 }

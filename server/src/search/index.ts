@@ -42,7 +42,8 @@ export function search(context: Context): Feature {
 
     async function follow(): Promise<void> {
         if (config.role === 'worker' || signal.aborted) return;
-        // A search on nobody's behalf reads the library and loads all that the first real one needs.
+        await mirror.refresh(runner?.ready?.name).catch(report);
+        // A search on nobody's behalf loads all that the first real one needs.
         await find(
             searcher,
             getModel,
@@ -68,6 +69,8 @@ export function search(context: Context): Feature {
             if (!runner) return;
             const { chosen, loaded } = runner.start();
             background = Promise.all([
+                // The library's columns are read while the model loads.
+                config.role !== 'worker' && mirror.refresh(undefined).catch(report),
                 chosen.then(queueMissing).catch(report),
                 loaded.then(follow).catch(report),
             ]);

@@ -3,6 +3,8 @@ import type { SearchModelRunner } from '../models/search-model';
 import type { Database } from '../platform/database';
 import type { Searcher } from './rank';
 
+export const GETTING_READY = 'Search is getting ready. That takes up to a minute.';
+
 const OFF: SearchStatus = {
     state: 'off',
     model: null,
@@ -40,14 +42,16 @@ export async function searchStatus(
 ): Promise<SearchStatus> {
     if (!runner) return OFF;
     const { state, notice, hasProblem, ...rest } = runner.status();
+    const isLoading = state === 'loading' || (state === 'ready' && !mirror.hasVectors());
+    const usualNotice = isLoading ? GETTING_READY : notice;
     return {
         ...rest,
-        state: state === 'ready' && !mirror.hasVectors() ? 'loading' : state,
+        state: isLoading ? 'loading' : state,
         // A problem's notice names the server's folders, and only an admin can act on it.
         notice:
             hasProblem && !user.isAdmin
                 ? "The search model is not available. Your server's admin can see why."
-                : notice,
+                : usualNotice,
         indexingLeft: await indexingLeft(db, user.id),
     };
 }

@@ -28,31 +28,29 @@ export interface WordSearch {
 /** The index knows no word order, so a phrase is looked for in this many texts that have its words. */
 const PHRASE_CANDIDATES = 1000;
 
-type Slots = (isWanted: (slot: number) => boolean) => Iterable<number>;
-
 /** The preferred and then the newest, without sorting a list that may be the whole library. */
-async function bestOf(
+function bestOf(
     shelf: Shelf,
-    search: WordSearch,
-    slots: Slots,
+    slots: ArrayLike<number>,
+    mask: Uint8Array,
+    preferred: number[],
     most: number
-): Promise<number[]> {
-    const [any] = slots(() => true);
-    if (any === undefined) return [];
-    const mask = await search.mask();
+): number[] {
     const marked = new Uint8Array(mask.length);
-    for (const slot of search.preferred) marked[slot] = 1;
-    const rank = (slot: number): number => (marked[slot] ? 1e9 : shelf.dayAt(slot));
-    const kept: number[] = [];
-    const trim = (): number[] => kept.sort((a, b) => rank(b) - rank(a)).splice(most);
+    for (const slot of preferred) marked[slot] = 1;
+    const [days, dayOfSlot] = [shelf.days.values, shelf.dayOfSlot.values];
+    let kept: { slot: number; rank: number }[] = [];
+    const best = (all: typeof kept) => all.sort((a, b) => b.rank - a.rank).slice(0, most);
     let lowest = -1;
-    for (const slot of slots((each) => mask[each] === 1 && rank(each) > lowest)) {
-        if (kept.push(slot) < 2 * most) continue;
-        trim();
-        lowest = rank(kept[most - 1] as number);
+    for (let at = 0; at < slots.length; at++) {
+        const slot = slots[at] as number;
+        if (!mask[slot]) continue;
+        const rank = marked[slot] ? 1e9 : (days[dayOfSlot[slot] as number] as number);
+        if (rank <= lowest || kept.push({ slot, rank }) < 2 * most) continue;
+        kept = best(kept);
+        lowest = kept[most - 1]?.rank ?? lowest;
     }
-    trim();
-    return kept;
+    return best(kept).map(({ slot }) => slot);
 }
 
 async function inAlbums(mirror: Mirror, search: WordSearch): Promise<WordMatch[]> {
@@ -71,10 +69,8 @@ async function inAlbums(mirror: Mirror, search: WordSearch): Promise<WordMatch[]
         if (matches.length > SEARCH_LIMIT) break;
         const entries = sql`(select "assetId" from "collectionAssets" where ${isEntryFor(userId, id)})`;
         const slots = await mirror.slotsIn(`album ${userId} ${id}`, entries);
-        const wanted: Slots = function* (isWanted) {
-            for (const slot of slots) if (isWanted(slot)) yield slot;
-        };
-        for (const slot of await bestOf(mirror.shelf, search, wanted, SEARCH_LIMIT + 1)) {
+        const mask = await search.mask();
+        for (const slot of bestOf(mirror.shelf, slots, mask, search.preferred, SEARCH_LIMIT + 1)) {
             matches.push({ slot, why: 'album', snippet: title });
         }
     }
@@ -104,9 +100,11 @@ async function inTexts(
 ): Promise<WordMatch[]> {
     const { needle } = search;
     const hasPhrase = needle.phrases.some((phrase) => phrase.length > 1);
-    const holding: Slots = (isWanted) => shelf.words[why].slotsWith(needle.words, isWanted);
+    const holding = shelf.words[why].slotsWith(needle.words);
+    if (holding.length === 0) return [];
     const most = hasPhrase ? PHRASE_CANDIDATES : SEARCH_LIMIT + 1;
-    const ids = (await bestOf(shelf, search, holding, most)).map((slot) => shelf.idAt(slot));
+    const best = bestOf(shelf, holding, await search.mask(), search.preferred, most);
+    const ids = best.map((slot) => shelf.idAt(slot));
     if (ids.length === 0) return [];
     const texts = new Map((await textsOf(db, why, ids)).map(({ id, text }) => [id, text]));
     const matches: WordMatch[] = [];

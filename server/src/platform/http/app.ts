@@ -72,6 +72,8 @@ export async function createApp({ log, config, db }: Context): Promise<App> {
     await app.register(compress, {
         encodings: ['gzip'],
         zlibOptions: { level: 1 },
+        // Up to here, gzip itself takes less time than the trips to the thread pool.
+        syncThreshold: 65_536,
         globalDecompression: false,
     });
     await app.register(swagger, {

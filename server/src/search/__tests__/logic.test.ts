@@ -143,9 +143,7 @@ describe('words', () => {
                 const expected = [...new Map(edits)]
                     .filter(([, each]) => holds(each, needle))
                     .map(([slot]) => slot);
-                expect([...index.slotsWith(needle.words, () => true)].sort()).toEqual(
-                    expected.sort()
-                );
+                expect([...index.slotsWith(needle.words)].sort()).toEqual(expected.sort());
             }
         );
         fc.assert(property, { seed: 2 });

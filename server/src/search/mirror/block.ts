@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import type { exactSearch, MetricKind } from 'usearch';
 import { DIMENSIONS } from '../../models/vectors';
 import { DETAIL_BYTES, type Frame, unpackFrame } from '../frames';
@@ -6,11 +5,8 @@ import { DETAIL_BYTES, type Frame, unpackFrame } from '../frames';
 /** Under this share of a block, copying the wanted rows out is quicker than scanning them all. */
 const COPY_BELOW = 0.25;
 
-/** With fewer rows than this each, starting threads costs more than they save. */
-const ROWS_PER_THREAD = 10_000;
-
-/** The scan is bound by memory, and more than two were no quicker. */
-const THREADS = Math.min(availableParallelism(), 2);
+/** The library's threads share a counter for each row, so more of them were no quicker. */
+const THREADS = 1;
 
 export interface Near {
     slot: number;
@@ -63,7 +59,6 @@ export class Block {
             0,
             size * DIMENSIONS
         );
-        const threads = Math.max(1, Math.min(THREADS, Math.floor(size / ROWS_PER_THREAD)));
         // Rows outside the mask and a video's other moments take up places, so ask for more.
         for (let asked = Math.ceil((1.5 * wanted * size) / searched); ; asked *= 4) {
             const count = Math.min(asked, size);
@@ -73,7 +68,7 @@ export class Block {
                 DIMENSIONS,
                 count,
                 'ip' as MetricKind,
-                threads
+                THREADS
             );
             const best = new Map<number, Near>();
             for (let rank = 0; rank < count && best.size < wanted; rank++) {

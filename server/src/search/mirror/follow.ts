@@ -1,40 +1,81 @@
 import { setImmediate as breathe } from 'node:timers/promises';
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import * as postgresJson from 'kysely/helpers/postgres';
+import * as sqliteJson from 'kysely/helpers/sqlite';
 import type { Queries, Tables } from '../../platform/database';
+import type { Engine } from '../../platform/database/database';
+import { columnTypes } from '../../platform/database/migrations/migration';
 import { MIRRORED, type Shelf } from './shelf';
 
-const PAGE = 1000;
+/** Small enough that other requests barely wait, and that a page's memory is soon freed. */
+const PAGE = 250;
 
 /** Sorts after every id. */
 const LAST_ID = '~';
 
 export interface Following {
     db: Queries;
+    engine: Engine;
     shelf: Shelf;
     /** The library's version up to which the shelf has all changes. */
     since: number;
     signal?: AbortSignal;
 }
 
-type Feed<Row> = SelectQueryBuilder<Tables, never, Row & { id: string; version: number }>;
+interface Change {
+    id: string;
+    version: number;
+}
+
+type Feed<Row> = SelectQueryBuilder<Tables, never, Row & Change>;
+
+/** Reads a page as one row, since passing an object for each would cost more than the query. */
+type ReadPage<Row> = (page: Feed<Row>, following: Following) => Promise<(Row & Change)[]>;
+
+const JSON_ARRAY: Record<Engine, (page: Feed<unknown>) => RawBuilder<unknown>> = {
+    sqlite: sqliteJson.jsonArrayFrom,
+    postgres: postgresJson.jsonArrayFrom,
+};
+
+async function asJson<Row>(page: Feed<Row>, { db, engine }: Following): Promise<(Row & Change)[]> {
+    const { rows } = await sql<{ json: string }>`
+        select cast(${JSON_ARRAY[engine](page)} as text) as json`.execute(db);
+    return JSON.parse(rows[0]?.json ?? '[]');
+}
+
+const withFrames: ReadPage<{ frames: Uint8Array }> = async (page, { db, engine }) => {
+    const { rows } = await sql<{ heads: string | null; bytes: Uint8Array }>`
+        select string_agg('["' || id || '",' || version || ',' || length(frames) || ']', ',') as heads,
+            cast(string_agg(frames, '') as ${sql.raw(columnTypes[engine].bytes)}) as bytes
+        from ${page} as page`.execute(db);
+    const { heads, bytes } = rows[0] as (typeof rows)[number];
+    let end = 0;
+    return JSON.parse(`[${heads ?? ''}]`).map(([id, version, length]: [string, number, number]) => {
+        end += length;
+        return { id, version, frames: bytes.subarray(end - length, end) };
+    });
+};
 
 async function readFeed<Row>(
     feed: Feed<Row>,
     idColumn: 'id' | 'assetId',
-    { since, signal }: Following,
-    take: (row: Row & { id: string }) => void
+    following: Following,
+    take: (row: Row & Change) => void,
+    readPage: ReadPage<Row> = asJson
 ): Promise<void> {
     const id = sql.ref(idColumn);
-    const pageAfter = (last: { version: number; id: string }) =>
-        feed
-            .where(sql<boolean>`(version, ${id}) > (${last.version}, ${last.id})`)
-            .orderBy(sql`version`)
-            .orderBy(id)
-            .limit(PAGE)
-            .execute();
-    let rows = await pageAfter({ version: since, id: LAST_ID });
+    const pageAfter = (last: Change) =>
+        readPage(
+            feed
+                .where(sql<boolean>`(version, ${id}) > (${last.version}, ${last.id})`)
+                .orderBy(sql`version`)
+                .orderBy(id)
+                .limit(PAGE),
+            following
+        );
+    let rows = await pageAfter({ version: following.since, id: LAST_ID });
     for (;;) {
-        signal?.throwIfAborted();
+        following.signal?.throwIfAborted();
         const last = rows[PAGE - 1];
         const page = rows;
         // The database reads the next page while this one is taken in.
@@ -85,7 +126,11 @@ export function followVectors(following: Following, model: string): Promise<void
         .selectFrom('embeddings')
         .select(['assetId as id', 'version', 'frames'])
         .where('model', '=', model);
-    return readFeed(embeddings, 'assetId', following, ({ id, frames }) =>
-        shelf.matrix.set(shelf.slotOf(id), frames)
+    return readFeed(
+        embeddings,
+        'assetId',
+        following,
+        ({ id, frames }) => shelf.matrix.set(shelf.slotOf(id), frames),
+        withFrames
     );
 }

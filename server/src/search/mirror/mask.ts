@@ -70,12 +70,7 @@ function keepOnly(mask: Uint8Array, slots: number[]): void {
     for (const slot of kept) mask[slot] = 1;
 }
 
-/** 1 at the slot of each asset that `matchesFilter` lets through, own or shared. */
-export async function maskOf(
-    mirror: Mirror,
-    userId: string,
-    filter: ChipFilter
-): Promise<Uint8Array> {
+async function makeMask(mirror: Mirror, userId: string, filter: ChipFilter): Promise<Uint8Array> {
     const showing = (people: string[]): Promise<number[]> =>
         mirror.slotsIn(
             `people ${people}`,
@@ -107,6 +102,21 @@ export async function maskOf(
     for (const slots of groups) keepOnly(mask, slots);
     for (const slot of unwanted) mask[slot] = 0;
     return mask;
+}
+
+/**
+ * 1 at the slot of each asset that `matchesFilter` lets through, own or shared. It is kept, since
+ * the filter seldom changes while a subject is typed, so it must not be written to.
+ */
+export const maskOf = (mirror: Mirror, userId: string, filter: ChipFilter): Promise<Uint8Array> =>
+    mirror.remember(`mask ${userId} ${JSON.stringify(filter)}`, () =>
+        makeMask(mirror, userId, filter)
+    );
+
+export function withoutAll(mask: Uint8Array, others: Uint8Array): Uint8Array {
+    const rest = mask.slice();
+    for (let slot = 0; slot < others.length; slot++) if (others[slot]) rest[slot] = 0;
+    return rest;
 }
 
 export function countOf(mask: Uint8Array): number {

@@ -12,6 +12,8 @@ const COMMIT_STAMP = {
     postgres: sql<object>`select cast(pg_current_snapshot() as text)`,
 };
 
+const REMEMBERED_MASK_BYTES = 8 * 2 ** 20;
+
 /**
  * A copy in memory of what search needs, which follows the database. It only proposes candidates:
  * each result is read from the database, under the access rule.
@@ -33,12 +35,17 @@ export interface Mirror {
 
 export function createMirror(db: Database, signal?: AbortSignal): Mirror {
     const shelf = new Shelf();
-    const remembered = new LRUCache<string, object>({ max: 100 });
+    const remembered = new LRUCache<string, object>({
+        max: 100,
+        maxSize: REMEMBERED_MASK_BYTES,
+        sizeCalculation: (result) => (result instanceof Uint8Array ? result.length : 1),
+    });
     const inTurn = pLimit(1);
     const seen = { stamp: '', assets: -1, vectors: -1 };
     // The first reading is of the whole library, and the later ones are of a few rows.
     const after = (since: number): Following => ({
         db: since < 0 ? db.scan : db.read,
+        engine: db.engine,
         shelf,
         since,
         signal,

@@ -58,10 +58,6 @@ export class Shelf {
         return this.ids.values[slot] as string;
     }
 
-    dayAt(slot: number): number {
-        return this.days.values[this.dayOfSlot.get(slot)] ?? 0;
-    }
-
     put(asset: MirroredAsset): void {
         const slot = this.slotOf(asset.id);
         const { ownerId, type, isFavorite, isScreenshot, isLive, city, region, country } = asset;

@@ -2,14 +2,13 @@ import { crc32 } from 'node:zlib';
 import { wordsOf } from '../tokens';
 import { Column } from './column';
 
-function includes(sorted: number[], value: number): boolean {
-    let [low, high] = [0, sorted.length];
-    while (low < high) {
-        const middle = (low + high) >>> 1;
-        if ((sorted[middle] as number) < value) low = middle + 1;
-        else high = middle;
-    }
-    return sorted[low] === value;
+/** What two sorted lists share. */
+function common(few: number[], many: number[]): number[] {
+    let at = 0;
+    return few.filter((value) => {
+        while (at < many.length && (many[at] as number) < value) at++;
+        return many[at] === value;
+    });
 }
 
 /**
@@ -40,17 +39,24 @@ export class WordIndex {
         }
     }
 
-    /** The slots that hold all of `words`, latest entry first. `isWanted` is the cheaper test. */
-    *slotsWith(words: string[], isWanted: (slot: number) => boolean): Iterable<number> {
+    /** The slots that hold all of `words`, latest entry first. */
+    slotsWith(words: string[]): Int32Array {
         const [rarest = [], ...others] = words
             .map((word) => this.entriesByWord.get(word) ?? [])
             .map((entries) => (typeof entries === 'number' ? [entries] : entries))
             .sort((a, b) => a.length - b.length);
-        for (let at = rarest.length - 1; at >= 0; at--) {
-            const entry = rarest[at] as number;
-            const slot = this.slotOfEntry.get(entry);
-            if (!isWanted(slot) || this.entryOfSlot.get(slot) !== entry) continue;
-            if (others.every((entries) => includes(entries, entry))) yield slot;
+        return this.slotsOf(others.reduce(common, rarest));
+    }
+
+    private slotsOf(entries: number[]): Int32Array {
+        const [slotOfEntry, entryOfSlot] = [this.slotOfEntry.values, this.entryOfSlot.values];
+        const slots = new Int32Array(entries.length);
+        let count = 0;
+        for (let at = entries.length - 1; at >= 0; at--) {
+            const entry = entries[at] as number;
+            const slot = slotOfEntry[entry] as number;
+            if (entryOfSlot[slot] === entry) slots[count++] = slot;
         }
+        return slots.subarray(0, count);
     }
 }
