@@ -2,6 +2,7 @@ import { unreachable } from '@gallery/api';
 import { addFakeAsset, addFakePerson } from '@gallery/api/fake';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 import { today } from '@/components/media/model/labels';
 import { addUser, fake, openApp, press, type } from './support/app';
 
@@ -40,6 +41,19 @@ test('a person is renamed, merged and hidden', async () => {
     await press(/^Hide/);
     await screen.findByText('3 photos · Hidden');
     expect(fake.world.people).toEqual([{ id, ownerId: user.id, name: 'Cleo', isHidden: true }]);
+});
+
+test('a face in the Viewer opens its person, who takes the place of the modal on iOS', async () => {
+    const user = addUser();
+    const photos = addPhotos(user, {});
+    addFakePerson(fake.world, { ownerId: user.id, name: 'Cleo' }, photos);
+    await openApp(user);
+    fireEvent.press(await screen.findByTestId(`tile-${photos[0].id}`));
+    await press('Info');
+    await press('Cleo');
+    await screen.findByRole('button', { name: 'Rename Cleo' });
+    const viewers = screen.queryAllByTestId('stage', { includeHiddenElements: true });
+    expect(viewers).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
 });
 
 test.each([

@@ -1,3 +1,5 @@
+import { timedOut } from '@gallery/api';
+import NetInfo from '@react-native-community/netinfo';
 import { screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { act } from 'react';
@@ -35,4 +37,12 @@ test('an expired session leads to Sign In, with the address filled in', async ()
     fake.world.sessions.clear();
     await act(() => api.accounts.me().catch(() => {}));
     expect(await screen.findByLabelText('E-mail')).toHaveDisplayValue(anna.email);
+});
+
+test('a home server that never answers from another network is shown as offline', async () => {
+    await openApp(addUser());
+    await screen.findByText(/^No photos yet/);
+    fake.failures.set('*', timedOut());
+    for (const [listener] of NetInfo.addEventListener.mock.calls) listener({ type: 'cellular' });
+    expect(await screen.findByText('Offline')).toBeOnTheScreen();
 });

@@ -31,7 +31,8 @@ test('a member changes their password, clears the cache and signs out', async ()
     await press('Save');
     await waitFor(() => expect(anna.password).toBe('a better one'));
 
-    await press(/Thumbnail cache.*12 MB/);
+    await screen.findByText('12 MB');
+    await press('Thumbnail cache');
     await confirmWith('Clear');
     await screen.findByText('0 bytes');
 
@@ -59,7 +60,7 @@ test('an admin adds a user, sets their quota and deletes them, but not the last 
     await press(/0 bytes of 2.5 GB/);
     await press('Delete user');
     await confirmWith('Delete');
-    await waitFor(() => expect(screen.queryByText('Cleo')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Cleo')).not.toBeOnTheScreen());
 
     await press(/Root · Admin/);
     await screen.findByText('Reset password');

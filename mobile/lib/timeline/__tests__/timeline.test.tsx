@@ -37,7 +37,7 @@ test('Acceptance 4 and 12: days stand newest first, and stay when the server goe
 
     await press('Timeline, change view');
     await press('Favorites', 'radio');
-    await waitFor(() => expect(screen.queryByText('1:15')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('1:15')).not.toBeOnTheScreen());
     expect(screen.getByLabelText('Photo, 5 March 2024 at 09:00, Lisbon, favorite')).toBeVisible();
 });
 

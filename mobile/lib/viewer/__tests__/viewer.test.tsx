@@ -83,7 +83,7 @@ test('swipes through a photo, a video, a Live Photo and a broken file, and drags
     await drag(-300, 0);
     await screen.findByText(/The file is cut off/);
     await drag(0, 300);
-    await waitFor(() => expect(screen.queryByTestId('stage')).toBeNull());
+    await waitFor(() => expect(screen.queryByTestId('stage')).not.toBeOnTheScreen());
 });
 
 test('saves one original to the phone, shares several, and refuses an edit offline', async () => {
@@ -99,7 +99,7 @@ test('saves one original to the phone, shares several, and refuses an edit offli
     expect(new Set(urls).size).toBe(2);
     for (const url of urls) expect(url).toMatch(/outgoing\/[\d-]+\/__a\.jpg$/);
 
-    await waitFor(() => expect(screen.queryByText('2 selected')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('2 selected')).not.toBeOnTheScreen());
     fireEvent.press(await tile(assets[0]));
     await press('Share');
     await waitFor(() => expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/a\.jpg$/)));
