@@ -64,7 +64,7 @@ export const install = () =>
 export function buildServer() {
     const sources = [...filesIn('server/src'), ...filesIn('api/src')];
     return unlessFresh('dist/.server-stamp', [...sources, 'package-lock.json'], async () => {
-        const { build } = await import('esbuild');
+        const { build, stop } = await import('esbuild');
         const { dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
         const workers = sources.filter((path) => path.endsWith('.worker.ts'));
         rmSync(join(root, 'dist/chunks'), { recursive: true, force: true });
@@ -83,7 +83,7 @@ export function buildServer() {
             target: 'node20',
             external: Object.keys(dependencies),
             logLevel: 'warning',
-        });
+        }).finally(stop);
     });
 }
 

@@ -7,6 +7,9 @@ setPriority(constants.priority.PRIORITY_LOW);
 // The reader's thread would otherwise keep the process going after its server was killed.
 process.once('disconnect', () => process.exit());
 
+// Its picture library remarks on ordinary photos, and a real failure rejects its call anyway.
+process.stderr.write = () => true;
+
 /** Out of 100. Below it lie the words that Tesseract sees in foliage and brickwork. */
 const LEAST_CONFIDENCE = 60;
 const MAX_LENGTH = 20_000;

@@ -12,7 +12,7 @@ const FRAME_SHORT_EDGE = 360;
 const TIMEOUT_PER_FRAME_MS = 30_000;
 
 /**
- * Upright JPEG frames of a stored video, each at most a second before its moment and with its real
+ * Upright JPEG frames of a stored video, each near its moment and with its real
  * time. A frame that cannot be read, or that would come twice, is left out.
  */
 export async function framesOf(

@@ -18,9 +18,15 @@ export async function idsOfSelection(
             from (${datedList(userId, filter).rows}) as list
             where day in (${sql.join([...new Set(days)])}) group by day`.execute(db);
         const idsByDay = new Map(rows.map((row) => [row.day, row.ids.split(',')]));
-        for (const { day, offset, count = Infinity } of spans) {
+        // Spans may overlap, and none goes over the same photos again.
+        const reached = new Map<string, number>();
+        for (const { day, offset, count = Infinity } of spans.toSorted(
+            (a, b) => a.offset - b.offset
+        )) {
+            const start = Math.max(offset, reached.get(day) ?? 0);
             const ofDay = idsByDay.get(dayTextToNumber(day)) ?? [];
-            for (const id of ofDay.slice(offset, offset + count)) chosen.add(id);
+            for (const id of ofDay.slice(start, offset + count)) chosen.add(id);
+            reached.set(day, Math.max(start, offset + count));
         }
     }
     for (const id of except) chosen.delete(id);

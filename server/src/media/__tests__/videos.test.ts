@@ -108,6 +108,12 @@ test('the poster is not a black opening, and frames come from their moments', as
     await expectColors(found[1]?.jpeg ?? Buffer.alloc(0));
 });
 
+test("a camcorder's clip gives a frame, also after its only key frame", async () => {
+    const clip = await makeVideo({ frames, container: 'mpegts', options: { g: 100 } });
+    const [found] = await withFile(clip, (path) => framesAt(path, [0.7], 72));
+    await expectColors(found?.jpeg ?? Buffer.alloc(0));
+});
+
 test('a cut-off video shows what it has, or says why not', async () => {
     const whole = await copyOf(await makeVideo({ frames, options: { g: 2 } }));
     await expectColors((await drawn(whole.subarray(0, -200))).preview);

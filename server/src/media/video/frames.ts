@@ -10,13 +10,15 @@ import { playsEverywhere } from './compatibility';
 import { durationOf, type Input, openDecoder, openInput, packetsOf, seconds } from './input';
 
 export interface VideoFrame {
-    /** Where the frame really lies, which may be a little before the moment asked for. */
+    /** Where the frame really lies, which may be before the moment asked for. */
     atSec: number;
     jpeg: Buffer;
 }
 
 /** Bounds the walk from a key frame to a moment: a few seconds of HD, or one of 4K. */
 const MOST_PIXELS_PER_SEEK = 250e6;
+
+const LONGEST_KEY_GAP_SEC = 10;
 
 function* framesOf(input: Input): Generator<Frame> {
     using decoder = openDecoder(input.video, 1);
@@ -107,7 +109,10 @@ export async function framesAt(
         scaled(size, Math.min(1, shortEdge / Math.min(size.width, size.height)));
     const frames: VideoFrame[] = [];
     for (const moment of momentsSec) {
-        const frame = await frameNear(path, moment, 1, sizeFor);
+        const frame =
+            (await frameNear(path, moment, 1, sizeFor)) ??
+            // A camcorder's stream has no index, so a seek can land past its last key frame.
+            (await frameNear(path, Math.max(0, moment - LONGEST_KEY_GAP_SEC), 1, sizeFor));
         if (!frame || frames.some(({ atSec }) => atSec === frame.atSec)) continue;
         frames.push({ atSec: frame.atSec, jpeg: await toJpeg(frame.raster) });
     }

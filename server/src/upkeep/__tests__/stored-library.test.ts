@@ -1,0 +1,44 @@
+import { cp } from 'node:fs/promises';
+import { join } from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+import { signIn } from '../../../../testing/accounts';
+import { ADMIN, createSandbox } from '../../../../testing/environment';
+import { ensureSmallModel, SMALL_SEARCH } from '../../../../testing/search-model';
+import { startServer } from '../../commands/server';
+import { readConfig } from '../../platform/config';
+import { checkLibrary } from '../check';
+
+const PURGED = '89cc9d6076b7004e8172771a33b77a71880b9a75';
+
+test('a library of release 0.1 opens whole, with no job run', async () => {
+    await ensureSmallModel();
+    const { dataDir, env, remove } = await createSandbox(SMALL_SEARCH);
+    await cp(join(import.meta.dirname, 'fixtures', '0.1'), dataDir, { recursive: true });
+    const { context, port, stop } = await startServer(
+        readConfig({ data: dataDir, port: 0, role: 'api' }, env)
+    );
+    onTestFinished(() => stop().then(remove));
+    const url = `http://127.0.0.1:${port}`;
+    const { api, fetch: get } = await signIn(url, ADMIN);
+
+    expect(await checkLibrary(context, () => {})).toEqual({ total: 2, faulty: [], strays: [] });
+    expect(await api.timeline.days()).toEqual({
+        days: ['2024-03-05', '1962-07-01'],
+        counts: [1, 1],
+    });
+    const [flowers, gran] = (await api.timeline.page()).id;
+    expect((await get(`/api/assets/${flowers}/thumbnail`)).status).toBe(200);
+    expect((await api.assets.check({ checksums: [PURGED] })).deleted).toEqual([PURGED]);
+
+    await expect.poll(async () => (await api.search.status()).state).toBe('ready');
+    const found = async (text) => (await api.search.find({ text, closest: true })).assets[0]?.id;
+    for (const text of ['flowers in a meadow', 'Lisbon', 'trip'])
+        expect(await found(text), text).toBe(flowers);
+    for (const text of ['xylophone', 'Gran in 1962', 'favorites'])
+        expect(await found(text), text).toBe(gran);
+
+    const [link] = (await api.links.list()).links;
+    expect((await fetch(url + new URL(link.url).pathname)).status).toBe(200);
+    const ben = await signIn(url, { email: 'ben@example.com', password: 'open sesame' });
+    expect((await ben.api.timeline.page({ filter: { scope: 'all' } })).id).toEqual([gran]);
+}, 300_000);
