@@ -3,7 +3,7 @@ import type { SearchModelRunner } from '../models/search-model';
 import type { Database } from '../platform/database';
 import type { Searcher } from './rank';
 
-export const GETTING_READY = 'Search is getting ready. That takes up to a minute.';
+export const GETTING_READY = 'Search is getting ready.';
 
 const OFF: SearchStatus = {
     state: 'off',

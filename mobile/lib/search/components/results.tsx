@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import type { Answer } from '../hooks/use-answer';
 import { chipLabel, quoted, tilesOf } from '../utils/labels';
-import { chipKey, type Query, withoutChip } from '../utils/query';
+import { chipKey, type Query, withoutChip, withText } from '../utils/query';
 import { whyItMatched } from '../why-it-matched';
 import { StatusNote } from './status-note';
 
@@ -25,6 +25,20 @@ function ShowClosest({ answer: { query, result }, onAsk }: Props): ReactElement 
             label="Show closest"
             onPress={() => onAsk({ ...query, closest: true })}
         />
+    );
+}
+
+/** "Lisbon 2019" may also be the title of an album, whose photos need be from neither. */
+function MoreAsWords({ answer: { query }, onAsk }: Props): ReactElement {
+    return (
+        <View className="items-start px-2">
+            <Button
+                kind="bare"
+                size="small"
+                label="Other photos have these words"
+                onPress={() => onAsk(withText(query, `"${query.text.trim()}"`))}
+            />
+        </View>
     );
 }
 
@@ -98,8 +112,10 @@ export const Results = memo(function Results({
             tiles={tiles}
             actions={result && [whyItMatched(result)]}
             header={
-                result?.isDated === false && (
+                result?.isDated === false ? (
                     <StatusNote status={status} hasResults={result.total > 0} />
+                ) : (
+                    answer?.result.hasMoreAsWords && <MoreAsWords answer={answer} onAsk={onAsk} />
                 )
             }
             footer={answer && !filter && <Ending answer={answer} onAsk={onAsk} />}

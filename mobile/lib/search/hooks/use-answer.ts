@@ -42,7 +42,7 @@ export function useAnswer({ draft, asked, isTyping }: Question, status?: SearchS
     const { revision, isAsked } = useLibraryChange();
     const lookAgain = useEffectEvent((isNews: boolean) => {
         // Results do not shift under the user's finger while an import runs, unless there are none.
-        if (data && (isNews || data.result.total === 0)) void refetch();
+        if (data ? isNews || data.result.total === 0 : error && isNews) void refetch();
     });
     useEffect(() => {
         if (revision === 0) return;

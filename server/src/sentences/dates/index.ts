@@ -1,9 +1,21 @@
 import type { Meaning } from '../grammar/meaning';
 import type { Token } from '../grammar/tokens';
-import { type Calendar, daysAfter, extentOf, type Period, periodOf, yearOf } from './calendar';
+import { misspelt } from '../names/spelling';
+import {
+    type Calendar,
+    capitalised,
+    daysAfter,
+    daysFrom,
+    extentOf,
+    lengthOf,
+    type Period,
+    periodOf,
+    type Span,
+    yearOf,
+} from './calendar';
 import { beginningIn, everyYear, inYear, latest } from './occasions';
 import { lastBegun, periodIn } from './period';
-import { type Found, longest } from './phrase';
+import { COUNT, type Found, longest, numberOf, pattern } from './phrase';
 
 /** No date takes more tokens than this. */
 const LOOKAHEAD = 16;
@@ -113,18 +125,66 @@ function pairIn(first: Found<Period>, calendar: Calendar): Found<Period> | undef
     return { value, rest: next.rest };
 }
 
+const NEARBY = pattern`(?:${COUNT} )?(day|week)s? (before|after) `;
+const SEVERAL = 5;
+const LONGEST_FEAST = 4;
+
+/** "The day after Christmas" and "two weeks before 5 March" are not all time to one side of it. */
+function nearbyIn(phrase: string, calendar: Calendar): Found<Period> | undefined {
+    const [said, count, unit, side] = NEARBY.exec(phrase) ?? [];
+    const found = periodAfter(NEARBY, phrase, calendar);
+    if (!said || !found) return undefined;
+    // "The days before" is vague, and stands for several of them.
+    const isVague = !count && said.startsWith(`${unit}s`);
+    const width = (unit === 'week' ? 7 : 1) * (isVague ? SEVERAL : 1);
+    const reach = width * numberOf(count);
+    function beside(span: Span): Span {
+        // Any of a feast's few days may be the one that is meant.
+        const slack = lengthOf(span) <= LONGEST_FEAST ? lengthOf(span) - 1 : 0;
+        const first =
+            side === 'before'
+                ? daysAfter(span.from, -reach)
+                : daysAfter(span.to, reach - width + 1 - slack);
+        return daysFrom(first, width + slack);
+    }
+    const { occasion, recurs, label } = found.value;
+    const doubt = found.value.doubt === 'number' ? 'number' : undefined;
+    const span = extentOf(found.value);
+    const spanIn = (year: number) => {
+        const its = occasion?.spanIn(year);
+        return its && beside(its);
+    };
+    const period = recurs
+        ? everyYear({ name: capitalised(said + label), spanIn, moves: occasion?.moves }, calendar)
+        : span && periodOf(beside(span));
+    return period && { value: { ...period, doubt }, rest: found.rest };
+}
+
 function dateIn(phrase: string, calendar: Calendar): Found<Period> | undefined {
     const lone = periodIn(phrase, calendar);
     return longest([
         lone,
         lone && pairIn(lone, calendar),
         rangeIn(phrase, lone, calendar),
+        nearbyIn(phrase, calendar),
         ...openRangesIn(phrase, lone, calendar),
     ]);
 }
 
+/** A slip in a shorter word makes a name too easily: "Marco", "Augusta". */
+const OFTEN_MISSPELT = new Map(
+    'january february september october november december christmas halloween yesterday'
+        .split(' ')
+        .map((word) => [word, word])
+);
+
+const mended = (key: string): string =>
+    misspelt(OFTEN_MISSPELT, key, 6) ?? key.replace(/^(today|yesterday|tonight)s$/, '$1');
+
 const phraseOf = (tokens: Token[], dash: RegExp): string =>
-    tokens.map(({ key, gap }, at) => (at > 0 && dash.test(gap) ? `- ${key} ` : `${key} `)).join('');
+    tokens
+        .map(({ key, gap }, at) => `${at > 0 && dash.test(gap) ? '- ' : ''}${mended(key)} `)
+        .join('');
 
 /** Filters know days, so the time of "3 Jan 14:30" is passed over. */
 const CLOCK_TIME = /^(?:at )?\d\d?(?::\d\d ?(?:[ap]m ?)?| ?[ap]m )/;

@@ -20,7 +20,7 @@ export const hasMinus = ({ gap }: Token, at: number): boolean =>
 
 /** Negations of two words. */
 const EXCEPT =
-    /^(?:other than|apart from|away from|outside of|(?:all|anywhere|anyone|anything|everything) but|no (?:photos|pictures))$/;
+    /^(?:other than|apart from|away from|outside of|(?:all|(?:any|every)(?:where|one|body|thing)) (?:but|except)|no (?:photos|pictures))$/;
 
 function leadOf(tokens: Token[], { from, chip }: Meaning, floor: number) {
     let lead = from;

@@ -11,6 +11,9 @@ import type { Vocabulary } from './vocabulary';
 const JOURNEY =
     /^(?:road )?(?:trips?|vacations?|holidays?|visits?|travels?|stay|time|day|weekend|honeymoon)$/i;
 
+/** Beside a filter: "Ben when he was a baby" asks for a baby. */
+const RECOLLECTION = /^(?:when )?(?:he|she|they|i|we) (?:was|were) (?:an? )?/i;
+
 const meaningOf = (chip: Chip): string => JSON.stringify(withoutSource(chip));
 
 /** Reads a sentence as filters plus a subject. */
@@ -26,7 +29,9 @@ export function parseSentence(
     for (const token of said.used) used.add(token);
     const without = takeUnwanted(text, tokens, used);
     for (const token of photoFiller(tokens, (each) => used.has(each))) used.add(token);
-    const subject = subjectOf(text, tokens, used);
+    const rest = subjectOf(text, tokens, used);
+    const isLoose = said.chips.length > 0 && tokens.every(({ quoted }) => quoted === undefined);
+    const subject = isLoose ? rest.replace(RECOLLECTION, '') : rest;
     const isJourney = JOURNEY.test(subject) && said.chips.some(({ type }) => type === 'place');
     const phrases = tokens.flatMap(({ quoted }) => quoted || []);
     const seen = new Set<string>();

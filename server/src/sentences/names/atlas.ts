@@ -1,4 +1,5 @@
 import { entries } from '../grammar/english';
+import { nameKey } from '../grammar/tokens';
 
 /* What anyone knows of the world, whatever their library holds. */
 
@@ -58,6 +59,22 @@ export const OTHER_NAMES = entries(`
     Andalusia/Andalucía, Brittany/Bretagne, Normandy/Normandie, Corsica/Corse, Tyrol/Tirol
     Canary Islands/Canaries, British Columbia/BC, New South Wales/NSW`).map((names) =>
     names.split('/')
+);
+
+/** What follows a city in the United States: "Austin, TX". */
+export const STATE_CODES = new Map(
+    entries(`
+        al Alabama, ak Alaska, az Arizona, ar Arkansas, ca California, co Colorado, ct Connecticut
+        de Delaware, fl Florida, ga Georgia, hi Hawaii, id Idaho, il Illinois, in Indiana, ia Iowa
+        ks Kansas, ky Kentucky, la Louisiana, me Maine, md Maryland, ma Massachusetts, mi Michigan
+        mn Minnesota, ms Mississippi, mo Missouri, mt Montana, ne Nebraska, nv Nevada, oh Ohio
+        nh New Hampshire, nj New Jersey, nm New Mexico, ny New York, nc North Carolina, ok Oklahoma
+        nd North Dakota, or Oregon, pa Pennsylvania, ri Rhode Island, sc South Carolina, tx Texas
+        sd South Dakota, tn Tennessee, ut Utah, vt Vermont, va Virginia, wa Washington, wy Wyoming
+        wv West Virginia, wi Wisconsin`).map((entry) => [
+        nameKey(entry.slice(0, 2)),
+        entry.slice(3),
+    ])
 );
 
 /** Places so well known that naming one means the place, even where the library has none of it. */

@@ -2,7 +2,7 @@ import type { Chip, Place } from '@gallery/api';
 import { GLUE, isEverydayWord } from '../grammar/english';
 import type { Doubt, Meaning } from '../grammar/meaning';
 import { nameKey, type Token } from '../grammar/tokens';
-import { FAMOUS, OTHER_NAMES, WORLD_PARTS } from './atlas';
+import { FAMOUS, OTHER_NAMES, STATE_CODES, WORLD_PARTS } from './atlas';
 import { misspelt, nameAt } from './spelling';
 
 /** The assets of one city. A part that is not known is empty. */
@@ -126,12 +126,26 @@ function within(inner: PlaceEntry, outer: PlaceEntry, { cities }: PlaceIndex): P
     return (held.length > 0 || !namesAnother ? held : pairs).slice(0, MOST_PLACES);
 }
 
+/** As a mere word, so it counts only where the library has that city in that state. */
+function stateAt(tokens: Token[], at: number): { entry: PlaceEntry; to: number } | undefined {
+    const key = tokens[at]?.key ?? '';
+    const region = STATE_CODES.get(key);
+    // "Portland or Seattle" names no Oregon.
+    if (!region || (GLUE.has(key) && at + 1 < tokens.length)) return undefined;
+    return {
+        entry: { label: region, places: [{ region }], isWord: true, isAbsent: false },
+        to: at + 1,
+    };
+}
+
 export function placeAt(index: PlaceIndex, tokens: Token[], from: number): Meaning | undefined {
     const found = nameAt(index.byName, tokens, from);
     if (!found) return undefined;
     let { entry, to } = found;
     for (;;) {
-        const outer = nameAt(index.byName, tokens, tokens[to]?.key === 'in' ? to + 1 : to);
+        const outer =
+            stateAt(tokens, to) ??
+            nameAt(index.byName, tokens, tokens[to]?.key === 'in' ? to + 1 : to);
         const places = outer ? within(entry, outer.entry, index) : [];
         if (!outer || places.length === 0) break;
         const label = `${entry.label}, ${outer.entry.label}`;
