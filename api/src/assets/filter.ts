@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { conflict } from '../errors';
 import { day, id, ids, userText } from '../fields';
 
 export const assetKind = z.enum(['image', 'video', 'favorite', 'screenshot', 'live']);
@@ -63,6 +64,8 @@ const daySpan = z.object({
     day,
     offset: z.int().min(0).default(0),
     count: z.int().min(1).optional(),
+    /** How many the day held when it was chosen. If that has changed, the call is refused. */
+    dayTotal: z.int().optional(),
 });
 
 /**
@@ -75,5 +78,11 @@ export const selection = z.object({
     spans: z.array(daySpan).max(30_000).default([]),
     except: ids.default([]),
 });
+/** In a day that has changed, the same offsets name other photos than those that were chosen. */
+export function assertDayUnchanged({ dayTotal }: { dayTotal?: number }, total: number): void {
+    if (dayTotal === undefined || dayTotal === total) return;
+    throw conflict('Some of these days have just changed. Check the selection, and try again');
+}
+
 export type Selection = z.input<typeof selection>;
 export type ParsedSelection = z.output<typeof selection>;

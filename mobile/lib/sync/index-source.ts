@@ -1,5 +1,6 @@
 import {
     type AssetKind,
+    assertDayUnchanged,
     DAY_MS,
     dayStartMs,
     dayText,
@@ -97,16 +98,15 @@ export function indexSource(db: DeviceDatabase, filter: ListFilter): TileSource 
         resolve: ({ ids = [], spans = [], except = [] }) =>
             db.write(async (sql) => {
                 const chosen = new Set(ids);
-                for (const { day, offset = 0, count = -1 } of spans) {
+                for (const { day, offset = 0, count = Infinity, dayTotal } of spans) {
                     const rows = await sql<{ id: string }>(
                         `select id from tiles where takenAtMs >= ? and takenAtMs < ? and ${matches}
-                        ${NEWEST_FIRST} limit ? offset ?`,
+                        ${NEWEST_FIRST}`,
                         dayStartMs(day),
-                        dayEndMs(day),
-                        count,
-                        offset
+                        dayEndMs(day)
                     );
-                    for (const { id } of rows) chosen.add(id);
+                    assertDayUnchanged({ dayTotal }, rows.length);
+                    for (const { id } of rows.slice(offset, offset + count)) chosen.add(id);
                 }
                 for (const id of except) chosen.delete(id);
                 const assetIds = [...chosen].filter((id) => !isPhoneTile(id));

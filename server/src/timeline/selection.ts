@@ -1,4 +1,4 @@
-import { dayTextToNumber, type ParsedSelection } from '@gallery/api';
+import { assertDayUnchanged, dayTextToNumber, type ParsedSelection } from '@gallery/api';
 import { type Expression, type SqlBool, sql } from 'kysely';
 import { anyOf, type Queries } from '../platform/database';
 import { datedList } from './lists';
@@ -18,6 +18,9 @@ export async function idsOfSelection(
             from (${datedList(userId, filter).rows}) as list
             where day in (${sql.join([...new Set(days)])}) group by day`.execute(db);
         const idsByDay = new Map(rows.map((row) => [row.day, row.ids.split(',')]));
+        for (const span of spans) {
+            assertDayUnchanged(span, idsByDay.get(dayTextToNumber(span.day))?.length ?? 0);
+        }
         // Spans may overlap, and none goes over the same photos again.
         const reached = new Map<string, number>();
         for (const { day, offset, count = Infinity } of spans.toSorted(

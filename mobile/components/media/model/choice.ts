@@ -17,6 +17,8 @@ interface Mark {
 interface DayChoice {
     /** Offsets within the day, in order and apart. */
     spans: Run[];
+    /** How many the day held when its spans were chosen. */
+    total?: number;
     /** Selected, and outside the spans. */
     added: ReadonlyMap<string, Mark>;
     /** Not selected, though inside a span. */
@@ -47,7 +49,7 @@ function withMarks(day: DayChoice, marks: Mark[], isOn: boolean): DayChoice {
         removed.delete(mark.tile.id);
         if (isOn !== isIn(day.spans, mark.offset)) (isOn ? added : removed).set(mark.tile.id, mark);
     }
-    return { spans: day.spans, added, removed };
+    return { ...day, added, removed };
 }
 
 function withSpan(day: DayChoice, span: Run, isOn: boolean): DayChoice {
@@ -86,7 +88,10 @@ export function choose(choice: Choice, list: TileList, run: Run, isOn: boolean):
     forEachDay(list, run, (day, start, part) => {
         const before = choice.get(day) ?? UNTOUCHED;
         const marks = loadedMarks(list, start, part);
-        const after = marks ? withMarks(before, marks, isOn) : withSpan(before, part, isOn);
+        const total = photosOf(list.index, day).to - start;
+        const after = marks
+            ? withMarks(before, marks, isOn)
+            : { ...withSpan(before, part, isOn), total };
         if (sizeOf(after) > 0) next.set(day, after);
         else next.delete(day);
     });
@@ -124,8 +129,13 @@ export function pickedFrom(choice: Choice): Picked {
     return {
         selection: {
             ids: tiles.map(({ id }) => id),
-            spans: days.flatMap(([day, { spans }]) =>
-                spans.map(({ from, to }) => ({ day, offset: from, count: to - from }))
+            spans: days.flatMap(([day, { spans, total }]) =>
+                spans.map(({ from, to }) => ({
+                    day,
+                    offset: from,
+                    count: to - from,
+                    dayTotal: total,
+                }))
             ),
             except: days.flatMap(([, { removed }]) => [...removed.keys()]),
         },

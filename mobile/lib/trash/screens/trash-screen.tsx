@@ -24,7 +24,8 @@ async function emptyTrash(): Promise<void> {
     );
     const message = `${items} will be deleted from the server for good. This cannot be undone.`;
     if (!(await confirm({ title: 'Empty the trash?', message, action: 'Delete' }))) return;
-    await api.assets.purgeMany({ selection: { filter, spans: days.map((day) => ({ day })) } });
+    const spans = days.map((day, at) => ({ day, dayTotal: counts[at] }));
+    await api.assets.purgeMany({ selection: { filter, spans } });
     await refreshLibrary();
 }
 

@@ -44,6 +44,20 @@ describeContract('assets', (backend) => {
         });
     });
 
+    test('a span is refused once a photo has joined its day, since it would name others', async () => {
+        const anna = await backend.addAccount();
+        await backend.seed(anna, [{ takenAt: '2024-03-05T10:00:00' }]);
+        const selection = { spans: [{ day: '2024-03-05', count: 1, dayTotal: 1 }] };
+        expect((await anna.api.assets.editMany({ selection, isFavorite: true })).ids).toHaveLength(
+            1
+        );
+        await backend.seed(anna, [{ takenAt: '2024-03-05T11:00:00' }]);
+        await expect(anna.api.assets.trashMany({ selection })).rejects.toMatchObject({
+            status: 409,
+        });
+        expect((await anna.api.timeline.days()).counts).toEqual([2]);
+    });
+
     test('a deleted photo can be restored, and is still held after the purge', async () => {
         const [anna, ben] = [await backend.addAccount(), await backend.addAccount('Ben')];
         const [kept, gone] = ['a'.repeat(40), 'b'.repeat(40)];
