@@ -23,7 +23,7 @@ export const IMAGE_PROCESSES = Math.max(
 /** Long enough to load a model of a gigabyte from a slow disk. */
 const TIMEOUT_MS = 300_000;
 const IDLE_MS = 15_000;
-const LOADING_PATIENCE_MS = 10_000;
+const LOADING_PATIENCE_MS = 5000;
 const LONGEST_TIMER_MS = 2 ** 31 - 1;
 
 export interface Meaning {

@@ -40,9 +40,13 @@ export function search(context: Context): Feature {
         }
     }
 
-    async function follow(): Promise<void> {
+    async function catchUp(): Promise<void> {
         if (config.role === 'worker' || signal.aborted) return;
         await mirror.refresh(runner?.ready?.name).catch(report);
+    }
+
+    async function follow(): Promise<void> {
+        if (config.role === 'worker' || signal.aborted) return;
         // A search on nobody's behalf loads all that the first real one needs.
         await find(
             searcher,
@@ -52,7 +56,7 @@ export function search(context: Context): Feature {
         ).catch(report);
         while (!signal.aborted) {
             await sleep(FOLLOW_MS, undefined, { signal });
-            await mirror.refresh(runner?.ready?.name).catch(report);
+            await catchUp();
         }
     }
 
@@ -68,11 +72,12 @@ export function search(context: Context): Feature {
         start() {
             if (!runner) return;
             const { chosen, loaded } = runner.start();
+            // The library's columns are read while the model loads.
+            const columns = catchUp();
             background = Promise.all([
-                // The library's columns are read while the model loads.
-                config.role !== 'worker' && mirror.refresh(undefined).catch(report),
-                chosen.then(queueMissing).catch(report),
-                loaded.then(follow).catch(report),
+                // Looking for what is missing would slow the reading that searches wait for.
+                Promise.all([chosen, columns]).then(catchUp).then(queueMissing).catch(report),
+                loaded.then(catchUp).then(follow).catch(report),
             ]);
         },
         async stop() {

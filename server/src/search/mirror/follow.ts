@@ -4,7 +4,6 @@ import * as postgresJson from 'kysely/helpers/postgres';
 import * as sqliteJson from 'kysely/helpers/sqlite';
 import type { Queries, Tables } from '../../platform/database';
 import type { Engine } from '../../platform/database/database';
-import { columnTypes } from '../../platform/database/migrations/migration';
 import { MIRRORED, type Shelf } from './shelf';
 
 /** Small enough that other requests barely wait, and that a page's memory is soon freed. */
@@ -29,39 +28,32 @@ interface Change {
 
 type Feed<Row> = SelectQueryBuilder<Tables, never, Row & Change>;
 
-/** Reads a page as one row, since passing an object for each would cost more than the query. */
-type ReadPage<Row> = (page: Feed<Row>, following: Following) => Promise<(Row & Change)[]>;
-
 const JSON_ARRAY: Record<Engine, (page: Feed<unknown>) => RawBuilder<unknown>> = {
     sqlite: sqliteJson.jsonArrayFrom,
     postgres: postgresJson.jsonArrayFrom,
 };
 
-async function asJson<Row>(page: Feed<Row>, { db, engine }: Following): Promise<(Row & Change)[]> {
+/** Bytes would leave the database's thread with garbage that it is slow to collect. */
+const FRAMES_AS_HEX = {
+    sqlite: sql<string>`hex(frames)`,
+    postgres: sql<string>`encode(frames, 'hex')`,
+};
+
+/** Reads a page as one value, since passing an object for each row would cost more than the query. */
+async function readPage<Row>(
+    page: Feed<Row>,
+    { db, engine }: Following
+): Promise<(Row & Change)[]> {
     const { rows } = await sql<{ json: string }>`
         select cast(${JSON_ARRAY[engine](page)} as text) as json`.execute(db);
     return JSON.parse(rows[0]?.json ?? '[]');
 }
 
-const withFrames: ReadPage<{ frames: Uint8Array }> = async (page, { db, engine }) => {
-    const { rows } = await sql<{ heads: string | null; bytes: Uint8Array }>`
-        select string_agg('["' || id || '",' || version || ',' || length(frames) || ']', ',') as heads,
-            cast(string_agg(frames, '') as ${sql.raw(columnTypes[engine].bytes)}) as bytes
-        from ${page} as page`.execute(db);
-    const { heads, bytes } = rows[0] as (typeof rows)[number];
-    let end = 0;
-    return JSON.parse(`[${heads ?? ''}]`).map(([id, version, length]: [string, number, number]) => {
-        end += length;
-        return { id, version, frames: bytes.subarray(end - length, end) };
-    });
-};
-
 async function readFeed<Row>(
     feed: Feed<Row>,
     idColumn: 'id' | 'assetId',
     following: Following,
-    take: (row: Row & Change) => void,
-    readPage: ReadPage<Row> = asJson
+    take: (row: Row & Change) => void
 ): Promise<void> {
     const id = sql.ref(idColumn);
     const pageAfter = (last: Change) =>
@@ -121,16 +113,12 @@ export async function followAssets(following: Following): Promise<void> {
 }
 
 export function followVectors(following: Following, model: string): Promise<void> {
-    const { db, shelf } = following;
+    const { db, engine, shelf } = following;
     const embeddings = db
         .selectFrom('embeddings')
-        .select(['assetId as id', 'version', 'frames'])
+        .select(['assetId as id', 'version', FRAMES_AS_HEX[engine].as('frames')])
         .where('model', '=', model);
-    return readFeed(
-        embeddings,
-        'assetId',
-        following,
-        ({ id, frames }) => shelf.matrix.set(shelf.slotOf(id), frames),
-        withFrames
+    return readFeed(embeddings, 'assetId', following, ({ id, frames }) =>
+        shelf.matrix.set(shelf.slotOf(id), Buffer.from(frames, 'hex'))
     );
 }
