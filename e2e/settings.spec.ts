@@ -11,6 +11,10 @@ test('an admin manages users and jobs, and signs out', async ({ page, gallery })
     await button('Users').click();
     await expect(page.getByText(/free on the server's disk/)).toBeVisible();
     await button('Add user').click();
+    await expect(page.getByRole('dialog')).toBeFocused();
+    await page.keyboard.press('Escape');
+    await expect(button('Add user')).toBeFocused();
+    await button('Add user').click();
     await page.getByLabel('Name', { exact: true }).fill('<b>Cleo</b>');
     await page.getByLabel('E-mail').fill('cleo@example.com');
     await page.getByLabel('Password', { exact: true }).fill('open sesame');

@@ -69,7 +69,12 @@ export function SignedIn(): ReactElement {
             <StatusBar style="auto" />
             <BottomSheetModalProvider>
                 <Stack.Navigator
-                    screenOptions={{ headerBackButtonDisplayMode: 'minimal', contentStyle }}
+                    screenOptions={{
+                        headerBackButtonDisplayMode: 'minimal',
+                        // The font of all other text. In a browser the header has a list of its own.
+                        headerTitleStyle: { fontFamily: 'System', fontWeight: '600' },
+                        contentStyle,
+                    }}
                 >
                     <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
                     {screens.map(([name, { component, options }]) => (

@@ -1,5 +1,5 @@
 import { addFakeUser, fakeId, startFakeSession } from '@gallery/api/fake';
-import { cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '@/navigation/app';
 import { queryClient } from '@/services/query-client';
 import { useConnection } from '@/stores/connection';
@@ -13,8 +13,8 @@ beforeEach(() => {
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
-afterEach(() => {
-    cleanup();
+afterEach(async () => {
+    await cleanupAsync();
     fake.failures.clear();
     queryClient.clear();
     useSession.setState(useSession.getInitialState());

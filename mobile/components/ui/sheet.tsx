@@ -10,6 +10,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEscape } from '@/hooks/use-escape';
 import { motion, useColors } from '@/theme';
+import { DialogView } from './dialog-view';
 import { Text } from './text';
 
 const MAX_WIDTH = 560;
@@ -57,7 +58,7 @@ export function Sheet({
     }, [isOpen]);
 
     const content = (
-        <View
+        <DialogView
             role="dialog"
             aria-label={title}
             className={heights ? 'flex-1' : 'gap-2 px-4'}
@@ -76,7 +77,7 @@ export function Sheet({
                 </View>
             )}
             <NavigationContext value={navigation}>{children}</NavigationContext>
-        </View>
+        </DialogView>
     );
     return (
         <BottomSheetModal

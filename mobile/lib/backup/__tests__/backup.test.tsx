@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { quotaReached, unreachable } from '@gallery/api';
 import { addFakeAsset } from '@gallery/api/fake';
 import NetInfo from '@react-native-community/netinfo';
-import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { registerTaskAsync } from 'expo-background-task';
 import { openSettings } from 'expo-linking';
 import { library, requestPermissionsAsync } from 'expo-media-library';
@@ -85,7 +85,7 @@ test('the first sign-in leads to Backup Setup, and the chosen album is backed up
     expect(await screen.findByText('50%')).toBeOnTheScreen();
     expect(screen.getByLabelText('Uploading IMG_1.jpg')).toBeOnTheScreen();
     expect(await clouds()).toEqual([false]);
-    await act(async () => upload.resolve());
+    upload.resolve();
     await screen.findByText('Chosen albums are backed up');
     expect([heldFor(user), await clouds()]).toEqual([[checksum], [true]]);
     expect(registerTaskAsync).toHaveBeenCalledWith('backup', { minimumInterval: 15 });
@@ -98,7 +98,7 @@ test('denied access is explained with a way to the settings, and so is limited a
     await press('Open settings');
     expect(openSettings).toHaveBeenCalled();
 
-    cleanup();
+    await cleanupAsync();
     library.access = 'limited';
     await openApp(addUser());
     expect(await screen.findByText(/sees only the photos that you picked/)).toBeOnTheScreen();
@@ -111,7 +111,7 @@ test('Timeline says why backup has stalled, and "Retry failed" goes on with it',
     const user = await startBackup();
     await screen.findByText('Waiting for Wi-Fi');
 
-    await act(async () => ['cellular', 'wifi'].forEach(joinNetwork));
+    ['cellular', 'wifi'].forEach(joinNetwork);
     await press('Backup status: Quota reached');
     await screen.findByText('IMG_1.jpg');
     wire.refusal = undefined;
@@ -126,7 +126,7 @@ test('the queue outlives an expired session, and belongs to its account', async 
     const anna = await startBackup();
     await screen.findByText('Waiting for Wi-Fi');
     act(() => endSession('expired'));
-    cleanup();
+    await cleanupAsync();
     joinNetwork('wifi');
 
     const ben = addUser();
@@ -134,7 +134,7 @@ test('the queue outlives an expired session, and belongs to its account', async 
     fireEvent(await screen.findByLabelText('Back up this phone'), 'valueChange', false);
     await press('Save');
     await screen.findByRole('button', { name: 'Backup status: Backup is off' });
-    cleanup();
+    await cleanupAsync();
 
     await openApp(anna);
     await screen.findByRole('button', { name: 'Backup status: Chosen albums are backed up' });
@@ -144,7 +144,7 @@ test('the queue outlives an expired session, and belongs to its account', async 
 test('the background task sends a large video in parts and a Live Photo whole', async () => {
     const user = await startBackup();
     await screen.findByRole('button', { name: /No photos to back up$/ });
-    cleanup();
+    await cleanupAsync();
     const motion = randomBytes(50);
     files.set('/tmp/motion.mov', motion);
     const expected = [
@@ -169,13 +169,13 @@ test('offline, the library opens from the index and a new photo joins it at once
     await openApp(user);
     await press('Start backup');
     await waitFor(async () => expect(await clouds()).toEqual([true]));
-    cleanup();
+    await cleanupAsync();
 
     fake.failures.set('*', unreachable());
     await openApp(user);
     await waitFor(() => expect(library.listeners.size).toBe(1));
     take('IMG_1.jpg');
-    await act(async () => Promise.all([...library.listeners].map((listener) => listener())));
+    await Promise.all([...library.listeners].map((listener) => listener()));
     await screen.findByRole('button', { name: 'Backup status: Waiting for the server' });
     expect(await clouds()).toEqual([false, true]);
     expect(await screen.findByTestId('tile-phone:ph://IMG_1.jpg')).toBeOnTheScreen();

@@ -2,7 +2,6 @@ import { timedOut } from '@gallery/api';
 import NetInfo from '@react-native-community/netinfo';
 import { screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
-import { act } from 'react';
 import { addUser, fake, openApp, press, type } from '@/__tests__/support/app';
 import { api } from '@/services/api';
 
@@ -35,7 +34,7 @@ test('an expired session leads to Sign In, with the address filled in', async ()
     await openApp(anna);
     await screen.findByRole('tab', { name: 'Timeline', includeHiddenElements: true });
     fake.world.sessions.clear();
-    await act(() => api.accounts.me().catch(() => {}));
+    await api.accounts.me().catch(() => {});
     expect(await screen.findByLabelText('E-mail')).toHaveDisplayValue(anna.email);
 });
 

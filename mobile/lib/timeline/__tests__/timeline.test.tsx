@@ -24,8 +24,7 @@ test('Acceptance 4 and 12: days stand newest first, and stay when the server goe
     const add = (details) => addFakeAsset(fake.world, { ownerId: user.id, ...details });
     add({ takenAt: '2024-03-03T09:00:00', type: 'video', durationSec: 75 });
     add({ takenAt: '2024-03-05T09:00:00', city: 'Lisbon', isFavorite: true });
-    const pull = () =>
-        act(() => screen.getByTestId('photo-grid').props.refreshControl.props.onRefresh());
+    const pull = () => screen.getByTestId('photo-grid').props.refreshControl.props.onRefresh();
     await pull();
     expect(await screen.findByRole('heading', { name: 'Tue 5 March · Lisbon' })).toBeVisible();
     expect(headings()).toEqual(['March 2024', 'Tue 5 March', 'Sun 3 March']);

@@ -1,0 +1,1 @@
+export { View as DialogView } from 'react-native';
