@@ -188,3 +188,20 @@ test('Acceptance 12: offline, Search says that it needs the server', async ({
     await context.setOffline(false);
     await expect(says('1 match')).toBeVisible();
 });
+
+test("filters that are also an album's title lead to the album's photos", async ({
+    page,
+    gallery,
+    member,
+}) => {
+    const { tram, cake } = await seedTrips(gallery, member);
+    const { id } = await member.api.albums.create({ title: 'Lisbon 2019' });
+    await member.api.albums.addAssets({ id, selection: { ids: [cake] } });
+    await member.api.search.find({ text: 'tram' });
+    const { box, button, tile } = searchOn(page);
+    await page.goto('/search');
+    await box.fill('Lisbon 2019');
+    await expect(tile(tram)).toBeVisible();
+    await button('Other photos have these words').click();
+    await expect(tile(cake)).toBeVisible();
+});

@@ -31,7 +31,7 @@ function ShowClosest({ answer: { query, result }, onAsk }: Props): ReactElement 
 /** "Lisbon 2019" may also be the title of an album, whose photos need be from neither. */
 function MoreAsWords({ answer: { query }, onAsk }: Props): ReactElement {
     return (
-        <View className="items-start px-2">
+        <View className="items-start px-1">
             <Button
                 kind="bare"
                 size="small"

@@ -99,7 +99,7 @@ export function createJobQueue(db: Database): JobQueue {
                 and name = ${name} and state <> 'failed')`;
             const hasFailed = sql<SqlBool>`assets.id in (select "assetId" from jobs
                 where name = ${name} and state = 'failed')`;
-            const rows = await db.scan
+            const wanted = db.scan
                 .selectFrom('assets')
                 .select('assets.id')
                 .where((eb) => eb.not(isPending))
@@ -107,11 +107,22 @@ export function createJobQueue(db: Database): JobQueue {
                     which === 'all' && types.length > 0
                         ? eb('assets.type', 'in', types)
                         : eb.or([kind.isMissing(eb), hasFailed])
-                )
-                .execute();
-            for (let start = 0; start < rows.length; start += ASSETS_PER_WRITE) {
-                const ids = rows.slice(start, start + ASSETS_PER_WRITE).map((row) => row.id);
-                await db.write((tx) => jobs.queue(tx, name, ids));
+                );
+            // A stretch at a time, since searches and filtered lists wait for the same connection.
+            for (let after: string | undefined = ''; after !== undefined; ) {
+                const last: { id: string } | undefined = await db.scan
+                    .selectFrom('assets')
+                    .select('id')
+                    .where('id', '>', after)
+                    .orderBy('id')
+                    .limit(1)
+                    .offset(ASSETS_PER_WRITE - 1)
+                    .executeTakeFirst();
+                const rest = wanted.where('assets.id', '>', after);
+                const rows = await (last ? rest.where('assets.id', '<=', last.id) : rest).execute();
+                const ids = rows.map((row) => row.id);
+                if (ids.length > 0) await db.write((tx) => jobs.queue(tx, name, ids));
+                after = last?.id;
             }
         },
         async counts() {

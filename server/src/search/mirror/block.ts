@@ -60,7 +60,8 @@ export class Block {
             size * DIMENSIONS
         );
         // Rows outside the mask and a video's other moments take up places, so ask for more.
-        for (let asked = Math.ceil((1.5 * wanted * size) / searched); ; asked *= 4) {
+        // Like photos are in or out together, and a second scan costs far more than a wide margin.
+        for (let asked = Math.ceil(1.5 * wanted * (size / searched) ** 2); ; asked *= 4) {
             const count = Math.min(asked, size);
             const { keys, distances } = search(
                 codes,
