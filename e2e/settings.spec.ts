@@ -27,7 +27,7 @@ test('an admin manages users and jobs, and signs out', async ({ page, gallery })
     await expect(page.getByText('Password reset')).toBeVisible();
     await signIn(gallery.url, { email: 'cleo@example.com', password: 'another one' });
 
-    await button(/Cleo/).click();
+    await button(/cleo@example/).click();
     await button('Delete user').click();
     await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
     await expect(page.getByText('cleo@example.com')).toBeHidden();

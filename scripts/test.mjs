@@ -1,4 +1,6 @@
 // `npm test` runs every stage; `npm test -- server app` runs the ones named.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { buildServer, buildWeb, install, run } from './steps.mjs';
 
 const STAGES = {
@@ -14,6 +16,7 @@ const STAGES = {
         run(`npx expo export ${bundles} --output-dir .cache/bundles`, { cwd: 'mobile' });
         run('npx expo prebuild --no-install --clean', { cwd: 'mobile', env: { CI: '1' } });
     },
+    web: buildWeb,
     async browser() {
         await buildWeb();
         run('npx playwright test');
@@ -21,12 +24,42 @@ const STAGES = {
     package: () => run('npx tsx testing/check-package.ts'),
 };
 
+/** These run side by side. Two exports in one checkout would empty each other's styles. */
+const LANES = [['server'], ['web', 'native', 'package'], ['lint', 'types', 'app']];
+
+/** In a process of its own, with its output printed in one piece. Tells whether it passed. */
+async function runApart(name) {
+    const child = spawn(process.execPath, [process.argv[1], name], {
+        stdio: ['ignore', 'pipe', 'pipe'],
+    });
+    const output = [];
+    for (const stream of [child.stdout, child.stderr])
+        stream.on('data', (chunk) => output.push(chunk));
+    const [code] = await once(child, 'close');
+    console.log(`${Buffer.concat(output)}${code === 0 ? '' : `== ${name} FAILED`}`);
+    return code === 0;
+}
+
+async function runAll() {
+    console.log(`Running ${LANES.flat().join(', ')} and browser. Each prints when it ends.`);
+    const failed = [];
+    async function runLane(names) {
+        for (const name of names) if (!(await runApart(name))) failed.push(name);
+    }
+    await Promise.all(LANES.map(runLane));
+    // Alone, since gestures need a machine that keeps up.
+    await runLane(['browser']);
+    console.log(failed.length > 0 ? `Failed: ${failed.join(', ')}` : 'Every stage passed.');
+    process.exitCode = failed.length > 0 ? 1 : 0;
+}
+
 await install();
 await buildServer();
 const asked = process.argv.slice(2);
-for (const name of asked.length > 0 ? asked : Object.keys(STAGES)) {
+if (asked.length === 0) await runAll();
+for (const name of asked) {
     const startedAt = Date.now();
-    console.log(`\n== ${name}`);
+    console.log(`== ${name}`);
     await STAGES[name]();
     console.log(`== ${name} passed in ${Math.round((Date.now() - startedAt) / 1000)} s`);
 }
