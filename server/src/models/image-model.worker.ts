@@ -1,7 +1,12 @@
 import { constants, setPriority } from 'node:os';
+import sharp from 'sharp';
 import { type Encode, openImageEncoder, pixelsOf } from './encoders';
 
 setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
+
+// The cores are shared out by process, and no picture is read twice.
+sharp.concurrency(1);
+sharp.cache(false);
 
 let encoder: Promise<Encode<Float32Array>> | undefined;
 
@@ -15,6 +20,5 @@ export async function embedPicture(request: {
 }
 
 export async function shrink(picture: Uint8Array): Promise<Uint8Array> {
-    const { default: sharp } = await import('sharp');
     return sharp(picture).webp({ quality: 65, effort: 2 }).toBuffer();
 }

@@ -19,6 +19,15 @@ export interface Claim {
 
 const CLAIM = ['assetId', 'name', 'attempts', 'lease'] as const;
 
+/** In one query, since it is asked after every job and most kinds have nothing due. */
+export async function kindsWithWork(tx: Transaction, kinds: JobKind[]): Promise<JobKind[]> {
+    const { rows } = await sql<{ value: string }>`
+        select value from ${anyOf(kinds.map((kind) => kind.name))} as names
+        where exists (select 1 from jobs
+            where name = value and state = 'queued' and "notBefore" <= ${Date.now()})`.execute(tx);
+    return kinds.filter((kind) => rows.some((row) => row.value === kind.name));
+}
+
 export async function claimJobs(tx: Transaction, name: JobName, most: number): Promise<Claim[]> {
     const now = Date.now();
     const due = tx

@@ -10,6 +10,7 @@ import {
     claimJobs,
     failJob,
     finishJob,
+    kindsWithWork,
     LEASE_MS,
     postponeJob,
     recoverLapsedJobs,
@@ -70,7 +71,10 @@ export function runJobs(context: Context): () => Promise<void> {
                 claimed.push([kind, job]);
             }
         };
-        const ready = kinds.filter((kind) => !resting.has(kind) && (kind.isReady?.() ?? true));
+        const ready = await kindsWithWork(
+            tx,
+            kinds.filter((kind) => !resting.has(kind) && (kind.isReady?.() ?? true))
+        );
         for (const kind of ready) await take(kind, kind.reserved ?? 0, SLOTS);
         for (const kind of ready) await take(kind, kind.concurrency, SLOTS - busy.length);
         return claimed;

@@ -3,7 +3,7 @@ import { DIMENSIONS } from '../../models/vectors';
 import { DETAIL_BYTES, type Frame, unpackFrame } from '../frames';
 
 /** Under this share of a block, copying the wanted rows out is quicker than scanning them all. */
-const COPY_BELOW = 0.25;
+const COPY_BELOW = 0.4;
 
 /** The library's threads share a counter for each row, so more of them were no quicker. */
 const THREADS = 1;
