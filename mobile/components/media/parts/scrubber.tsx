@@ -91,6 +91,8 @@ export function Scrubber(): ReactElement | null {
         'aria-valuemax': 100,
         'aria-valuenow': Math.round((100 * y) / length),
         'aria-valuetext': periodName(month),
+        // A browser would follow a tap with a click, on the photo that the handle has just uncovered.
+        onTouchEnd: (event) => event.preventDefault(),
         accessibilityActions: STEPS,
         onAccessibilityAction: ({ nativeEvent }) =>
             step(nativeEvent.actionName === 'increment' ? 1 : -1),
