@@ -59,10 +59,14 @@ describe('vectors', () => {
             fc.integer({ min: 1, max: 12 }),
             async (all, every, wanted) => {
                 const matrix = new Matrix(64);
-                for (const [slot, picks] of all) matrix.set(slot, framesOf(picks));
                 const mask = Uint8Array.from({ length: 81 }, (_, slot) =>
                     Number(slot > 0 && slot % every === 0)
                 );
+                // Scans in between leave rows behind that a later one must reuse only if still right.
+                for (const [slot, picks] of all) {
+                    matrix.set(slot, framesOf(picks));
+                    await matrix.nearest(QUERY, mask, wanted);
+                }
                 const latest = new Map([...new Map(all)].filter(([slot]) => mask[slot]));
                 const scoreOf = (slot: number) =>
                     Math.max(...(latest.get(slot) ?? []).map((at) => CODE_DOTS[at] as number));

@@ -19,7 +19,12 @@ export interface Scan {
     mask: Uint8Array;
     wanted: number;
     /** Room for a block's row numbers and for its codes, which all blocks share. */
-    scratch: { rows: Int32Array; codes: Int8Array };
+    scratch: {
+        rows: Int32Array;
+        codes: Int8Array;
+        /** What is in that room now. While a subject is typed, the next scan wants the same. */
+        holds?: { block: Block; mask: Uint8Array; chosen: Int32Array; isCopied: boolean };
+    };
 }
 
 /** A run of rows, each a frame. A row of slot 0 is out of use. */
@@ -49,13 +54,18 @@ export class Block {
 
     /** The nearest slots within the mask, each once, and how many rows the mask let through. */
     scan({ search, query, mask, wanted, scratch }: Scan): { near: Near[]; searched: number } {
-        const chosen = this.rowsIn(mask, scratch.rows);
+        if (scratch.holds?.block !== this || scratch.holds.mask !== mask) {
+            const chosen = this.rowsIn(mask, scratch.rows);
+            const isCopied = chosen.length < this.size * COPY_BELOW;
+            if (isCopied) this.copy(chosen, scratch.codes);
+            scratch.holds = { block: this, mask, chosen, isCopied };
+        }
+        const { chosen, isCopied } = scratch.holds;
         const searched = chosen.length;
         if (searched === 0) return { near: [], searched };
-        const isCopied = searched < this.size * COPY_BELOW;
         const size = isCopied ? searched : this.size;
         // usearch reads a view from the start of its buffer, as both of these do.
-        const codes = (isCopied ? this.copy(chosen, scratch.codes) : this.codes).subarray(
+        const codes = (isCopied ? scratch.codes : this.codes).subarray(
             0,
             size * DIMENSIONS
         );
@@ -93,13 +103,12 @@ export class Block {
     }
 
     /** Photos of one day or place tend to be neighbours, so whole runs are copied at once. */
-    private copy(rows: Int32Array, copies: Int8Array): Int8Array {
+    private copy(rows: Int32Array, copies: Int8Array): void {
         for (let from = 0, to = 1; from < rows.length; from = to++) {
             const first = rows[from] as number;
             while (to < rows.length && rows[to] === first + to - from) to++;
             const run = this.codes.subarray(first * DIMENSIONS, (first + to - from) * DIMENSIONS);
             copies.set(run, from * DIMENSIONS);
         }
-        return copies;
     }
 }

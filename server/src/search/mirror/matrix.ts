@@ -29,6 +29,7 @@ export class Matrix {
 
     /** Takes what `packFrames` gives. */
     set(slot: number, frames: Uint8Array): void {
+        if (this.scratch) this.scratch.holds = undefined;
         const count = frames.length / FRAME_BYTES;
         if (count !== this.rowCount.get(slot)) {
             this.eachRow(slot, (block, row) => block.slots.fill(0, row, row + 1));
