@@ -1,5 +1,8 @@
+import { hash } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
 import sharp, { type Channels, type Sharp } from 'sharp';
 import type { Size, Turn } from './geometry';
+import { applyMatrix, matrixOf } from './matrix-profile';
 
 // The cores are shared out by process, and no file is read twice.
 sharp.concurrency(1);
@@ -61,6 +64,36 @@ function tiffOf({ data, width, height, channels }: Raster, profile: Buffer): Buf
 export const isRgbProfile = (profile: Buffer | undefined): profile is Buffer =>
     profile?.toString('latin1', 16, 20) === 'RGB ';
 
-/** Done after shrinking, since at full size it costs several times as much as the decoding. */
-export const inSrgb = async (raster: Raster, profile: Buffer | undefined): Promise<Raster> =>
-    isRgbProfile(profile) ? toRaster(sharp(tiffOf(raster, profile), { failOn: 'none' })) : raster;
+export const throughProfile = (raster: Raster, profile: Buffer): Promise<Raster> =>
+    toRaster(sharp(tiffOf(raster, profile), { failOn: 'none' }));
+
+const GREYS: Raster = {
+    data: Buffer.from(Array.from({ length: 3 * 256 }, (_, at) => Math.floor(at / 3))),
+    width: 256,
+    height: 1,
+    channels: 3,
+};
+
+/** An import's photos mostly share one profile, and setting up the colour engine is slow. */
+const greysByProfile = new LRUCache<string, number[]>({ max: 8 });
+
+async function greysOf(profile: Buffer): Promise<number[]> {
+    const key = hash('sha1', profile);
+    const greys =
+        greysByProfile.get(key) ??
+        [...(await throughProfile(GREYS, profile)).data].filter((_, at) => at % 3 === 1);
+    greysByProfile.set(key, greys);
+    return greys;
+}
+
+/**
+ * Done after shrinking, since at full size it costs several times as much as the decoding. The
+ * raster that is given may be changed.
+ */
+export async function inSrgb(raster: Raster, profile: Buffer | undefined): Promise<Raster> {
+    if (!isRgbProfile(profile)) return raster;
+    const matrix = raster.channels >= 3 && matrixOf(profile);
+    if (!matrix) return throughProfile(raster, profile);
+    applyMatrix(raster.data, raster.channels, matrix, await greysOf(profile));
+    return raster;
+}

@@ -3,7 +3,7 @@ import { DIMENSIONS } from '../../models/vectors';
 import { DETAIL_BYTES, type Frame, unpackFrame } from '../frames';
 
 /** Under this share of a block, copying the wanted rows out is quicker than scanning them all. */
-const COPY_BELOW = 0.4;
+const COPY_BELOW = 0.25;
 
 /** The library's threads share a counter for each row, so more of them were no quicker. */
 const THREADS = 1;
@@ -65,10 +65,7 @@ export class Block {
         if (searched === 0) return { near: [], searched };
         const size = isCopied ? searched : this.size;
         // usearch reads a view from the start of its buffer, as both of these do.
-        const codes = (isCopied ? scratch.codes : this.codes).subarray(
-            0,
-            size * DIMENSIONS
-        );
+        const codes = (isCopied ? scratch.codes : this.codes).subarray(0, size * DIMENSIONS);
         // Rows outside the mask and a video's other moments take up places, so ask for more.
         // Like photos are in or out together, and a second scan costs far more than a wide margin.
         for (let asked = Math.ceil(1.5 * wanted * (size / searched) ** 2); ; asked *= 4) {
