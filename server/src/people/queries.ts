@@ -6,10 +6,10 @@ import type { Queries } from '../platform/database';
 const listedFace = sql`select faces.id from faces
     join assets on assets.id = faces."assetId" where faces."personId" = people.id and ${isListed}`;
 
-/** While the chosen face's photo is in the trash, another face stands in. */
+/** While the chosen face's photo is in the trash, the clearest other face stands in. */
 const cover = sql<string>`coalesce(
     (${listedFace} and faces.id = people."coverFaceId"),
-    (${listedFace} limit 1))`;
+    (${listedFace} order by faces.clarity desc, faces.id limit 1))`;
 
 const peopleOf = (db: Queries, ownerId: string) =>
     db
