@@ -88,9 +88,9 @@ async function vectorsLike(
 ): Promise<Float32Array[]> {
     if ((await readTiles(userId, [id])).length === 0) throw notFound('Photo');
     if (!model) throw conflict('Finding similar photos needs the search model');
-    const frames = shelf.matrix.framesOf([shelf.ids.find(id)]).flat();
-    if (frames.length === 0) throw conflict('This photo is not indexed yet');
-    return frames.map(({ vector }) => vector.slice());
+    const vectors = await shelf.vectors.of(shelf.ids.find(id));
+    if (vectors.length === 0) throw conflict('This photo is not indexed yet');
+    return vectors;
 }
 
 async function listByDate(

@@ -87,6 +87,7 @@ export function search(context: Context): Feature {
             stopping.abort();
             await Promise.all([runner?.stop(), work?.stop()]);
             await background;
+            await mirror.shelf.vectors.close();
         },
     };
 }

@@ -4,7 +4,8 @@ import { isDescription } from '../models/phrasing';
 import type { ReadyModel } from '../models/search-model';
 import { dot, type Term, toUnitLength, weightedSum } from '../models/vectors';
 import { leastToMatch, standardiser } from './cut-off';
-import { type Frame, rotated } from './frames';
+import { rotated } from './frames';
+import type { Likeness, Vectors } from './vectors';
 
 /** How far the ranking leans away from what is unwanted, so that not all candidates are dropped. */
 const AVERSION = 0.3;
@@ -65,31 +66,26 @@ export async function pictureQueryOf(
     };
 }
 
-/** Judges each asset by its nearest frame. One with no frames has no verdict. */
-export function judge(
-    query: PictureQuery,
-    assets: Frame[][],
+/** Judges each slot by its nearest frame. One with no frames has no verdict. */
+export async function judge(
+    { vector, contrast, unwanted, rule, isDescription }: PictureQuery,
+    vectors: Vectors,
+    slots: number[],
     searched: number
-): (Verdict | undefined)[] {
-    const { vector, contrast, unwanted, rule, isDescription } = query;
-    const nearest = assets.map(
-        (frames) =>
-            frames
-                .map((frame) => ({ frame, cosine: dot(vector, frame.vector) }))
-                .sort((a, b) => b.cosine - a.cosine)[0]
-    );
-    const standardise = standardiser(nearest.flatMap((each) => each?.frame ?? []));
-    const zOf = (text: Float32Array, { vector, mean, deviation }: Frame): number =>
-        standardise({ excess: dot(text, vector) - mean, deviation });
-    const zs = nearest.map((each) => (each && contrast ? zOf(contrast, each.frame) : -Infinity));
+): Promise<(Verdict | undefined)[]> {
+    const frames = await vectors.compare(slots, [vector, contrast ?? vector, ...unwanted]);
+    const standardise = standardiser(frames.filter((frame) => frame !== undefined));
+    const zOf = ({ cosines, mean, deviation }: Likeness, text: number): number =>
+        standardise({ excess: (cosines[text] as number) - mean, deviation });
+    const zs = frames.map((frame) => (frame && contrast ? zOf(frame, 1) : -Infinity));
     const least = leastToMatch(zs, rule, { searched, isDescription });
-    return nearest.map(
-        (each, at) =>
-            each && {
-                cosine: each.cosine,
-                second: each.frame.second,
+    return frames.map(
+        (frame, at) =>
+            frame && {
+                cosine: frame.cosines[0] as number,
+                second: frame.second,
                 isMatch: !contrast || (zs[at] as number) >= least,
-                isUnwanted: unwanted.some((text) => zOf(text, each.frame) > rule.unwanted),
+                isUnwanted: unwanted.some((_, text) => zOf(frame, 2 + text) > rule.unwanted),
             }
     );
 }

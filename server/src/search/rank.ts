@@ -51,11 +51,11 @@ async function withFaces({ db, mirror: { shelf } }: Searcher, slots: number[]): 
 /** Every candidate with its reason, which is `closest` for one that is not good enough. */
 async function gather(searcher: Searcher, ranking: Ranking, mask: Uint8Array): Promise<Match[]> {
     const { db, mirror } = searcher;
-    const { matrix } = mirror.shelf;
+    const { vectors } = mirror.shelf;
     const { userId, reading, pictures, usesWords } = ranking;
     const wanted = reading.without.length > 0 ? 2 * CANDIDATES : CANDIDATES;
     const near = pictures
-        ? await matrix.nearest(pictures.vector, mask, wanted)
+        ? await vectors.nearest(pictures.vector, mask, wanted)
         : { slots: [], searched: 0 };
     const words = await findWords(db.read, mirror, {
         userId,
@@ -65,7 +65,7 @@ async function gather(searcher: Searcher, ranking: Ranking, mask: Uint8Array): P
         preferred: near.slots,
     });
     const slots = [...new Set([...near.slots, ...words.map(({ slot }) => slot)])];
-    const judged = pictures ? judge(pictures, matrix.framesOf(slots), near.searched) : [];
+    const judged = pictures ? await judge(pictures, vectors, slots, near.searched) : [];
     const verdicts = new Map(slots.map((slot, at) => [slot, judged[at]]));
     const shunsPeople = reading.without.some((subject) => PEOPLE.test(subject));
     const peopled = new Set(shunsPeople ? await withFaces(searcher, slots) : []);

@@ -53,7 +53,7 @@ async function readFeed<Row>(
     feed: Feed<Row>,
     idColumn: 'id' | 'assetId',
     following: Following,
-    take: (row: Row & Change) => void
+    take: (page: (Row & Change)[]) => unknown
 ): Promise<void> {
     const id = sql.ref(idColumn);
     const pageAfter = (last: Change) =>
@@ -71,8 +71,8 @@ async function readFeed<Row>(
         const last = rows[PAGE - 1];
         const page = rows;
         // The database reads the next page while this one is taken in.
-        const takePage = breathe().then(() => page.forEach(take));
-        if (!last) return takePage;
+        const takePage = breathe().then(() => take(page));
+        if (!last) return void (await takePage);
         [rows] = await Promise.all([pageAfter(last), takePage]);
     }
 }
@@ -92,24 +92,26 @@ export async function followAssets(following: Following): Promise<void> {
             .selectFrom('assets')
             .select(['id', 'version', ...MIRRORED])
             .where('ownerId', '=', ownerId);
-        await readFeed(assets, 'id', following, (asset) =>
-            shelf.put(Object.assign(asset, { ownerId }))
-        );
+        await readFeed(assets, 'id', following, (page) => {
+            for (const asset of page) shelf.put(Object.assign(asset, { ownerId }));
+        });
     }
     for (const { id: ownerId } of await ownersWithChanges(db, 'purgedAssets', since)) {
         const purged = db
             .selectFrom('purgedAssets')
             .select(['id', 'version'])
             .where('ownerId', '=', ownerId);
-        await readFeed(purged, 'id', following, ({ id }) => shelf.remove(id));
+        await readFeed(purged, 'id', following, (page) => {
+            for (const { id } of page) shelf.remove(id);
+        });
     }
     const writings = db
         .selectFrom('writings')
         .select(['assetId as id', 'version', 'text'])
         .where(sql<boolean>`text <> ''`);
-    await readFeed(writings, 'assetId', following, ({ id, text }) =>
-        shelf.words.text.set(shelf.slotOf(id), text)
-    );
+    await readFeed(writings, 'assetId', following, (page) => {
+        for (const { id, text } of page) shelf.words.text.set(shelf.slotOf(id), text);
+    });
 }
 
 export function followVectors(following: Following, model: string): Promise<void> {
@@ -118,7 +120,7 @@ export function followVectors(following: Following, model: string): Promise<void
         .selectFrom('embeddings')
         .select(['assetId as id', 'version', FRAMES_AS_HEX[engine].as('frames')])
         .where('model', '=', model);
-    return readFeed(embeddings, 'assetId', following, ({ id, frames }) =>
-        shelf.matrix.set(shelf.slotOf(id), Buffer.from(frames, 'hex'))
+    return readFeed(embeddings, 'assetId', following, (page) =>
+        shelf.vectors.set(page.map(({ id, frames }) => ({ slot: shelf.slotOf(id), hex: frames })))
     );
 }

@@ -1,6 +1,6 @@
 import type { AssetRow } from '../../platform/database/tables/assets';
-import { Column, Numbering } from './column';
-import { Matrix } from './matrix';
+import { Column, Numbering } from '../column';
+import { Vectors } from '../vectors';
 import { WordIndex } from './word-index';
 
 export const MIRRORED = [
@@ -42,7 +42,7 @@ export class Shelf {
     /** 0 for an asset that is not listed. */
     readonly traitsOfSlot = new Column();
     readonly dayOfSlot = new Column();
-    readonly matrix = new Matrix();
+    readonly vectors = new Vectors();
     readonly words = {
         description: new WordIndex(),
         fileName: new WordIndex(),

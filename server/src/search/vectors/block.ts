@@ -1,20 +1,15 @@
-import type { exactSearch, MetricKind } from 'usearch';
+import { exactSearch, MetricKind } from 'usearch';
 import { DIMENSIONS } from '../../models/vectors';
 import { DETAIL_BYTES, type Frame, unpackFrame } from '../frames';
+import type { Nearest } from './nearest';
 
 /** Under this share of a block, copying the wanted rows out is quicker than scanning them all. */
 const COPY_BELOW = 0.25;
 
-/** The library's threads share a counter for each row, so more of them were no quicker. */
+/** The library's threads share a counter for each row, so more of them are no quicker. */
 const THREADS = 1;
 
-export interface Near {
-    slot: number;
-    distance: number;
-}
-
 export interface Scan {
-    search: typeof exactSearch;
     query: Int8Array;
     mask: Uint8Array;
     wanted: number;
@@ -52,8 +47,7 @@ export class Block {
         return unpackFrame(this.codes.subarray(row * DIMENSIONS), details, vector);
     }
 
-    /** The nearest slots within the mask, each once, and how many rows the mask let through. */
-    scan({ search, query, mask, wanted, scratch }: Scan): { near: Near[]; searched: number } {
+    scan({ query, mask, wanted, scratch }: Scan): Nearest {
         if (scratch.holds?.block !== this || scratch.holds.mask !== mask) {
             const chosen = this.rowsIn(mask, scratch.rows);
             const isCopied = chosen.length < this.size * COPY_BELOW;
@@ -62,7 +56,7 @@ export class Block {
         }
         const { chosen, isCopied } = scratch.holds;
         const searched = chosen.length;
-        if (searched === 0) return { near: [], searched };
+        if (searched === 0) return { slots: [], distances: [], searched };
         const size = isCopied ? searched : this.size;
         // usearch reads a view from the start of its buffer, as both of these do.
         const codes = (isCopied ? scratch.codes : this.codes).subarray(0, size * DIMENSIONS);
@@ -70,23 +64,22 @@ export class Block {
         // Like photos are in or out together, and a second scan costs far more than a wide margin.
         for (let asked = Math.ceil(1.5 * wanted * (size / searched) ** 2); ; asked *= 4) {
             const count = Math.min(asked, size);
-            const { keys, distances } = search(
+            const { keys, distances } = exactSearch(
                 codes,
                 query,
                 DIMENSIONS,
                 count,
-                'ip' as MetricKind,
+                MetricKind.IP,
                 THREADS
             );
-            const best = new Map<number, Near>();
+            const best = new Map<number, number>();
             for (let rank = 0; rank < count && best.size < wanted; rank++) {
                 const key = Number(keys[rank]);
                 const slot = this.slots[isCopied ? (chosen[key] as number) : key] as number;
-                if (mask[slot] && !best.has(slot))
-                    best.set(slot, { slot, distance: distances[rank] as number });
+                if (mask[slot] && !best.has(slot)) best.set(slot, distances[rank] as number);
             }
             if (best.size === wanted || count === size)
-                return { near: [...best.values()], searched };
+                return { slots: [...best.keys()], distances: [...best.values()], searched };
         }
     }
 

@@ -1,0 +1,85 @@
+import { availableParallelism } from 'node:os';
+import { merged, type Nearest } from './nearest';
+import { VectorThread } from './thread';
+
+/** One core cannot read memory as quickly as it comes. Each thread costs about 10 MB. */
+const THREADS = Math.min(availableParallelism(), 8);
+
+/** Slots are dealt out in runs this long, so a small library needs one thread. */
+const RUN = 4096;
+
+/** How one frame of an asset stands to some vectors. */
+export interface Likeness {
+    /** One for each vector. */
+    cosines: number[];
+    second: number;
+    mean: number;
+    deviation: number;
+}
+
+/** Every frame in the library, dealt out among threads that scan side by side. Vectors are rotated. */
+export class Vectors {
+    private readonly threads = new Map<number, VectorThread>();
+
+    constructor(private readonly run = RUN) {}
+
+    /** Takes what `packFrames` gives, in hex. */
+    async set(assets: { slot: number; hex: string }[]): Promise<void> {
+        for (const { slot } of assets) {
+            const number = this.numberFor(slot);
+            if (!this.threads.has(number)) this.threads.set(number, new VectorThread());
+        }
+        await this.inEach((thread, holds) => {
+            const own = assets.filter(({ slot }) => holds(slot));
+            return own.length > 0 && thread.ask('set', own);
+        });
+    }
+
+    /** One for each frame. An asset that is not indexed has none. */
+    async of(slot: number): Promise<Float32Array[]> {
+        return this.threads.get(this.numberFor(slot))?.ask('vectorsOf', slot) ?? [];
+    }
+
+    /** The `wanted` nearest slots, of those that are 1 in `mask`. */
+    async nearest(vector: Float32Array, mask: Uint8Array, wanted: number): Promise<Nearest> {
+        const parts = await this.inEach((thread) => {
+            const changed = thread.mask === mask ? undefined : mask;
+            thread.mask = mask;
+            return thread.ask('nearest', vector, changed, wanted);
+        });
+        return merged(parts, wanted);
+    }
+
+    /** For each slot that is indexed, its frame that is nearest to the first of `vectors`. */
+    async compare(slots: number[], vectors: Float32Array[]): Promise<(Likeness | undefined)[]> {
+        const found = new Map<number, Likeness>();
+        await this.inEach(async (thread, holds) => {
+            const own = slots.filter(holds);
+            const measures = await thread.ask('compare', own, vectors);
+            for (const [at, cosines] of measures.entries()) {
+                const [second, mean = 0, deviation = 0] = cosines.splice(vectors.length);
+                if (second !== undefined)
+                    found.set(own[at] as number, { cosines, second, mean, deviation });
+            }
+        });
+        return slots.map((slot) => found.get(slot));
+    }
+
+    async close(): Promise<void> {
+        await this.inEach((thread) => thread.close());
+    }
+
+    private numberFor(slot: number): number {
+        return Math.floor(slot / this.run) % THREADS;
+    }
+
+    private inEach<Result>(
+        work: (thread: VectorThread, holds: (slot: number) => boolean) => Result
+    ): Promise<Awaited<Result>[]> {
+        return Promise.all(
+            [...this.threads].map(([number, thread]) =>
+                work(thread, (slot) => this.numberFor(slot) === number)
+            )
+        );
+    }
+}

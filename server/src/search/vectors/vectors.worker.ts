@@ -1,0 +1,28 @@
+import { parentPort } from 'node:worker_threads';
+import { Matrix } from './matrix';
+
+const matrix = new Matrix();
+let latestMask: Uint8Array = new Uint8Array();
+
+const tasks = {
+    set(assets: { slot: number; hex: string }[]): void {
+        for (const { slot, hex } of assets) matrix.set(slot, Buffer.from(hex, 'hex'));
+    },
+    /** With no mask, the last one stands. */
+    nearest(vector: Float32Array, mask: Uint8Array | undefined, wanted: number) {
+        latestMask = mask ?? latestMask;
+        return matrix.nearest(vector, latestMask, wanted);
+    },
+    compare: (slots: number[], vectors: Float32Array[]) => matrix.compare(slots, vectors),
+    vectorsOf: (slot: number) => matrix.vectorsOf(slot),
+};
+
+export type Tasks = typeof tasks;
+
+parentPort?.on('message', ([name, input]: [keyof Tasks, unknown[]]) => {
+    try {
+        parentPort?.postMessage({ result: Reflect.apply(tasks[name], tasks, input) });
+    } catch (failure) {
+        parentPort?.postMessage({ failure });
+    }
+});
