@@ -11,6 +11,14 @@ const MEAN = [0.48145466, 0.4578275, 0.40821073];
 const DEVIATION = [0.26862954, 0.26130258, 0.27577711];
 const TEXT_LENGTH = 77;
 
+/** For each channel, what the model is given for each of the 256 levels. */
+const LEVELS = MEAN.map((mean, channel) =>
+    Float32Array.from(
+        { length: 256 },
+        (_, at) => (at / 255 - mean) / (DEVIATION[channel] as number)
+    )
+);
+
 export type Encode<Input> = (input: Input) => Promise<Float32Array>;
 type TokenIds = Pick<SearchModel, 'endId' | 'padId'>;
 
@@ -31,11 +39,9 @@ export async function pixelsOf(picture: Uint8Array): Promise<Float32Array> {
         .toBuffer();
     const area = SIDE * SIDE;
     const planes = new Float32Array(3 * area);
-    for (let channel = 0; channel < 3; channel++) {
-        const [mean, deviation] = [MEAN[channel] as number, DEVIATION[channel] as number];
+    for (const [channel, levels] of LEVELS.entries()) {
         for (let at = 0; at < area; at++) {
-            const value = (rgb[at * 3 + channel] as number) / 255;
-            planes[channel * area + at] = (value - mean) / deviation;
+            planes[channel * area + at] = levels[rgb[at * 3 + channel] as number] as number;
         }
     }
     return planes;
