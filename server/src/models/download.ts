@@ -42,7 +42,7 @@ async function fetchRest(
         const { ok, status, body } = await fetch(hubUrl(file), { dispatcher, signal, headers });
         if (!ok || !body) {
             const Failure = [401, 403, 404].includes(status) ? Refusal : Error;
-            throw new Failure(`the hub answered ${status}`);
+            throw new Failure(`${new URL(hubUrl(file)).host} answered ${status}`);
         }
         if (status !== 206) held = 0;
         await mkdir(dirname(partPath), { recursive: true });

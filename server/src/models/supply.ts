@@ -29,11 +29,6 @@ function byHand(model: Model, folder: string): string {
     return files.length > 0 ? ` To do it by hand, copy into ${folder}: ${files.join(', ')}.` : '';
 }
 
-async function progressBar(model: Model) {
-    const { SingleBar } = await import('cli-progress');
-    return new SingleBar({ format: `Downloading the model ${model.name} [{bar}] {percentage}%` });
-}
-
 /** Gets the first of `choices` that the hub does not refuse. Any other failure is retried. */
 export function supplyModel<Row extends Model>(
     choices: [Row, ...Row[]],
@@ -43,17 +38,23 @@ export function supplyModel<Row extends Model>(
     const stopping = new AbortController();
     const { signal } = stopping;
 
+    let lastLogged: string | undefined;
+    /** A server without internet tries for ever, and must not fill its log with that. */
+    function logOnce(level: 'info' | 'warn', line: string): void {
+        if (line !== lastLogged) log[level](line);
+        lastLogged = line;
+    }
+
     async function attempt({ model, folder }: ModelSupply<Row>): Promise<void> {
         const isMissing = missingFiles(model, folder).length > 0;
-        if (isMissing) log.info(`Downloading the model ${model.name} into ${folder}`);
-        const bar = isMissing ? await progressBar(model) : undefined;
+        const downloading = (percent: number) => `Downloading the model ${model.name}: ${percent}%`;
         const onProgress = (share: number): void => {
-            if (!bar?.isActive) bar?.start(1, share);
-            bar?.update(share);
+            if (share < 1) logOnce('info', downloading(Math.floor(share * 4) * 25));
             Object.assign(supply, { progress: share, hasProblem: false });
-            supply.notice = `Downloading the model ${model.name}: ${Math.floor(share * 100)}%`;
+            supply.notice = downloading(Math.floor(share * 100));
         };
-        await downloadModel(model, folder, { signal, onProgress }).finally(() => bar?.stop());
+        await downloadModel(model, folder, { signal, onProgress });
+        if (isMissing) log.info(`The model ${model.name} is ready, in ${folder}`);
     }
 
     async function obtain(model: Row): Promise<boolean> {
@@ -71,9 +72,13 @@ export function supplyModel<Row extends Model>(
                 const next = isRefused
                     ? 'It is asked for again at the next start.'
                     : 'Trying again.';
-                supply.notice = `Cannot download the model ${model.name}: ${reason}. ${next}${byHand(model, folder)}`;
-                supply.hasProblem = true;
-                log.warn(supply.notice);
+                const failure = `Cannot download the model ${model.name}: ${reason}. ${next}`;
+                Object.assign(supply, {
+                    notice: failure + byHand(model, folder),
+                    hasProblem: true,
+                });
+                if (isRefused && model !== choices.at(-1)) return false;
+                logOnce('warn', `${failure} Settings → Jobs tells how to copy it in by hand.`);
                 if (isRefused) return false;
                 await sleep(wait, undefined, { signal }).catch(() => {});
             }
@@ -91,7 +96,7 @@ export function supplyModel<Row extends Model>(
             for (const model of choices) {
                 if (signal.aborted) return false;
                 if (!(await obtain(model))) continue;
-                const steppedDown = `The hub refused the model ${choices[0].name}, so the weaker ${model.name} is in use. The next start asks again.`;
+                const steppedDown = `Search finds less than it could: the download site refused the model ${choices[0].name}, so a smaller one is in use. The server asks again at its next start.`;
                 supply.notice = model === choices[0] ? null : steppedDown;
                 if (supply.notice) log.warn(supply.notice);
                 Object.assign(supply, { state: 'ready', hasProblem: false });

@@ -18,7 +18,7 @@ function noticeOf(supply?: ModelSupply<Model>): string | null {
         ready: null,
         downloading: 'The server is still downloading its face models.',
         refused:
-            'The model hub refused the download of the face models. Admin Jobs tells how to add them by hand.',
+            'The download of the face models was refused. An admin can add them by hand: see Settings → Jobs.',
     }[supply.state];
 }
 

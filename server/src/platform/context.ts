@@ -1,10 +1,11 @@
-import pino, { type Logger } from 'pino';
+import type { Logger } from 'pino';
 import type { Config } from './config';
 import { type Database, openDatabase } from './database';
 import type { App } from './http/app';
 import type { Chore } from './jobs/chores';
 import type { JobKind } from './jobs/kind';
 import { createJobQueue, type JobQueue } from './jobs/queue';
+import { createLog } from './log';
 import { openStorage, prepareFolders, type Storage } from './storage';
 import { claimStorage } from './storage/marker';
 
@@ -32,7 +33,7 @@ export interface Feature {
 
 export async function openContext(config: Config): Promise<Context> {
     const scratchDir = await prepareFolders(config);
-    const log = pino({ level: config.logLevel, base: undefined }, process.stderr);
+    const log = createLog(config.logLevel);
     const db = await openDatabase(config);
     try {
         const storage = await openStorage(config, scratchDir);

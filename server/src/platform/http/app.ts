@@ -37,6 +37,11 @@ const MAX_JSON_BYTES = 4 * 2 ** 20;
 /** Frees the sockets of clients that vanished without a word, as phones do. */
 const SILENCE_MS = 10 * 60_000;
 
+/** The command prints the addresses itself. */
+class QuietStart extends LogController {
+    override serverListening(): void {}
+}
+
 async function readCertificate(paths: { cert: string; key: string }) {
     try {
         const pems = { cert: await readFile(paths.cert), key: await readFile(paths.key) };
@@ -57,7 +62,7 @@ export async function createApp({ log, config, db }: Context): Promise<App> {
         connectionTimeout: SILENCE_MS,
         loggerInstance: log as FastifyBaseLogger,
         // Paths hold link keys, which are secrets.
-        logController: new LogController({ disableRequestLogging: true }),
+        logController: new QuietStart({ disableRequestLogging: true }),
         bodyLimit: MAX_JSON_BYTES,
         forceCloseConnections: true,
         frameworkErrors: answerError,
