@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { DESKTOP } from '../testing/browser';
+import { fingersOn, type Spot } from '../testing/fingers';
 import { makeJpeg } from '../testing/pictures';
 import { expect, test } from './fixtures';
 
@@ -50,15 +51,14 @@ test('the map pinches and pans by touch', async ({ page, gallery, member }) => {
     );
     await page.goto('/map');
     await expect(page.getByRole('button', { name: '2 items here' })).toBeVisible();
-    const touch = await page.context().newCDPSession(page);
-    async function slide(fingers: (step: number) => { x: number; y: number }[]): Promise<void> {
-        for (let step = 0; step <= 10; step++) {
-            const type = step === 0 ? 'touchStart' : 'touchMove';
-            await touch.send('Input.dispatchTouchEvent', { type, touchPoints: fingers(step) });
-        }
-        await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    const fingers = await fingersOn(page);
+    async function slide(from: Spot[], to: Spot[]): Promise<void> {
+        await fingers.down(...from);
+        await fingers.move(to, 10);
+        await fingers.up();
     }
-    await slide((step) => [-1, 1].map((side) => ({ x: 195 + side * (10 + 17 * step), y: 454 })));
+    const apart = (by: number): Spot[] => [-1, 1].map((side) => [195 + side * by, 454]);
+    await slide(apart(10), apart(180));
     const markers = page.getByRole('button', { name: '1 item here' });
     await expect(markers).toHaveCount(2);
     // The place between the fingers has stayed there.
@@ -67,7 +67,7 @@ test('the map pinches and pans by touch', async ({ page, gallery, member }) => {
     expect(Math.abs(middle - 454)).toBeLessThan(15);
     const left = async () => (await markers.first().boundingBox())?.x ?? 0;
     const before = await left();
-    await slide((step) => [{ x: 330 - step * 12, y: 250 }]);
+    await slide([[330, 250]], [[210, 250]]);
     await expect.poll(left).toBeLessThan(before - 80);
 });
 
