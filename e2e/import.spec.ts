@@ -1,7 +1,9 @@
+import { randomBytes } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
-import { DESKTOP } from '../testing/browser';
+import { DESKTOP, PLAIN_HOST } from '../testing/browser';
+import { narrowProxy } from '../testing/narrow-proxy';
 import { makeJpeg } from '../testing/pictures';
 import { expect, test } from './fixtures';
 
@@ -100,4 +102,22 @@ test.describe('with a mouse', () => {
         await mark('ready', ids);
         await expect(page.getByRole('region', { name: 'Upload' })).toBeHidden();
     });
+});
+
+test('a large file arrives through a proxy that limits its size', async ({
+    page,
+    gallery,
+    member: _,
+}) => {
+    const proxy = await narrowProxy(gallery.url, { limitBytes: 1e6 });
+    const buffer = Buffer.concat([await makeJpeg(), randomBytes(3e6)]);
+    try {
+        await page.goto(proxy.url.replace('127.0.0.1', PLAIN_HOST));
+        const choosing = page.waitForEvent('filechooser');
+        await page.getByRole('button', { name: 'Add photos' }).first().tap();
+        await (await choosing).setFiles({ name: 'a.jpg', mimeType: 'image/jpeg', buffer });
+        await expect(page.getByRole('region', { name: 'Upload' })).toContainText('Added 1 item');
+    } finally {
+        proxy.close();
+    }
 });

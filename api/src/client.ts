@@ -1,17 +1,20 @@
-import axios, { type AxiosInstance, type CreateAxiosDefaults } from 'axios';
+import axios, {
+    type AxiosInstance,
+    type AxiosRequestConfig,
+    type CreateAxiosDefaults,
+} from 'axios';
 import type { UploadDetails } from './assets/endpoints';
 import { type CallOptions, type Calls, type Endpoint, pathFields, sendsBody } from './endpoint';
 import { type Endpoints, endpoints } from './endpoints';
-import { ApiError, errorBody, quotaReached, timedOut, unreachable } from './errors';
+import { refusal, timedOut, unreachable } from './errors';
+import { partReader, type UploadBody } from './uploads/body';
+import { sendInParts, type Transfer } from './uploads/tus';
 
 const TIMEOUT_MS = 15_000;
 
 export interface UploadOptions extends CallOptions {
     onProgress?(sentBytes: number): void;
 }
-
-/** A Blob in browsers, or a stream or bytes in Node. Phones upload from disk, outside axios. */
-export type UploadBody = Blob | Uint8Array | AsyncIterable<Uint8Array>;
 
 export type JsonCalls = { [Group in keyof Endpoints]: Calls<Endpoints[Group]> };
 
@@ -21,6 +24,12 @@ export interface Client extends JsonCalls {
         details: UploadDetails,
         options?: UploadOptions
     ): Promise<{ id: string; isNew: boolean }>;
+    /** Slower, but it passes a proxy's limit, and goes on from where it was cut, also in a later call. */
+    uploadInParts(
+        body: UploadBody,
+        details: UploadDetails & { checksum: string; byteSize: number },
+        options?: UploadOptions
+    ): Promise<{ id: string }>;
 }
 
 export interface ClientOptions {
@@ -49,15 +58,6 @@ export function bindEndpoints(
     return Object.fromEntries(
         Object.entries(endpoints).map(([group, members]) => [group, bindGroup(group, members)])
     ) as unknown as JsonCalls;
-}
-
-/** Reads a refusal, which may come from a proxy in front of the server. */
-export function refusal(status: number, body: unknown): ApiError {
-    const parsed = errorBody.safeParse(body);
-    if (parsed.success) return new ApiError(status, parsed.data.code, parsed.data.message);
-    if (status === 413) return new ApiError(413, 'proxy_limit', quotaReached().message);
-    if (status >= 502 && status <= 504) return unreachable();
-    return new ApiError(status, 'unexpected', `The server answered with status ${status}`);
 }
 
 function queryString(fields: Record<string, unknown>): string {
@@ -103,6 +103,45 @@ function createHttp(options: ClientOptions): AxiosInstance {
     return http;
 }
 
+const sending = ({ signal, onProgress }: UploadOptions = {}): AxiosRequestConfig => ({
+    signal,
+    // A large video takes as long as it takes.
+    timeout: 0,
+    // Following redirects would keep the whole body in memory, to send it again.
+    maxRedirects: 0,
+    onUploadProgress: onProgress && (({ loaded }) => onProgress(loaded)),
+});
+
+function partUploader(http: AxiosInstance): Client['uploadInParts'] {
+    const limits: Transfer['limits'] = {};
+    const pathsByChecksum = new Map<string, string>();
+    return async (body, { byteSize, ...details }, { signal, onProgress } = {}) => {
+        const reader = partReader(body);
+        const id = await sendInParts({
+            byteSize,
+            details,
+            async send({ method, path, headers, part }) {
+                const answer = await http.request({
+                    method,
+                    url: path,
+                    headers: { 'Content-Type': false, ...headers },
+                    data: part && (await reader.read(part.start, part.end)),
+                    ...sending({ signal, onProgress: part?.onProgress }),
+                });
+                const get = (name: string): string | null => answer.headers[name] ?? null;
+                return { status: answer.status, headers: { get }, text: '' };
+            },
+            begun: pathsByChecksum.get(details.checksum),
+            onBegun: (path) => pathsByChecksum.set(details.checksum, path),
+            onProgress,
+            limits,
+            signal,
+        }).finally(reader.close);
+        pathsByChecksum.delete(details.checksum);
+        return { id };
+    };
+}
+
 export function createClient(options: ClientOptions): Client {
     const http = createHttp(options);
     return {
@@ -117,18 +156,14 @@ export function createClient(options: ClientOptions): Client {
             const response = await http.request({ method, url, signal: call?.signal, ...payload });
             return response.status === 204 ? undefined : response.data;
         }),
-        async upload(body, details, { signal, onProgress } = {}) {
+        async upload(body, details, call) {
             const response = await http.post<{ id: string }>('/api/assets', body, {
                 params: details,
                 headers: { 'Content-Type': 'application/octet-stream' },
-                signal,
-                // A large video takes as long as it takes.
-                timeout: 0,
-                // Following redirects would keep the whole body in memory, to send it again.
-                maxRedirects: 0,
-                onUploadProgress: onProgress && (({ loaded }) => onProgress(loaded)),
+                ...sending(call),
             });
             return { id: response.data.id, isNew: response.status === 201 };
         },
+        uploadInParts: partUploader(http),
     };
 }

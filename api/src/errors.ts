@@ -35,3 +35,12 @@ export const quotaReached = (): ApiError => new ApiError(413, 'quota_reached', '
 export const unreachable = (): ApiError => new ApiError(0, 'unreachable', 'Server not reachable');
 
 export const timedOut = (): ApiError => new ApiError(0, 'timeout', 'The server is taking too long');
+
+/** Reads a refusal, which may come from a proxy in front of the server. */
+export function refusal(status: number, body: unknown): ApiError {
+    const parsed = errorBody.safeParse(body);
+    if (parsed.success) return new ApiError(status, parsed.data.code, parsed.data.message);
+    if (status === 413) return new ApiError(413, 'proxy_limit', quotaReached().message);
+    if (status >= 502 && status <= 504) return unreachable();
+    return new ApiError(status, 'unexpected', `The server answered with status ${status}`);
+}

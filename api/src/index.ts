@@ -20,4 +20,6 @@ export * from './sentences/endpoints';
 export * from './spaces/endpoints';
 export * from './sync/endpoints';
 export * from './timeline/endpoints';
+export type { UploadBody } from './uploads/body';
+export * from './uploads/tus';
 export * from './wall-clock';

@@ -1,10 +1,11 @@
+import type { TusAnswer } from '@gallery/api';
 import { unreachable } from '@gallery/api';
 import { BatteryState, getBatteryStateAsync } from 'expo-battery';
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { AppState } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-import type { LocalFile, Phone, UploadAnswer, UploadRequest } from '@/lib/backup/engine/phone';
+import type { LocalFile, Phone, UploadRequest } from '@/lib/backup/engine/phone';
 import { serverSource } from './api';
 import { cameraRoll } from './camera-roll';
 import { NetInfo } from './network';
@@ -38,7 +39,7 @@ async function send({ method, path, body, signal, ...request }: UploadRequest) {
         return { status: response.status, headers: response.headers, text };
     }
 
-    const upload = async (file: File): Promise<UploadAnswer> => {
+    const upload = async (file: File): Promise<TusAnswer> => {
         const result = await file
             .upload(source.uri, {
                 httpMethod: 'PATCH',

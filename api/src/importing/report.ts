@@ -1,5 +1,5 @@
-import type { UploadBody } from '../client';
 import type { FileName } from '../sidecars';
+import type { UploadBody } from '../uploads/body';
 
 /** A file on disk, inside a zip, or handed over by the browser. */
 export interface ImportFile extends FileName {

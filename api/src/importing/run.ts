@@ -21,6 +21,9 @@ export interface ImportOptions {
 
 const isUnanswered = (error: unknown): boolean => error instanceof ApiError && error.status === 0;
 
+const isProxyLimit = (error: unknown): boolean =>
+    error instanceof ApiError && error.code === 'proxy_limit';
+
 /** No later file would fare better: the session has ended, or there is no room. */
 const isFinal = (error: unknown): boolean =>
     error instanceof ApiError &&
@@ -37,8 +40,8 @@ function reasonNotToSend({ name, byteSize }: ImportFile): string | undefined {
 
 function explain(error: unknown): string {
     if (isUnanswered(error)) return 'The connection broke each time that the file was sent';
-    const isProxy = error instanceof ApiError && error.code === 'proxy_limit';
-    return isProxy ? 'A proxy in front of the server refuses files this large' : reasonOf(error);
+    if (!isProxyLimit(error)) return reasonOf(error);
+    return 'A proxy in front of the server refuses even small parts. Raise its limit on uploads';
 }
 
 /**
@@ -75,6 +78,28 @@ export async function importFiles(
         return call();
     }
 
+    let smallestRefusedBytes = Infinity;
+
+    /** Whole, which is quickest, and in parts after a cut or a proxy's refusal. */
+    async function send(photo: ImportFile, checksum: string, onProgress: (bytes: number) => void) {
+        const { name: fileName, byteSize, createdAt } = photo;
+        const details = { fileName, fileCreatedAt: withDeviceOffset(createdAt), checksum };
+        const options = { signal, onProgress };
+        if (byteSize < smallestRefusedBytes) {
+            try {
+                return await client.upload(await photo.body(), details, options);
+            } catch (error) {
+                if (isProxyLimit(error)) {
+                    smallestRefusedBytes = Math.min(smallestRefusedBytes, byteSize);
+                } else if (!isUnanswered(error)) throw error;
+            }
+        }
+        const { id } = await patiently(async () =>
+            client.uploadInParts(await photo.body(), { ...details, byteSize }, options)
+        );
+        return { id, isNew: true };
+    }
+
     async function take(photo: ImportFile, onProgress: (bytes: number) => void): Promise<void> {
         const { sidecar, albums: titles, isTrashed, broken } = await describe(photo);
         if (isTrashed) return void report.trashed++;
@@ -86,11 +111,7 @@ export async function importFiles(
         let id = known.assets[checksum];
         let isAdded = false;
         if (!id) {
-            const fileCreatedAt = withDeviceOffset(photo.createdAt);
-            const details = { fileName: photo.name, fileCreatedAt, checksum };
-            const sent = await patiently(async () =>
-                client.upload(await photo.body(), details, { signal, onProgress })
-            );
+            const sent = await send(photo, checksum, onProgress);
             id = sent.id;
             isAdded = sent.isNew || known.deleted.length > 0;
         }

@@ -1,3 +1,5 @@
+import type { TusAnswer, TusRequest } from '@gallery/api';
+
 /** What backup needs of the phone. `services/` has the real thing; tests use a folder. */
 
 /** The album that every phone has. */
@@ -35,19 +37,10 @@ export interface CameraRoll {
     open(id: string): Promise<Original>;
 }
 
-export interface UploadRequest {
-    method: 'POST' | 'HEAD' | 'PATCH';
-    path: string;
-    headers: Record<string, string>;
-    /** Streamed from disk. `end` is not included. */
-    body?: { file: LocalFile; start: number; end: number; onProgress(sentBytes: number): void };
+export interface UploadRequest extends Omit<TusRequest, 'part'> {
+    /** Streamed from disk. */
+    body?: TusRequest['part'] & { file: LocalFile };
     signal: AbortSignal;
-}
-
-export interface UploadAnswer {
-    status: number;
-    headers: Pick<Headers, 'get'>;
-    text: string;
 }
 
 export interface Conditions {
@@ -59,7 +52,7 @@ export interface Phone {
     roll: CameraRoll;
     sha1(file: LocalFile): Promise<string>;
     /** Calls the signed-in server. It fails with the API's `unreachable` when no answer comes. */
-    send(request: UploadRequest): Promise<UploadAnswer>;
+    send(request: UploadRequest): Promise<TusAnswer>;
     conditions(): Promise<Conditions>;
     now(): number;
 }

@@ -1,10 +1,12 @@
+import { hash, randomBytes } from 'node:crypto';
 import { mkdir, mkdtemp, symlink, utimes, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { writeXmp } from '@gallery/api/sidecars';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { ZipFile } from 'yazl';
 import type { Account } from '../../../../../testing/accounts';
+import { narrowProxy } from '../../../../../testing/narrow-proxy';
 import { makeJpeg } from '../../../../../testing/pictures';
 import { gallery } from '../../../../../testing/process';
 import { serverForTests } from '../../../../../testing/server';
@@ -159,4 +161,27 @@ test('a wrong path, address or password gets one line', async () => {
             /^Set GALLERY_EMAIL/,
         ].map((line) => ({ code: 1, output: expect.stringMatching(line) }))
     );
+});
+
+test.each([
+    ['refuses bodies over 1 MB', { limitBytes: 1e6 }],
+    ['drops the connection after each 1 MB', { cutAfterBytes: 1e6 }],
+])('large files, also in a zip, arrive whole through a proxy that %s', async (_, way) => {
+    const anna = await server.addAccount();
+    const large = async () => Buffer.concat([await makeJpeg(), randomBytes(3e6)]);
+    const [loose, zipped] = [await large(), await large()];
+    const root = await folderOf({
+        'Ünï.jpg': loose,
+        'takeout-1.zip': await zipOf({ 'b.jpg': zipped }),
+    });
+    const proxy = await narrowProxy(server.url, way);
+    onTestFinished(proxy.close);
+    expect(await run(anna, root, '--server', proxy.url)).toMatchObject({
+        code: 0,
+        output: expect.stringContaining('Added 2 files.'),
+    });
+    expect(await libraryOf(anna)).toMatchObject({
+        'Ünï.jpg': { checksum: hash('sha1', loose) },
+        'b.jpg': { checksum: hash('sha1', zipped) },
+    });
 });

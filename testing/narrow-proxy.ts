@@ -1,0 +1,31 @@
+import { once } from 'node:events';
+import { createServer, request } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+/** A proxy on loopback that answers 413 past `limitBytes` of a body, or hangs up past `cutAfterBytes`. */
+export async function narrowProxy(
+    target: string,
+    { limitBytes = Infinity, cutAfterBytes = Infinity }
+): Promise<{ url: string; close(): void }> {
+    const server = createServer((incoming, outgoing) => {
+        const { method, headers } = incoming;
+        const onward = request(target + incoming.url, { method, headers }, (answer) =>
+            answer.pipe(outgoing.writeHead(answer.statusCode ?? 502, answer.headers))
+        );
+        onward.on('error', () => {});
+        let bytes = 0;
+        incoming.on('end', () => onward.end());
+        incoming.on('data', (chunk: Buffer) => {
+            bytes += chunk.length;
+            if (bytes <= Math.min(limitBytes, cutAfterBytes)) return void onward.write(chunk);
+            onward.destroy();
+            if (bytes > cutAfterBytes) incoming.socket.destroy();
+            else if (!outgoing.headersSent) outgoing.writeHead(413).end('<h1>Too large</h1>');
+        });
+    }).listen(0, '127.0.0.1');
+    await once(server, 'listening');
+    return {
+        url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+        close: () => server.close().closeAllConnections(),
+    };
+}
