@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { conflict } from '../errors';
 import { day, id, ids, userText } from '../fields';
 
-export const assetKind = z.enum(['image', 'video', 'favorite', 'screenshot', 'live']);
+/** `located` has a position. */
+export const assetKind = z.enum(['image', 'video', 'favorite', 'screenshot', 'live', 'located']);
 export type AssetKind = z.infer<typeof assetKind>;
 
 /** Matches when every part that is given matches, spelled as the library spells it. */
@@ -54,6 +55,8 @@ export const assetFilter = z.object({
     withoutDates: few(dateRange),
     /** All of these. */
     kinds: few(assetKind),
+    /** One kind of each inner list: `[['video', 'screenshot']]` is videos or screenshots. */
+    eitherKinds: few(z.array(assetKind).min(1).max(100)),
     withoutKinds: few(assetKind),
     bounds: bounds.optional(),
 });

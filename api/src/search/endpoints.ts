@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { tile } from '../assets/tile';
 import { endpoint } from '../endpoint';
 import { id } from '../fields';
-import { reading, sentence } from '../sentences/endpoints';
+import { reading, searchOrder, sentence } from '../sentences/endpoints';
 
 /** The most results of a ranked search, and the size of a dated list's page. */
 export const SEARCH_LIMIT = 200;
@@ -12,8 +12,8 @@ export const searchRequest = sentence.extend({
     closest: z.boolean().default(false),
     /** Finds pictures like this asset's. The sentence's chips still apply. */
     like: id.optional(),
-    /** `date` gives the same results, newest first. */
-    order: z.enum(['best', 'date']).default('best'),
+    /** Of the same results. By default the one that the sentence asks for, or else `best`. */
+    order: searchOrder.optional(),
     /** Where a dated list's page starts. */
     offset: z.int().min(0).default(0),
 });
@@ -47,7 +47,7 @@ export const momentPath = (assetId: string, momentSec: number): string =>
 export const searchResult = z.object({
     assets: z.array(searchHit),
     reading,
-    /** Filters alone: `assets` is one page of the dated list `reading.filter`. */
+    /** Filters alone, unless oldest first: `assets` is one page of the dated list `reading.filter`. */
     isDated: z.boolean(),
     /** The length of the whole dated list, or else of `assets`. */
     total: z.int(),

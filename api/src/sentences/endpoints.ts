@@ -31,10 +31,14 @@ export const chip = z.discriminatedUnion('type', [
     z.object({ type: z.literal('person'), ids: anyOf(id), ...chipFields }),
     z.object({ type: z.literal('place'), places: anyOf(place), ...chipFields }),
     z.object({ type: z.literal('date'), ranges: anyOf(dateRange), ...chipFields }),
-    z.object({ type: z.literal('kind'), kind: assetKind, ...chipFields }),
+    z.object({ type: z.literal('kind'), kinds: anyOf(assetKind), ...chipFields }),
 ]);
 export type Chip = z.infer<typeof chip>;
 export type ChipType = Chip['type'];
+
+/** `date` is newest first. */
+export const searchOrder = z.enum(['best', 'date', 'oldest']);
+export type SearchOrder = z.infer<typeof searchOrder>;
 
 /** What the search box holds. */
 export const sentence = z.object({
@@ -56,6 +60,8 @@ export const reading = z.object({
     without: z.array(z.string()),
     /** What stood in quotes. */
     phrases: z.array(z.string()),
+    /** Where it asks for one: "the latest photos", "first photo of Anna". */
+    order: searchOrder.optional(),
     /** Those of the sentence in its order, then those set by hand. */
     chips: z.array(chip),
     /** All the chips together, over everything that the user may see. */

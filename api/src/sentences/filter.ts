@@ -47,9 +47,10 @@ function withChip(filter: AssetFilter, chip: Chip, today: string): AssetFilter {
                 ? { withoutDates: plus(filter.withoutDates, chip.ranges) }
                 : { dates: combineDates(filter.dates ?? [], chip.ranges, today) };
         case 'kind':
-            return chip.negated
-                ? { withoutKinds: plus(filter.withoutKinds, [chip.kind]) }
-                : { kinds: plus(filter.kinds, [chip.kind]) };
+            if (chip.negated) return { withoutKinds: plus(filter.withoutKinds, chip.kinds) };
+            return chip.kinds.length > 1
+                ? { eitherKinds: plus(filter.eitherKinds, [chip.kinds]) }
+                : { kinds: plus(filter.kinds, chip.kinds) };
     }
 }
 
@@ -66,11 +67,12 @@ const KIND_LABELS: Record<AssetKind, string> = {
     favorite: 'Favorites',
     screenshot: 'Screenshots',
     live: 'Live Photos',
+    located: 'With location',
 };
 
 export const kindChip = (kind: AssetKind): Chip => ({
     type: 'kind',
-    kind,
+    kinds: [kind],
     label: KIND_LABELS[kind],
     negated: false,
 });

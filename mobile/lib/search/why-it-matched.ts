@@ -3,12 +3,12 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { showToast } from '@/components/ui/toast';
 import type { AssetAction } from '@/lib/selection/types';
 import { isOne } from './more-like-this';
-import { reasonOf } from './utils/labels';
+import { isListed, reasonOf } from './utils/labels';
 
 export const whyItMatched = (result: SearchResult): AssetAction => ({
     label: 'Why it matched',
     icon: CircleQuestionMark,
-    isOffered: (chosen) => !result.isDated && isOne(chosen),
+    isOffered: (chosen) => !isListed(result) && isOne(chosen),
     run({ tiles: [tile] }) {
         const hit = result.assets.find(({ id }) => id === tile?.id);
         if (hit) showToast(reasonOf(hit, result));

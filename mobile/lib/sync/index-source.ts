@@ -18,7 +18,7 @@ import type { ListFilter, TileSource } from './types';
 const has = (bit: number): string => `flags & ${bit} <> 0`;
 const lacks = (bit: number): string => `flags & ${bit} = 0`;
 
-const KINDS: Record<AssetKind, string> = {
+const KINDS: Partial<Record<AssetKind, string>> = {
     image: lacks(TileFlag.video),
     video: has(TileFlag.video),
     favorite: has(TileFlag.favorite),
@@ -44,7 +44,10 @@ const SHOWN_FLAGS = `flags | iif(
 /** The index knows the user's own library and the kind of each photo. Other lists are the server's. */
 export function isInIndex(filter: ListFilter): boolean {
     const { scope = 'own', kinds, withoutKinds, notBackedUp, ...rest } = filter;
-    return scope === 'own' && Object.values(rest).every((value) => value === undefined);
+    const knowsKinds = [...(kinds ?? []), ...(withoutKinds ?? [])].every((kind) => kind in KINDS);
+    return (
+        scope === 'own' && knowsKinds && Object.values(rest).every((value) => value === undefined)
+    );
 }
 
 export function indexSource(db: DeviceDatabase, filter: ListFilter): TileSource {

@@ -16,6 +16,7 @@ import type { ReadyModel } from '../models/search-model';
 import { readSentence } from '../sentences/read';
 import { countDays, listTiles } from '../timeline/queries';
 import { countOf, maskOf, withoutAll } from './mirror/mask';
+import { listOldest } from './oldest';
 import { pictureQueryOf } from './picture-query';
 import { type Ranking, rank, type Searcher } from './rank';
 import { GETTING_READY } from './status';
@@ -102,8 +103,9 @@ async function listByDate(
         db,
         userId,
         reading,
-        request: { offset },
+        request: { offset, order = reading.order },
     } = search;
+    if (order === 'oldest' && total > 0) return listOldest(db, userId, reading);
     const page = { filter: reading.filter, offset, limit: SEARCH_LIMIT };
     const tiles = offset < total ? await listTiles(db, userId, page) : [];
     return {
@@ -126,7 +128,7 @@ async function listByRank(search: Search, model?: ReadyModel): Promise<SearchRes
     const {
         userId,
         reading,
-        request: { like, closest, order },
+        request: { like, closest, order = reading.order },
     } = search;
     const vectors = like === undefined ? undefined : await vectorsLike(search, like, model);
     const ranking: Ranking = {
@@ -145,6 +147,7 @@ async function listByRank(search: Search, model?: ReadyModel): Promise<SearchRes
     const hasResults = async (wider: AssetFilter): Promise<boolean> =>
         (await rank(search, ranking, await maskFor(search, wider))).assets.length > 0;
     if (order === 'date') ranked.assets.sort(newestFirst);
+    if (order === 'oldest') ranked.assets.sort(newestFirst).reverse();
     return {
         ...ranked,
         reading,

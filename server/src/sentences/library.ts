@@ -5,7 +5,7 @@ import type { Database, Queries } from '../platform/database';
 import { currentVersion } from '../platform/database/version';
 import { type LibraryFacts, type Vocabulary, vocabularyOf } from './grammar/vocabulary';
 import type { NamedPerson } from './names/people';
-import type { PlaceCount } from './names/places';
+import { homeOf, type PlaceCount } from './names/places';
 
 export interface DayCount {
     /** 20240305 */
@@ -139,7 +139,8 @@ async function reread(db: Database, userId: string, version: number, old?: Remem
         people: [...(await ownPeople(db.read, userId)), ...shared.people],
         cities: [...(await ownCities(db.read, userId)), ...shared.cities],
     };
-    const names = JSON.stringify(facts, [
+    const names = JSON.stringify({ ...facts, home: homeOf(facts.cities) }, [
+        'home',
         'ownName',
         'people',
         'cities',

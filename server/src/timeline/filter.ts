@@ -26,7 +26,14 @@ const KINDS: Record<AssetKind, Condition> = {
     favorite: sql`assets."isFavorite" = 1`,
     screenshot: sql`assets."isScreenshot" = 1`,
     live: sql`assets."isLive" = 1`,
+    located: sql`assets.latitude is not null`,
 };
+
+const isAnyOf = (kinds: AssetKind[]): Condition =>
+    joined(
+        kinds.map((kind) => KINDS[kind]),
+        'or'
+    );
 
 const showsAnyOf = (personIds: string[]): Condition =>
     sql`assets.id in (select "assetId" from faces where "personId" in ${anyOf(personIds)})`;
@@ -71,6 +78,7 @@ export function matchesFacts(filter: AssetFilter): Condition {
     const conditions = [
         ...(filter.people ?? []).map(showsAnyOf),
         ...(filter.kinds ?? []).map((kind) => KINDS[kind]),
+        ...(filter.eitherKinds ?? []).map(isAnyOf),
         ...(filter.withoutKinds ?? []).map((kind) => unless(KINDS[kind])),
         ...(filter.withoutPlaces ?? []).map((place) => unless(isAt(place))),
         ...(filter.withoutDates ?? []).map((range) => unless(isDuring(range))),

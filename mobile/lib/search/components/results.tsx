@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import type { Answer } from '../hooks/use-answer';
-import { chipLabel, quoted, tilesOf } from '../utils/labels';
+import { chipLabel, isListed, quoted, tilesOf } from '../utils/labels';
 import { chipKey, type Query, withoutChip, withText } from '../utils/query';
 import { whyItMatched } from '../why-it-matched';
 import { StatusNote } from './status-note';
@@ -73,8 +73,9 @@ function NoMatches(props: Props): ReactElement {
 
 function Ending(props: Props): ReactElement {
     const { isLimited, hasCloser } = props.answer.result;
+    const which = isListed(props.answer.result) ? 'oldest' : 'best';
     const note = isLimited
-        ? `These are the best ${SEARCH_LIMIT}. Add a date, a place or a person to reach the rest.`
+        ? `These are the ${which} ${SEARCH_LIMIT}. Add a date, a place or a person to reach the rest.`
         : hasCloser && 'That is all that clearly matches.';
     return (
         <View className="items-center gap-3 px-6 py-6">

@@ -1,4 +1,4 @@
-import type { Suggestion } from '@gallery/api';
+import { type SearchOrder, type Suggestion, searchOrder } from '@gallery/api';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import { type ReactElement, useState } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
@@ -7,12 +7,16 @@ import { ChoiceSheet } from '@/components/ui/choices';
 import { Text } from '@/components/ui/text';
 import { useIsWide } from '@/theme';
 import type { Answer } from '../hooks/use-answer';
-import { countOf, quoted } from '../utils/labels';
+import { countOf, isListed, quoted } from '../utils/labels';
 import { type Query, withPlain } from '../utils/query';
 import { Strip } from './strip';
 import { Suggestions } from './suggestions';
 
-const ORDERS: Record<Query['order'], string> = { best: 'Best first', date: 'Newest first' };
+const ORDERS: Record<SearchOrder, string> = {
+    best: 'Best first',
+    date: 'Newest first',
+    oldest: 'Oldest first',
+};
 
 interface Props {
     answer: Answer;
@@ -43,11 +47,18 @@ function Guesses({ words, answer, onAsk }: Props & { words: string[] }): ReactEl
     );
 }
 
-function Order({ answer: { query }, onAsk, isBrief }: Props & { isBrief: boolean }): ReactElement {
+function Order({
+    answer: { query, result },
+    onAsk,
+    isBrief,
+}: Props & { isBrief: boolean }): ReactElement {
+    const orders = searchOrder.options.filter((order) => order !== 'best' || !isListed(result));
+    const asked = query.order ?? result.reading.order;
+    const chosen = orders.find((order) => order === asked) ?? (orders[0] as SearchOrder);
     const [isChoosing, setIsChoosing] = useState(false);
     const button = {
         icon: ArrowDownUp,
-        label: ORDERS[query.order],
+        label: ORDERS[chosen],
         onPress() {
             Keyboard.dismiss();
             setIsChoosing(true);
@@ -64,9 +75,9 @@ function Order({ answer: { query }, onAsk, isBrief }: Props & { isBrief: boolean
                 title="Order"
                 isOpen={isChoosing}
                 onClose={() => setIsChoosing(false)}
-                choices={(['best', 'date'] as const).map((order) => ({
+                choices={orders.map((order) => ({
                     label: ORDERS[order],
-                    isChosen: order === query.order,
+                    isChosen: order === chosen,
                     onPress: () => onAsk({ ...query, order }),
                 }))}
             />
@@ -82,7 +93,7 @@ interface SummaryProps extends Omit<Props, 'answer'> {
 
 /** The count, the hints and the order share one row, so the photos stay still as they come and go. */
 export function Summary({ answer, suggestions, onFinish, onAsk }: SummaryProps): ReactElement {
-    const { total = 0, isDated, reading } = answer?.result ?? {};
+    const { total = 0, reading } = answer?.result ?? {};
     const words = [...new Set(reading?.chips.flatMap(({ source }) => source?.words ?? []))];
     const isBrief = !useIsWide() && suggestions.length + words.length > 0;
     return (
@@ -100,9 +111,7 @@ export function Summary({ answer, suggestions, onFinish, onAsk }: SummaryProps):
                     words.length > 0 && <Guesses words={words} answer={answer} onAsk={onAsk} />
                 )}
             </View>
-            {answer && !isDated && total > 1 && (
-                <Order answer={answer} onAsk={onAsk} isBrief={isBrief} />
-            )}
+            {answer && total > 1 && <Order answer={answer} onAsk={onAsk} isBrief={isBrief} />}
         </View>
     );
 }

@@ -27,10 +27,11 @@ export const KIND_ICONS: Record<AssetKind, LucideIcon> = {
     favorite: Heart,
     screenshot: Smartphone,
     live: CircleDotDashed,
+    located: MapPin,
 };
 
 export const chipIcon = (chip: Chip): LucideIcon =>
-    chip.type === 'kind' ? KIND_ICONS[chip.kind] : FILTERS[chip.type].icon;
+    chip.type === 'kind' ? KIND_ICONS[chip.kinds[0] as AssetKind] : FILTERS[chip.type].icon;
 
 const NEGATIONS: Record<ChipType, string> = {
     person: 'Without',
@@ -39,8 +40,13 @@ const NEGATIONS: Record<ChipType, string> = {
     kind: 'No',
 };
 
+const OWN_NEGATIONS = new Map([
+    ['With location', 'Without location'],
+    ['Abroad', 'Not abroad'],
+]);
+
 export const chipLabel = ({ type, label, negated }: Chip): string =>
-    negated ? `${NEGATIONS[type]} ${label}` : label;
+    negated ? (OWN_NEGATIONS.get(label) ?? `${NEGATIONS[type]} ${label}`) : label;
 
 export const quoted = (words: string): string => `“${words}”`;
 
@@ -80,8 +86,13 @@ export function reasonOf(hit: SearchHit, { reading: { subject } }: SearchResult)
     return moment ? `${moment} it ${likeness}` : `It ${likeness}`;
 }
 
-export function countOf({ isDated, isLimited, total, assets }: SearchResult): string {
-    if (isDated) return counted(total, 'item');
+/** Filters alone list their photos. Anything else is matched. */
+export const isListed = ({ isDated, assets }: SearchResult): boolean =>
+    isDated || assets[0]?.why === 'filters';
+
+export function countOf(result: SearchResult): string {
+    const { isLimited, total, assets } = result;
+    if (isListed(result)) return `${isLimited ? 'Oldest ' : ''}${counted(total, 'item')}`;
     const weaker = assets.filter(isWeaker).length;
     const matches = counted(total - weaker, 'match', 'matches');
     if (weaker === 0) return isLimited ? `Best ${matches}` : matches;

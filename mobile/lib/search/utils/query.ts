@@ -3,7 +3,7 @@ import { type Chip, MAX_CHIPS, type SearchRequest, withoutSource } from '@galler
 /** All that the user has asked for. */
 export type Query = Omit<SearchRequest, 'today' | 'offset'>;
 
-export const BLANK: Query = { text: '', chips: [], plain: [], closest: false, order: 'best' };
+export const BLANK: Query = { text: '', chips: [], plain: [], closest: false };
 
 export const isBlank = ({ text, chips, like }: Query): boolean =>
     text.trim() === '' && chips.length === 0 && !like;

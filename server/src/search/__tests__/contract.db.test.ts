@@ -2,7 +2,7 @@ import type { Chip } from '@gallery/api';
 import { expect, test } from 'vitest';
 import { describeContract } from '../../../../testing/contract';
 
-const VIDEOS: Chip = { type: 'kind', kind: 'video', label: 'Videos', negated: false };
+const VIDEOS: Chip = { type: 'kind', kinds: ['video'], label: 'Videos', negated: false };
 const LISBON: Chip = {
     type: 'place',
     places: [{ city: 'Lisbon' }],
@@ -49,6 +49,10 @@ describeContract('search', (backend) => {
         });
         const last = await anna.api.search.find({ chips: [LISBON], offset: 400 });
         expect([last.assets.map(({ id }) => id), last.nextOffset]).toEqual([ids.slice(400), null]);
+
+        const oldest = await anna.api.search.find({ chips: [LISBON], order: 'oldest' });
+        expect(oldest).toMatchObject({ isDated: false, total: 200, isLimited: true });
+        expect(oldest.assets.map(({ id }) => id)).toEqual(ids.slice(250).reverse());
 
         const ranked = await anna.api.search.find({ text: 'tram', order: 'date' });
         expect(ranked).toMatchObject({ isDated: false, total: 200, isLimited: true });

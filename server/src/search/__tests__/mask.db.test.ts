@@ -34,6 +34,7 @@ const seed = fc
             isFavorite: fc.boolean(),
             isScreenshot: fc.boolean(),
             isLive: fc.boolean(),
+            latitude: fc.constantFrom(null, 0, 48.9),
         })
     )
     .map(([where, rest]) => ({ ...where, ...rest }));
@@ -73,6 +74,7 @@ test("the mirror's filter lets through just what the database's does, as the lib
         dates: few(range),
         withoutDates: few(range),
         kinds: few(kind),
+        eitherKinds: few(few(kind)),
         withoutKinds: few(kind),
     }).map(([name, values]) =>
         (values as fc.Arbitrary<unknown>).map((value) => ({ [name]: value }))

@@ -20,6 +20,7 @@ const KINDS: Record<AssetKind, (traits: Traits) => boolean> = {
     favorite: ({ isFavorite }) => isFavorite === 1,
     screenshot: ({ isScreenshot }) => isScreenshot === 1,
     live: ({ isLive }) => isLive === 1,
+    located: ({ isLocated }) => isLocated,
 };
 
 function fits(traits: Traits, filter: ChipFilter): boolean {
@@ -30,6 +31,7 @@ function fits(traits: Traits, filter: ChipFilter): boolean {
         (country ?? traits.country) === traits.country;
     return (
         (filter.kinds?.every(is) ?? true) &&
+        (filter.eitherKinds?.every((group) => group.some(is)) ?? true) &&
         !filter.withoutKinds?.some(is) &&
         (!filter.places?.length || filter.places.some(isAt)) &&
         !filter.withoutPlaces?.some(isAt)

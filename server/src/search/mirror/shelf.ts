@@ -11,6 +11,7 @@ export const MIRRORED = [
     'isFavorite',
     'isScreenshot',
     'isLive',
+    'latitude',
     'city',
     'region',
     'country',
@@ -25,7 +26,7 @@ export type MirroredAsset = Pick<AssetRow, 'id' | 'ownerId' | (typeof MIRRORED)[
 export type Traits = Pick<
     AssetRow,
     'ownerId' | 'type' | 'isFavorite' | 'isScreenshot' | 'isLive' | 'city' | 'region' | 'country'
->;
+> & { isLocated: boolean };
 
 /** Many models repeat their make: "Canon", "Canon EOS R6". */
 export const cameraOf = ({ make, model }: Pick<AssetRow, 'make' | 'model'>): string =>
@@ -61,9 +62,20 @@ export class Shelf {
     put(asset: MirroredAsset): void {
         const slot = this.slotOf(asset.id);
         const { ownerId, type, isFavorite, isScreenshot, isLive, city, region, country } = asset;
-        const traits = { ownerId, type, isFavorite, isScreenshot, isLive, city, region, country };
+        const isLocated = asset.latitude !== null;
+        const traits = {
+            ownerId,
+            type,
+            isFavorite,
+            isScreenshot,
+            isLive,
+            isLocated,
+            city,
+            region,
+            country,
+        };
         const isListed = asset.status === 'ready' && asset.deletedAt === null;
-        const key = `${ownerId}${type}${isFavorite}${isScreenshot}${isLive}${city}\0${region}\0${country}`;
+        const key = `${ownerId}${type}${isFavorite}${isScreenshot}${isLive}${isLocated}${city}\0${region}\0${country}`;
         this.traitsOfSlot.set(slot, isListed ? this.traits.add(key, traits) : 0);
         this.dayOfSlot.set(slot, this.days.add(asset.day, asset.day));
         this.words.description.set(slot, asset.description);

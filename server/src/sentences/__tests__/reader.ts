@@ -56,15 +56,16 @@ const rangeText = ({ from = '', to = '' }: DateRange): string =>
 function chipText(chip: Chip): string {
     if (chip.type === 'person') return `@${chip.ids.join('/')}`;
     if (chip.type === 'place') return `#${chip.label}`;
-    if (chip.type === 'kind') return `:${chip.kind}`;
+    if (chip.type === 'kind') return `:${chip.kinds.join('/')}`;
     const shown = chip.ranges.slice(0, 2).map(rangeText).join(' ');
     return chip.ranges.length > 2 ? `${shown} +${chip.ranges.length - 2}` : shown;
 }
 
-/** `@person`, `#place`, `:kind` and dates, `!` before what is negated, and last the subject. */
-export const summary = ({ chips, subject, without }: Reading): string =>
+/** `@person`, `#place`, `:kind` and dates, `!` before what is negated, `^order`, and last the subject. */
+export const summary = ({ chips, subject, without, order }: Reading): string =>
     [
         ...chips.map((chip) => (chip.negated ? '!' : '') + chipText(chip)),
         ...without.map((words) => `!${words}`),
+        ...(order ? [order === 'date' ? '^newest' : `^${order}`] : []),
         ...(subject ? [subject] : []),
     ].join('; ');

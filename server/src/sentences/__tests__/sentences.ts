@@ -7,6 +7,28 @@ const rows = (table: string): string[][] =>
         .map((line) => line.split('=>').map((cell) => cell.trim()));
 
 export const DATES = rows(`
+5mar2020 => 2020-03-05
+June2019 => 2019-06-01..2019-06-30
+2014-11-30T08:15:30-05:30 => 2014-11-30
+yesterday at noon => 2026-10-13
+2 years and 3 months ago => 2024-07-01..2024-07-31
+3 yrs ago => 2023-01-01..2023-12-31
+last fri => 2026-10-09
+on sat => 2026-10-10
+an hour ago => 2026-10-14
+a year and a half ago => 2025-04-01..2025-04-30
+so far this year => 2026-01-01..2026-12-31
+beginning of the year => 2026-01-01..2026-04-30
+last day of 2019 => 2019-12-31
+from 2019 on => 2019-01-01..
+last two summers => 2025-06-01..2025-08-31 2026-06-01..2026-08-31
+20190715 => 2019-07-15
+sept 2k19 => 2019-09-01..2019-09-30
+mothers day 2022 => 2022-05-08
+Father's Day 2021 => 2021-06-20
+labor day 2021 => 2021-09-04..2021-09-06
+memorial day 2021 => 2021-05-29..2021-05-31
+good friday 2021 => 2021-04-02
 2019 => 2019-01-01..2019-12-31
 march 2021 => 2021-03-01..2021-03-31
 Feb 2020 => 2020-02-01..2020-02-29
@@ -121,6 +143,16 @@ beach 1975 => 1975-01-01..1975-12-31; beach
 2031 => 2031-01-01..2031-12-31`);
 
 export const PLACES = rows(`
+beach overseas => #Abroad; beach
+lisbn tram => #Lisbon; tram
+china trip => #China
+florence duomo => #Florence; duomo
+beach in northern italy => #Italy; beach
+sunsets from our norway trip => #Norway; sunsets
+sunsets from our trip to norway => #Norway; sunsets
+when did we go to paris => #Paris
+road in Norway => #Norway; road
+flag in Portugal => #Portugal; flag
 Paris TX => #Paris, Texas
 snow in Boston, MA 2019 => #Boston, Massachusetts; 2019-01-01..2019-12-31; snow
 Buffalo NY => #Buffalo, New York
@@ -133,7 +165,7 @@ Lisbon tram => #Lisbon; tram
 Portgual => #Portugal
 sao paulo => #São Paulo
 tromso => #Tromsø
-cologne cathedral in Cologne => #Köln; cologne cathedral
+cologne cathedral => #Köln; cathedral
 frankfurt => #Frankfurt am Main
 saint louis => #St. Louis
 in the UK => #United Kingdom
@@ -159,6 +191,15 @@ dog in Tokyo => #Tokyo; dog
 Australia => #Australia`);
 
 export const PEOPLE = rows(`
+me n ben => @Cleo; @Ben
+ben w/o anna => @Ben; !@Anna Smith
+mom and i at the beach => @Mom; @Cleo; beach
+jacks first steps => @Jack; first steps
+mark at the beach => @Mark; beach
+pictures that dont have ben in them => !@Ben
+photos ben isnt in => !@Ben
+only anna nobody else => @Anna Smith
+nice photos of anna => @Anna Smith
 everyone but Anna => !@Anna Smith
 everybody except for Anna => !@Anna Smith
 pictures of Ben when he was a baby => @Ben; baby
@@ -192,6 +233,22 @@ Florence in Florence => @Florence; #Florence
 Anna and her dog => @Anna Smith; dog`);
 
 export const MIXED = rows(`
+videos or screenshots => :video/screenshot
+screenshots and videos of Ben => :screenshot/video; @Ben
+favorites, live photos or videos => :favorite/live/video
+hide screenshots => !:screenshot
+vidoes of ben => :video; @Ben
+photos without location => !:located
+geotagged videos => :located; :video
+oldest photos => ^oldest
+first photo of anna => @Anna Smith; ^oldest
+most recent screenshot => :screenshot; ^newest
+latest dog pics => ^newest; dog
+sunsets oldest first => ^oldest; sunsets
+hey google show me sunsets pls => sunsets
+i wanna see pics from our honeymoon => honeymoon
+pull up the video where Jack sings => :video; @Jack; sings
+sign that says no dogs in Porto => #Porto; sign that says no dogs
 Anna at the beach in Lisbon last summer => @Anna Smith; #Lisbon; 2026-06-01..2026-08-31; beach
 Anna 2019 => @Anna Smith; 2019-01-01..2019-12-31
 ANNA AND BEN IN PORTUGAL => @Anna Smith; @Ben; #Portugal
@@ -211,7 +268,7 @@ my favorite beach photos => :favorite; beach
 screenshots of recipes => :screenshot; recipes
 Live Photos => :live
 photos and videos of Ben => @Ben
-latest videos => :video
+latest videos => :video; ^newest
 not in Portugal => !#Portugal
 beaches outside Portugal => !#Portugal; beaches
 not in France or Italy => !#France; !#Italy
@@ -236,6 +293,25 @@ sign saying “last summer” in Porto => #Porto; sign saying last summer
 
 /** Each holds something that looks like a filter, and must stay as it was typed. */
 export const TRAPS = rows(`
+mark on the wall
+may2019.jpg
+marks on the carpet
+bottle of rose
+big ben at night
+tom yum soup
+map of france
+England shirt
+nice trip
+dog in sun
+rock n roll
+oldest tree in the park
+first birthday cake
+new car
+gps watch
+wedding location
+cow hide
+cake that says happy birthday Anna 2019
+i am skiing
 turkey sandwich
 Turkey sandwich
 Turkey Sandwich

@@ -1,6 +1,5 @@
 import type { Meaning } from '../grammar/meaning';
 import type { Token } from '../grammar/tokens';
-import { misspelt } from '../names/spelling';
 import {
     type Calendar,
     capitalised,
@@ -92,7 +91,7 @@ function openEnded(edge: Edge, said: Period, calendar: Calendar): Period | undef
 const EDGES: [Edge, before: RegExp, after?: RegExp][] = [
     ['Before', /^(?:before|prior to|earlier than|older than|pre) /],
     ['After', /^(?:after|later than|newer than|post) /],
-    ['Since', /^(?:since|starting) /, /^(?:onwards?|(?:or|and) (?:later|newer|after)) /],
+    ['Since', /^(?:since|starting) /, /^(?:onwards? |on $|(?:or|and) (?:later|newer|after|up) )/],
     ['Until', /^(?:until|till|up to|up until) /, /^(?:or|and) (?:earlier|older|before) /],
 ];
 
@@ -171,23 +170,11 @@ function dateIn(phrase: string, calendar: Calendar): Found<Period> | undefined {
     ]);
 }
 
-/** A slip in a shorter word makes a name too easily: "Marco", "Augusta". */
-const OFTEN_MISSPELT = new Map(
-    'january february september october november december christmas halloween yesterday'
-        .split(' ')
-        .map((word) => [word, word])
-);
-
-const mended = (key: string): string =>
-    misspelt(OFTEN_MISSPELT, key, 6) ?? key.replace(/^(today|yesterday|tonight)s$/, '$1');
-
 const phraseOf = (tokens: Token[], dash: RegExp): string =>
-    tokens
-        .map(({ key, gap }, at) => `${at > 0 && dash.test(gap) ? '- ' : ''}${mended(key)} `)
-        .join('');
+    tokens.map(({ key, gap }, at) => `${at > 0 && dash.test(gap) ? '- ' : ''}${key} `).join('');
 
 /** Filters know days, so the time of "3 Jan 14:30" is passed over. */
-const CLOCK_TIME = /^(?:at )?\d\d?(?::\d\d ?(?:[ap]m ?)?| ?[ap]m )/;
+const CLOCK_TIME = /^(?:at )?(?:noon |midnight |\d\d?(?:(?::\d\d){1,2} ?(?:[ap]m ?)?| ?[ap]m ))/;
 
 const tokensLeft = ({ rest }: Found<Period>): number =>
     rest

@@ -66,8 +66,12 @@ export const NUMERIC: Rule<Period, Calendar>[] = [
         ([quarter, year]) => periodOf(monthsFrom(Number(year), 3 * Number(quarter) - 2, 3)),
     ],
     [
-        pattern`${YEAR}[-/.:](\d\d?)[-/.:](\d\d?)(?:t[\d:]+)? `,
+        pattern`${YEAR}[-/.:](\d\d?)[-/.:](\d\d?)(?:t[\d:.z-]+)? `,
         ([year, number, date]) => day(Number(year), number, date),
+    ],
+    [
+        pattern`${YEAR}(\d\d)(\d\d) `,
+        ([year, number, date]) => doubted(day(Number(year), number, date)),
     ],
     [pattern`${YEAR}[-/.](\d\d?) `, ([year, number]) => month(year, number)],
     [pattern`(\d\d?)[-/.]${YEAR} `, ([number, year]) => month(year, number)],

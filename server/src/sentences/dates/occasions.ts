@@ -32,9 +32,14 @@ function easterSunday(year: number): string {
     return dayAt(year, 3, 22 + moon + toSunday - 7 * early);
 }
 
-/** The fourth Thursday of November. */
-const thanksgiving = (year: number): string =>
-    dayAt(year, 11, 22 + ((10 - weekdayOf(dayAt(year, 11, 22))) % 7));
+const [MONDAY, THURSDAY, SUNDAY] = [0, 3, 6];
+
+/** The first such weekday on or after a date. */
+const firstFrom = (weekday: number, month: number, date: number) => (year: number) =>
+    dayAt(year, month, date + ((weekday + 7 - weekdayOf(dayAt(year, month, date))) % 7));
+
+const thanksgiving = firstFrom(THURSDAY, 11, 22);
+const fromEaster = (days: number) => (year: number) => daysAfter(easterSunday(year), days);
 
 const holiday = (
     name: string,
@@ -51,7 +56,7 @@ const holiday = (
 
 const on = (month: number, date: number) => (year: number) => dayAt(year, month, date);
 
-const CHRISTMAS = '(?:christmas|xmas|x mas)';
+const CHRISTMAS = '(?:christmas(?:es)?|xmas|x mas)';
 const BREAK = '(?:holidays?|vacation|break|time|season)';
 
 const HOLIDAYS: [RegExp, Occasion][] = [
@@ -65,12 +70,22 @@ const HOLIDAYS: [RegExp, Occasion][] = [
     [pattern`new years? `, holiday('New Year', on(12, 31), 2, 'end')],
     [pattern`valentines? (?:day )?`, holiday("Valentine's Day", on(2, 14))],
     [pattern`saint (?:patrick|paddy)s? day `, holiday("St Patrick's Day", on(3, 17))],
+    [pattern`mothers? day `, holiday("Mother's Day", firstFrom(SUNDAY, 5, 8))],
+    [pattern`fathers? day `, holiday("Father's Day", firstFrom(SUNDAY, 6, 15))],
+    [
+        pattern`memorial day (?:weekend )?`,
+        holiday('Memorial Day weekend', (year) => daysAfter(firstFrom(MONDAY, 5, 25)(year), -2), 3),
+    ],
+    [
+        pattern`labor day (?:weekend )?`,
+        holiday('Labor Day weekend', (year) => daysAfter(firstFrom(MONDAY, 9, 1)(year), -2), 3),
+    ],
+    [pattern`(?:bonfire|guy fawkes) night `, holiday('Bonfire Night', on(11, 5))],
+    [pattern`good friday `, holiday('Good Friday', fromEaster(-2))],
+    [pattern`easter monday `, holiday('Easter Monday', fromEaster(1))],
     [pattern`halloween `, holiday('Halloween', on(10, 31))],
     [pattern`easter sunday `, holiday('Easter Sunday', easterSunday)],
-    [
-        pattern`easter (?:weekend |${BREAK} )?`,
-        holiday('Easter', (year) => daysAfter(easterSunday(year), -2), 4),
-    ],
+    [pattern`easter (?:weekend |${BREAK} )?`, holiday('Easter', fromEaster(-2), 4)],
     [pattern`thanksgiving (?:day )?`, holiday('Thanksgiving', thanksgiving)],
     [pattern`thanksgiving weekend `, holiday('Thanksgiving weekend', thanksgiving, 4)],
 ];
@@ -119,7 +134,7 @@ const THROUGH = `(?:(?:-|to|until|till|through|thru|and) (?:the )?${ORDINAL} )?`
 export const OCCASIONS: Rule<Occasion, Calendar>[] = [
     ...HOLIDAYS.map(([words, occasion]): Rule<Occasion, Calendar> => [words, () => occasion]),
     [
-        pattern`(spring|summer|autumn|fall|winter)(?:time)? (?:${BREAK} )?`,
+        pattern`(spring|summer|autumn|fall|winter)(?:time|(?<=summer|winter)s)? (?:${BREAK} )?`,
         ([name = ''], calendar) => season(name, calendar),
     ],
     [pattern`${MONTH} `, ([name]) => month(name)],
@@ -163,6 +178,18 @@ export const PARTS: Rule<Part, undefined>[] = [
         ([week]) =>
             ({ from }) =>
                 daysFrom(daysAfter(from, 7 * (numberOf(week) - 1)), 7),
+    ],
+    [
+        pattern`first day of `,
+        () =>
+            ({ from }) =>
+                daysFrom(from, 1),
+    ],
+    [
+        pattern`last day of `,
+        () =>
+            ({ to }) =>
+                daysFrom(to, 1),
     ],
     [
         pattern`last week (?:of|in) `,

@@ -108,16 +108,37 @@ function occasionLast(phrase: string, calendar: Calendar): Found<Period> | undef
     return found && value && { value, rest: found.rest };
 }
 
-/** "Two summers ago". */
-const COUNTED: Rule<Period, Calendar> = [
-    pattern`${COUNT} (spring|summer|autumn|fall|winter|christmas|easter)e?s? ago `,
-    ([count, name], calendar) => {
-        const occasion = applyRules(OCCASIONS, `${name} `, calendar)?.value;
-        return occasion && lastOver({ ...calendar, occasion }, numberOf(count) - 1);
-    },
+const COUNTABLE = '(spring|summer|autumn|fall|winter|christmas|easter)e?s?';
+const MOST_COUNTED = 20;
+
+function nthLast(name: string | undefined, nth: number, calendar: Calendar): Period | undefined {
+    const occasion = applyRules(OCCASIONS, `${name} `, calendar)?.value;
+    return occasion && lastOver({ ...calendar, occasion }, nth - 1);
+}
+
+/** "Two summers ago", "the last three winters". */
+const COUNTED: Rule<Period, Calendar>[] = [
+    [
+        pattern`${COUNT} ${COUNTABLE} ago `,
+        ([count, name], now) => nthLast(name, numberOf(count), now),
+    ],
+    [
+        pattern`(?:last|past) ${COUNT} ${COUNTABLE} `,
+        ([count, name], now) => {
+            const length = Math.min(numberOf(count), MOST_COUNTED);
+            const each = Array.from(
+                { length },
+                (_, at) => nthLast(name, length - at, now) ?? []
+            ).flat();
+            const label = [each[0]?.label, each.at(-1)?.label].join(' – ');
+            return each.length > 1
+                ? { label, ranges: each.flatMap(({ ranges }) => ranges) }
+                : each[0];
+        },
+    ],
 ];
 
-const SELF_CONTAINED = [...NUMERIC, ...RELATIVE, COUNTED];
+const SELF_CONTAINED = [...NUMERIC, ...RELATIVE, ...COUNTED];
 
 const wholePeriodIn = (phrase: string, calendar: Calendar): Found<Period> | undefined =>
     longest([
@@ -129,9 +150,12 @@ const wholePeriodIn = (phrase: string, calendar: Calendar): Found<Period> | unde
 /** "Early 2019", "the end of last summer". */
 function partOfPeriodIn(phrase: string, calendar: Calendar): Found<Period> | undefined {
     const part = applyRules(PARTS, phrase, undefined);
-    const whole = part && wholePeriodIn(part.rest.replace(/^the /, ''), calendar);
+    const rest = part?.rest
+        .replace(/^the (?=(?:year|month|week) (?!\d|of ))/, 'this ')
+        .replace(/^the /, '');
+    const whole = rest ? wholePeriodIn(rest, calendar) : undefined;
     const extent = whole && extentOf(whole.value);
-    return extent && { value: periodOf(part.value(extent)), rest: whole.rest };
+    return part && extent && { value: periodOf(part.value(extent)), rest: whole.rest };
 }
 
 const LEADING_WEEKDAY = pattern`${WEEKDAY} (?:the )?`;

@@ -81,21 +81,29 @@ const YEARS_BACK = `(?:last year|${COUNT} years? ago)`;
 /** Dates that are counted back from today. */
 export const RELATIVE: Rule<Period, Calendar>[] = [
     [
-        pattern`(?:earlier )?today |tonight |this ${TIME_OF_DAY} `,
+        pattern`(?:earlier )?today |tonight |this ${TIME_OF_DAY} |just now |(?:(?:half )?an|a few|few|${COUNT}) (?:hour|minute|min)s? ago `,
         (_, now) => ({ ...ago('day', 0, now), label: 'Today' }),
     ],
     [
         pattern`yesterday (?:${TIME_OF_DAY} )?`,
         (_, now) => ({ ...ago('day', 1, now), label: 'Yesterday' }),
     ],
-    [pattern`last night `, (_, now) => upToToday('day', 1, now)],
+    [pattern`last (?:night|evening) `, (_, now) => upToToday('day', 1, now)],
     [pattern`day before yesterday `, (_, now) => ago('day', 2, now)],
     [pattern`the other day `, (_, now) => upToToday('week', 1, now)],
     [pattern`recently |lately `, (_, now) => ({ ...upToToday('month', 1, now), doubt: 'word' })],
     [pattern`(?:last|past) fortnight `, (_, now) => upToToday('week', 2, now)],
+    [
+        pattern`${COUNT} (?:years? and a half|and a half years) ago `,
+        ([count], now) => ago('month', 12 * numberOf(count) + 6, now),
+    ],
+    [
+        pattern`${COUNT} years? (?:and )?${COUNT} months? ago `,
+        ([years, months], now) => ago('month', 12 * numberOf(years) + numberOf(months), now),
+    ],
     [pattern`half a year ago `, (_, now) => ago('month', 6, now)],
     [pattern`(?:over|at|on) the weekend `, (_, now) => ago('weekend', 0, now)],
-    [pattern`(?:earlier )?this ${UNIT} `, ([unit], now) => ago(unit, 0, now)],
+    [pattern`(?:earlier |so far )?this ${UNIT} (?:so far )?`, ([unit], now) => ago(unit, 0, now)],
     [
         pattern`(?:last|previous) ${UNIT} |(?:this )?past (weekend) `,
         ([unit, weekend], now) => ago(unit ?? weekend, 1, now),

@@ -1,5 +1,5 @@
-import type { Chip } from '@gallery/api';
-import { GLUE, NEGATORS } from './english';
+import type { AssetKind, Chip, ChipType } from '@gallery/api';
+import { GLUE, NEGATORS, TRIPS, words } from './english';
 import type { Meaning } from './meaning';
 import { followsPause, keysOf, type Token } from './tokens';
 
@@ -20,7 +20,21 @@ export const hasMinus = ({ gap }: Token, at: number): boolean =>
 
 /** Negations of two words. */
 const EXCEPT =
-    /^(?:other than|apart from|away from|outside of|(?:all|(?:any|every)(?:where|one|body|thing)) (?:but|except)|no (?:photos|pictures))$/;
+    /^(?:other than|rather than|instead of|leave out|leaving out|no more|(?:dont|doesnt|not) (?:show|want|feature)|apart from|away from|outside of|(?:all|(?:any|every)(?:where|one|body|thing)) (?:but|except)|no (?:photos|pictures))$/;
+
+/** Negations of only one type of filter: "cow hide 2019" has none. */
+const OWN_NEGATORS: Partial<Record<ChipType, Set<string>>> = {
+    place: words('outside'),
+    kind: words('hide ignore skip omit missing lacking unknown'),
+};
+
+/** The library knows no parts of a place, so "northern Italy" is Italy. */
+const QUARTERS = words(`north south east west northern southern eastern western central downtown
+    greater upstate rural`);
+
+/** "Photos that Ben isn't in" */
+const ABSENCE =
+    /^(?:isnt|arent|wasnt|(?:is|are|was) not|(?:is|are) missing)(?: (?:in|there|present|around))?$/;
 
 function leadOf(tokens: Token[], { from, chip }: Meaning, floor: number) {
     let lead = from;
@@ -28,8 +42,12 @@ function leadOf(tokens: Token[], { from, chip }: Meaning, floor: number) {
     while (lead > floor && !followsPause(tokens[lead] as Token)) {
         const key = tokens[lead - 1]?.key ?? '';
         const isPair = lead - 2 >= floor && EXCEPT.test(keysOf(tokens.slice(lead - 2, lead)));
-        const negates = isPair || NEGATORS.has(key) || (key === 'outside' && chip.type === 'place');
-        if (!negates && !GLUE.has(key)) break;
+        const negates = isPair || NEGATORS.has(key) || Boolean(OWN_NEGATORS[chip.type]?.has(key));
+        const isOfPlace =
+            chip.type === 'place' &&
+            (QUARTERS.has(key) || TRIPS.has(key)) &&
+            tokens[lead - 2]?.key !== 'road';
+        if (!negates && !GLUE.has(key) && !isOfPlace) break;
         isNegated ||= negates;
         lead -= isPair ? 2 : 1;
     }
@@ -51,12 +69,14 @@ function clausesOf(tokens: Token[], mentions: Meaning[]): Clause[] {
         const previous = clauses.at(-1);
         const { lead, isNegated } = leadOf(tokens, mention, previous?.to ?? 0);
         const tie = isNegated ? undefined : tieOf(tokens, previous, mention);
+        const isAbsent =
+            mention.chip.type === 'person' && ABSENCE.test(keysOf(tokens.slice(mention.to)));
         // "Without Anna or Ben" is without both.
         clauses.push({
             ...mention,
             lead,
             tie,
-            isNegated: tie ? Boolean(previous?.isNegated) : isNegated,
+            isNegated: isAbsent || (tie ? Boolean(previous?.isNegated) : isNegated),
         });
     }
     // The commas of "Anna, Ben or Cleo" mean what its last word does.
@@ -67,16 +87,29 @@ function clausesOf(tokens: Token[], mentions: Meaning[]): Clause[] {
     return clauses;
 }
 
-/** "Anna or Ben" is one chip, since two would ask for both. */
+/** Nothing is two of these at once, so "videos and screenshots" asks for either. */
+const MEDIA: AssetKind[] = ['video', 'screenshot', 'live'];
+
+/** The one chip for two, where two chips would ask for both. */
+function either(a: Chip, { chip: b, tie, isNegated }: Clause): Chip | undefined {
+    const label = `${a.label} or ${b.label}`;
+    if (a.type === 'person' && b.type === 'person' && tie === 'or')
+        return { ...a, label, ids: [...new Set([...a.ids, ...b.ids])].slice(0, MOST_IDS) };
+    if (a.type !== 'kind' || b.type !== 'kind' || !tie || isNegated) return undefined;
+    const kinds = [...new Set([...a.kinds, ...b.kinds])];
+    if (kinds.length === a.kinds.length) return a;
+    return tie === 'or' || kinds.every((kind) => MEDIA.includes(kind))
+        ? { ...a, label, kinds }
+        : undefined;
+}
+
 function withAlternativesJoined(clauses: Clause[]): Clause[] {
     const joined: Clause[] = [];
     for (const clause of clauses) {
         const last = joined.at(-1);
-        if (clause.tie === 'or' && last?.chip.type === 'person' && clause.chip.type === 'person') {
-            const ids = [...new Set([...last.chip.ids, ...clause.chip.ids])].slice(0, MOST_IDS);
-            last.chip = { ...last.chip, ids, label: `${last.chip.label} or ${clause.chip.label}` };
-            last.to = clause.to;
-        } else joined.push(clause);
+        const chip = last && either(last.chip, clause);
+        if (chip) Object.assign(last, { chip, to: clause.to });
+        else joined.push(clause);
     }
     return joined;
 }
@@ -101,5 +134,8 @@ export function chipsOf(
                 : { start: startOf(lead) - minus, end };
         return { ...chip, negated: isNegated, source: { words, ...cut } };
     });
-    return { chips, used: clauses.flatMap(({ lead, to }) => tokens.slice(lead, to)) };
+    // "Sunsets from our Norway trip" asks for no trip.
+    const endOf = ({ chip, to }: Clause): number =>
+        chip.type === 'place' && TRIPS.has(tokens[to]?.key ?? '') ? to + 1 : to;
+    return { chips, used: clauses.flatMap((clause) => tokens.slice(clause.lead, endOf(clause))) };
 }

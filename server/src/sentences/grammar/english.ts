@@ -33,11 +33,22 @@ export const PREPOSITIONS = words(`
     throughout under behind beside between before after since until while when where`);
 
 export const NEGATORS = words(`
-    not no non without except excluding exclude minus neither never sans isnt arent wasnt werent`);
+    not no non without except excluding exclude minus neither never sans isnt arent wasnt werent
+    dont doesnt`);
 
 export const PHOTO_NOUNS = words(`
     photos photo pictures picture pics pic images image shots photographs photograph snaps
     snapshots memories everything anything`);
+
+export const VIDEO_NOUNS = words('videos video vids vid clips clip');
+
+export const TRIPS = words(
+    'trip trips roadtrip vacation vacations holiday holidays honeymoon getaway'
+);
+
+/** No model can tell which photos deserve these. */
+export const PRAISE = words(`good great nice best cute lovely beautiful pretty cool amazing awesome
+    funny fun top`);
 
 /** Words that only tie a sentence together. Next to a filter they say nothing of the picture. */
 export const GLUE = new Set([
@@ -48,16 +59,5 @@ export const GLUE = new Set([
         of that which who is are was were be been am has have had i we me us it them there taken
         took shot made captured recorded filmed showing featuring containing including only just
         both either all also together alone please dated back visiting visited went sometime
-        circa as`),
+        circa as include includes contain contains`),
 ]);
-
-/** Set phrases that hold a name, a place or a date and mean none of them. */
-export const IDIOMS = entries(`
-    boston terrier, yorkshire terrier, yorkshire pudding, brussels sprouts, brussel sprouts
-    guinea pig, guinea pigs, guinea fowl, panama hat, canada goose, canada geese, brazil nuts
-    bermuda shorts, lima beans, jack russell, union jack, jack o lantern, saint bernard, june bug
-    black friday, good friday, palm sunday, easter bunny, easter eggs, easter egg
-    father christmas, santa claus, forget me not, forget me nots, question mark, fine china
-    video game, video games, live music, paper clips, hair clips, nail clips, air jordan
-    ferris wheel, mickey mouse, harry potter, peter pan, bloody mary, lazy susan, polka dot
-    show jumping, search party`);

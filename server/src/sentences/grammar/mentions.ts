@@ -73,6 +73,9 @@ export function findMentions(
             tokens,
             thisYear: yearOf(today),
             followsFilter: previous?.to === from,
+            followsRequest: tokens
+                .slice(0, from)
+                .every((token) => filler.has(token) || !isContent(token)),
             isListed:
                 (previous?.to === from - 1 &&
                     isTie(from - 1) &&

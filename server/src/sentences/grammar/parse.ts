@@ -1,15 +1,13 @@
 import { type Chip, filterOfChips, type Reading, type Sentence, withoutSource } from '@gallery/api';
 import { chipsOf } from './chips';
-import { IDIOMS } from './english';
-import { photoFiller, requestFiller } from './filler';
+import { isChatter, photoFiller, requestFiller } from './filler';
+import { IDIOMS } from './idioms';
 import { findMentions } from './mentions';
+import { takeOrder } from './order';
+import { withFullKeys } from './shorthand';
 import { subjectOf, takeUnwanted } from './subject';
-import { nameKey, tokenize, withLiterals } from './tokens';
+import { nameKey, tokenize, withLiterals, withWritingLiteral } from './tokens';
 import type { Vocabulary } from './vocabulary';
-
-/** With a place named, these say why the photos were taken, not what they show. */
-const JOURNEY =
-    /^(?:road )?(?:trips?|vacations?|holidays?|visits?|travels?|stay|time|day|weekend|honeymoon)$/i;
 
 /** Beside a filter: "Ben when he was a baby" asks for a baby. */
 const RECOLLECTION = /^(?:when )?(?:he|she|they|i|we) (?:was|were) (?:an? )?/i;
@@ -21,18 +19,29 @@ export function parseSentence(
     { text, chips: setByHand, plain, today }: Required<Sentence>,
     vocabulary: Vocabulary
 ): Reading {
-    const isName = (key: string) => vocabulary.people.has(key);
+    const isName = (key: string) => vocabulary.people.has(key) || vocabulary.places.byName.has(key);
     const literals = [...plain.map(nameKey), ...IDIOMS.filter((key) => !isName(key))];
-    const tokens = withLiterals(tokenize(text), literals);
+    const tokens = withFullKeys(withLiterals(withWritingLiteral(tokenize(text)), literals), isName);
     const used = requestFiller(tokens);
-    const said = chipsOf(text, tokens, findMentions(tokens, used, vocabulary, today));
+    const mentions = findMentions(tokens, used, vocabulary, today);
+    const said = chipsOf(text, tokens, mentions);
     for (const token of said.used) used.add(token);
+    const kinds = mentions.flatMap(({ chip, from, to }) =>
+        chip.type === 'kind' ? tokens.slice(from, to) : []
+    );
+    const order = takeOrder(tokens, used, kinds);
     const without = takeUnwanted(text, tokens, used);
     for (const token of photoFiller(tokens, (each) => used.has(each))) used.add(token);
     const rest = subjectOf(text, tokens, used);
     const isLoose = said.chips.length > 0 && tokens.every(({ quoted }) => quoted === undefined);
     const subject = isLoose ? rest.replace(RECOLLECTION, '') : rest;
-    const isJourney = JOURNEY.test(subject) && said.chips.some(({ type }) => type === 'place');
+    const hasPlace = said.chips.some(({ type }) => type === 'place');
+    const saysNothing =
+        isLoose &&
+        isChatter(
+            tokens.filter((token) => !used.has(token)),
+            hasPlace
+        );
     const phrases = tokens.flatMap(({ quoted }) => quoted || []);
     const seen = new Set<string>();
     const chips = [
@@ -40,9 +49,10 @@ export function parseSentence(
         ...setByHand.map(withoutSource),
     ];
     return {
-        subject: isJourney && phrases.length === 0 ? '' : subject,
+        subject: saysNothing ? '' : subject,
         without,
         phrases,
+        order,
         chips,
         filter: filterOfChips(chips, today),
     };

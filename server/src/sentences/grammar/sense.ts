@@ -1,15 +1,18 @@
 import type { ChipType } from '@gallery/api';
+import { NO_ADJECTIVES } from '../names/people';
 import {
     CONJUNCTIONS,
     DETERMINERS,
     GLUE,
     NEGATORS,
     PHOTO_NOUNS,
+    PRAISE,
     PREPOSITIONS,
+    TRIPS,
     words,
 } from './english';
 import type { Meaning } from './meaning';
-import { followsPause, type Token } from './tokens';
+import { followsPause, keysOf, type Token } from './tokens';
 
 /** What stands around some words that may be a filter. */
 export interface Setting {
@@ -17,6 +20,8 @@ export interface Setting {
     thisYear: number;
     /** Whether a filter ends right before them. */
     followsFilter: boolean;
+    /** Whether only a request such as "pull up the" stands before them. */
+    followsRequest: boolean;
     /** Whether "and" or "or" ties them to a filter of the same type. */
     isListed: boolean;
     /** Whether a filter that is in no doubt begins right after them. */
@@ -34,18 +39,28 @@ const LEADS_TO_DATE = words('in during from on at over around since for througho
 const NUMBERING = words(`number num numbered room flight route platform model code pin order
     invoice plate bib suite page version reading with img dsc`);
 
-/** What follows one of these is writing in the picture. */
-const QUOTING = words('says saying said reads word written labeled labelled marked');
-
 const UNITS = words(`piece pieces dollars dollar euros euro pounds usd eur m km meters metres miles
     feet fort kg g ml steps calories people pixels px watts rpm cc years times written printed`);
 
 const EVENTS = words(`wedding birthday trip vacation holiday holidays party graduation reunion
     honeymoon family camping school concert`);
 
-/** Names that do not describe a noun: "Will beach" is Will, where "rose garden" is no one. */
-const NO_ADJECTIVES = words(`will mark bill frank grace hope joy faith drew chase miles max guy
-    penny robin hunter mason carter cooper angel pat`);
+/** Where a thing is and a person is not: "mark on the wall", "rose in a vase". */
+const HOLDERS = words(`wall ceiling carpet rug table desk counter shelf windowsill door window paper
+    page screen shirt dress skin arm leg hand face neck hair vase pot jar bowl plate bush branch
+    stem fence feeder bottle glass bunch bouquet field`);
+
+/** After a place, these make it one even where it is also a word: "china trip", "bath abbey". */
+const SIGHTS = new Set([
+    ...TRIPS,
+    ...words('cathedral abbey duomo airport station skyline marathon festival zoo museum'),
+]);
+
+/** These show a place from anywhere: "map of France", "England shirt". */
+const EMBLEMS = words('flag flags map maps shirt tshirt t jersey kit magnet');
+
+const HAVING = /\b(?:with|without|no|has|have|missing|lacking|unknown)(?: a| any)?$/;
+
 const AFTER_A_VERB = words('be you i we it not have he she they');
 
 const COLOURS = words('orange white black green blue brown gray grey red pink purple gold silver');
@@ -125,7 +140,15 @@ const isDate: Test = (meaning, around, setting) => {
 
 const isPlace: Test = ({ doubt, chip, from }, around, setting) => {
     const { tokens, subjectWords, isListed, hasRival } = setting;
-    const { before, key, endsPhrase, hasCapital } = around;
+    const { before, after, key, endsPhrase, hasCapital } = around;
+    if (
+        doubt === 'word' &&
+        SIGHTS.has(after) &&
+        !PRAISE.has(key) &&
+        !COLOURS.has(key) &&
+        key !== 'us'
+    )
+        return true;
     if (doubt === 'absent') return endsPhrase;
     // "The US" is a country; "photos of us" is not.
     if (key === 'us') return before === 'the' || (hasCapital && endsPhrase) || tokens.length === 1;
@@ -142,20 +165,33 @@ const isPlace: Test = ({ doubt, chip, from }, around, setting) => {
 const isPerson: Test = ({ from, to }, around, { tokens, isListed }) => {
     const { key, before, after, standsFree, endsPhrase, hasCapital } = around;
     if (DETERMINERS.has(before)) return false;
+    if (key === 'i') return isListed;
     if (key === 'me')
         return from === 0 || PREPOSITIONS.has(before) || /^(?:of|and|or|without)$/.test(before);
     if (hasCapital || isListed || tokens[to - 1]?.isPossessive) return true;
+    const holder = tokens[to + (DETERMINERS.has(tokens[to + 1]?.key ?? '') ? 2 : 1)]?.key ?? '';
+    if (/^[oi]n$/.test(after) && HOLDERS.has(holder) && before !== 'with') return false;
+    if (before === 'of' && HOLDERS.has(tokens[from - 2]?.key ?? '')) return false;
     const actsAlone = /ing$/.test(after) || (NO_ADJECTIVES.has(key) && !AFTER_A_VERB.has(after));
     return standsFree && !AFTER_A_VERB.has(after) && (endsPhrase || actsAlone);
 };
 
-const isKind: Test = ({ chip, to }, { key, before, after, standsFree, endsPhrase }, { tokens }) => {
-    if (chip.type === 'kind' && chip.kind === 'favorite') {
+const isKind: Test = (
+    { chip, from, to },
+    { key, before, after, standsFree, endsPhrase },
+    { tokens, followsRequest }
+) => {
+    if (chip.type === 'kind' && chip.kinds.includes('located')) {
+        const lead = keysOf(tokens.slice(Math.max(0, from - 2), from));
+        return endsPhrase && HAVING.test(lead);
+    }
+    if (chip.type === 'kind' && chip.kinds.includes('favorite')) {
         const namesMedia = ({ key }: Token) => PHOTO_NOUNS.has(key) || key.startsWith('video');
         return endsPhrase || tokens.slice(to, to + 3).some(namesMedia);
     }
     // "Dog video" is a video; "kids watching a video" and "kids at the movies" are not.
-    const isObject = DETERMINERS.has(before) && !GLUE.has(tokens[to - 3]?.key ?? 'of');
+    const isObject =
+        DETERMINERS.has(before) && !followsRequest && !GLUE.has(tokens[to - 3]?.key ?? 'of');
     const isFree = key.startsWith('vid') ? !isObject : standsFree || before === 'my';
     return isFree && (endsPhrase || after === 'of');
 };
@@ -171,7 +207,11 @@ function holds(meaning: Meaning, setting: Setting): boolean {
     const around = surroundings(meaning, setting);
     // "A London bus" and "a 2019 Honda" need be neither there nor then.
     const isAdjective = /^an?$/.test(around.before) && !PHOTO_NOUNS.has(around.after);
-    if (QUOTING.has(around.before) && meaning.to === meaning.from + 1) return false;
+    const twoBefore = setting.tokens[meaning.from - 2]?.key ?? '';
+    const isEmblem =
+        EMBLEMS.has(around.after) || (around.before === 'of' && EMBLEMS.has(twoBefore));
+    const isLed = LEADS_TO_PLACE.has(around.before);
+    if (meaning.chip.type === 'place' && isEmblem && !isLed) return false;
     if (isAdjective && meaning.chip.type !== 'kind') return false;
     return !meaning.doubt || TESTS[meaning.chip.type](meaning, around, setting);
 }
@@ -183,10 +223,12 @@ export function chooseMeaning(
 ): Meaning | undefined {
     const rank = (meaning: Meaning): number => {
         const setting = settingOf(meaning);
-        const { before } = surroundings(meaning, setting);
+        const { before, after } = surroundings(meaning, setting);
         const isPossessive = setting.tokens[meaning.to - 1]?.isPossessive;
         // "In Florence" and "in May" are no people; "with Florence" and "May's cake" are.
-        const isWhereOrWhen = (LEADS_TO_PLACE.has(before) || before === 'during') && !isPossessive;
+        const isSight = SIGHTS.has(after);
+        const isWhereOrWhen =
+            (LEADS_TO_PLACE.has(before) || before === 'during' || isSight) && !isPossessive;
         const order = isWhereOrWhen ? 'date place kind person' : 'person date kind place';
         return setting.isListed ? -1 : order.indexOf(meaning.chip.type);
     };

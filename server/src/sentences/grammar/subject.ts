@@ -8,8 +8,8 @@ const LONGEST_UNWANTED = 3;
 /** "No parking" is a sign, not a wish. */
 const PROHIBITIONS = words(`parking smoking entry swimming trespassing standing stopping turn left
     right u exit vacancy fishing diving passing`);
-const CARRYING = words('wearing holding carrying using having');
-const ANYONE = /^(?:one|anyone|anybody|humans?|persons?|crowds?)$/;
+const CARRYING = words('wearing holding carrying using having show');
+const ANYONE = /^(?:one|anyone|anybody|people|humans?|persons?|crowds?)$/;
 
 const spelling = (text: string, run: Token[]): string =>
     run
@@ -39,6 +39,8 @@ function negatesAt(tokens: Token[], at: number): boolean {
         /^(?:a|do|does|did|can|will|has|have)$/.test(tokens[at - 1]?.key ?? '')
     )
         return false;
+    if (/^do(?:es)?nt$/.test(token.key) && !/^(?:have|show|include|contain)$/.test(next.key))
+        return false;
     const isOnSign = tokens.slice(at + 1, at + 5).some(({ key }) => /^signs?$/.test(key));
     const isNotice = isOnSign || PROHIBITIONS.has(next.key) || /^\d/.test(next.key);
     return token.key !== 'no' || !isNotice;
@@ -51,7 +53,7 @@ export function takeUnwanted(text: string, tokens: Token[], used: Set<Token>): s
         token && !used.has(token) && (GLUE.has(token.key) || CARRYING.has(token.key));
     tokens.forEach((token, start) => {
         if (used.has(token)) return;
-        if (token.key === 'nobody') {
+        if (token.key === 'nobody' && tokens[start + 1]?.key !== 'else') {
             used.add(token);
             unwanted.push('people');
         }

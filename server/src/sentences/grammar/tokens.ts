@@ -1,3 +1,5 @@
+import { MONTH } from '../dates/phrase';
+
 export interface Token {
     /** Folded for comparison, without a possessive ending. `LITERAL` where only text is meant. */
     key: string;
@@ -29,6 +31,8 @@ const UNACCENTED: Record<string, string> = {
 const SPELLED_OUT = new Map([
     ['&', 'and'],
     ['+', 'and'],
+    ['w/', 'with'],
+    ['w/o', 'without'],
     ['st', 'saint'],
     ['mt', 'mount'],
     ['ft', 'fort'],
@@ -49,6 +53,7 @@ const straighten = (text: string): string =>
         .replace(/[‐‑–—]/g, '-');
 
 const LETTER = String.raw`[\p{L}\p{N}\p{M}]`;
+const WORD_END = `(?![._@]?${LETTER})`;
 const TOKEN = new RegExp(
     [
         // A quote that is still open, as while typing, runs to the end.
@@ -57,12 +62,15 @@ const TOKEN = new RegExp(
         String.raw`(?<initials>(?:\p{L}\.){1,3}\p{L}(?!${LETTER})\.?)`,
         // The ends of a range, `2019-2021` or `5-7`, are tokens of their own.
         String.raw`(?:19|20)\d\d(?=-(?:19|20)\d\d(?![\d-]))|\d\d?(?=-\d\d?(?![\d-]))`,
+        `(?<!${LETTER})w/(?:o(?!${LETTER}))?`,
+        // So are the parts of `5mar2020`.
+        String.raw`\d{1,4}(?=${MONTH}\d{0,4}${WORD_END})|${MONTH}(?=\d{1,4}${WORD_END})`,
         // File names, addresses and numeric dates stay whole.
         String.raw`'?\d\ds?(?<='\d\ds?)(?!${LETTER})`,
         String.raw`${LETTER}+(?:(?:['_@.]|(?<=\d)[-/:](?=\d))${LETTER}+)*`,
         String.raw`[&+]|\p{Extended_Pictographic}[\p{Extended_Pictographic}\p{M}\p{Sk}\u200d]*`,
     ].join('|'),
-    'gu'
+    'giu'
 );
 
 function keyOf(word: string): string {
@@ -111,4 +119,18 @@ export function withLiterals(tokens: Token[], phrases: string[]): Token[] {
         }
     }
     return tokens.map((token) => (literal.has(token) ? { ...token, key: LITERAL } : token));
+}
+
+const QUOTING = /^(?:says|saying|said|reads|words?|written|labell?ed|marked)$/;
+const AFTER_WRITING = /^(?:in|on|at|from|with|during|by|last|this|before|since|between)$/;
+
+/** Makes mere text of writing that the picture shows: "sign that says no dogs". */
+export function withWritingLiteral(tokens: Token[]): Token[] {
+    let isWriting = false;
+    return tokens.map((token, at) => {
+        const begins = QUOTING.test(tokens[at - 1]?.key ?? '');
+        const goesOn = isWriting && !followsPause(token) && tokens[at - 1]?.quoted === undefined;
+        isWriting = (begins || goesOn) && !AFTER_WRITING.test(token.key);
+        return isWriting ? { ...token, key: LITERAL } : token;
+    });
 }

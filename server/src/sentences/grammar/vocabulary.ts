@@ -1,6 +1,6 @@
 import { SOUTHERN_COUNTRIES } from '../names/atlas';
 import { indexPeople, type NamedPerson, type PeopleIndex } from '../names/people';
-import { indexPlaces, type PlaceCount, type PlaceIndex } from '../names/places';
+import { homeOf, indexPlaces, type PlaceCount, type PlaceIndex } from '../names/places';
 
 /** What a user can see of the library, as far as sentences speak of it. */
 export interface LibraryFacts {
@@ -16,13 +16,9 @@ export interface Vocabulary {
 }
 
 export function vocabularyOf({ ownName, people, cities }: LibraryFacts): Vocabulary {
-    const southernLead = cities.reduce(
-        (lead, { country, total }) => lead + (SOUTHERN_COUNTRIES.has(country) ? total : -total),
-        0
-    );
     return {
         people: indexPeople(people, ownName),
         places: indexPlaces(cities),
-        isSouthern: southernLead > 0,
+        isSouthern: SOUTHERN_COUNTRIES.has(homeOf(cities) ?? ''),
     };
 }

@@ -17,6 +17,11 @@ const NAMES: [AssetKind, sure: string, doubtful?: string][] = [
     ],
     ['live', 'live photos, live photo, live pictures, live pics, livephotos, motion photos'],
     [
+        'located',
+        'geotagged, geo tagged',
+        'location, locations, location data, location info, gps, gps data, geotag, geotags, coordinates',
+    ],
+    [
         'image',
         'stills, still photos, still images, only photos, photos only, only pictures, pictures only',
     ],

@@ -38,6 +38,11 @@ const NAMES_FIRST = new Set([
         grant chuck dean earl ray pat phoebe molly toby tommy nana aunt auntie uncle ed al mel`),
 ]);
 
+/** Names that do not describe a noun: "Will beach" is Will, where "rose garden" is no one. */
+export const NO_ADJECTIVES =
+    words(`will mark bill frank grace hope joy faith drew chase miles max guy
+    penny robin hunter mason carter cooper angel pat`);
+
 /** The ways to name a person, the fullest first: "Aunt Mary Smith", "Mary Smith", "Mary". */
 function namesOf(name: string): string[] {
     const parts = name.trim().split(/\s+/);
@@ -62,12 +67,12 @@ export function indexPeople(people: NamedPerson[], ownName: string): PeopleIndex
             entry.ids.add(id);
         }
     }
-    for (const synonyms of [...FAMILY_WORDS, ['me', 'myself']]) {
+    for (const synonyms of [...FAMILY_WORDS, ['me', 'myself', 'i']]) {
         const others = synonyms[0] === 'me' ? namesOf(ownName).slice(0, 3).map(nameKey) : [];
         const entry = [...synonyms, ...others].map((key) => index.get(key)).find(Boolean);
         if (!entry) continue;
         for (const key of synonyms.filter((each) => !index.has(each)))
-            index.set(key, { ...entry, isWord: key === 'me' || key === 'mummy' });
+            index.set(key, { ...entry, isWord: /^(?:me|i|mummy)$/.test(key) });
     }
     return index;
 }
@@ -86,11 +91,21 @@ export function personAt(index: PeopleIndex, tokens: Token[], from: number): Mea
     return { from, to: found.to, chip: personChip(found.entry), doubt };
 }
 
+/** "Moms birthday", "jacks first steps". Not "roses bouquet", where the word is a thing. */
+function ownerAt(index: PeopleIndex, tokens: Token[], from: number): Entry | undefined {
+    const [key = '', owned] = [tokens[from]?.key, tokens[from + 1]?.key];
+    const name = key.slice(0, -1);
+    const entry = key.endsWith('s') && owned && !GLUE.has(owned) ? index.get(name) : undefined;
+    return entry?.isWord && !NO_ADJECTIVES.has(name) ? undefined : entry;
+}
+
 export function misspeltPersonAt(
     index: PeopleIndex,
     tokens: Token[],
     from: number
 ): Meaning | undefined {
-    const entry = misspelt(index, tokens[from]?.key ?? '', SHORTEST_MISSPELLING);
+    const entry =
+        ownerAt(index, tokens, from) ??
+        misspelt(index, tokens[from]?.key ?? '', SHORTEST_MISSPELLING);
     return entry && { from, to: from + 1, chip: personChip(entry) };
 }

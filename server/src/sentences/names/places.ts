@@ -26,6 +26,7 @@ export interface PlaceIndex {
 export const LEVELS = ['city', 'region', 'country'] as const;
 const MOST_PLACES = 100;
 const SHORTEST_MISSPELLING = 5;
+const ABROAD = ['abroad', 'overseas', 'other countries', 'foreign countries'];
 
 /** What people leave off: "Frankfurt am Main", "Kyoto Prefecture", "State of Berlin". */
 const FORMALITIES =
@@ -75,6 +76,21 @@ const worldParts = [...WORLD_PARTS].map(([name, countries]) => ({
     keys: new Set(countries.flatMap((country) => [...keysFor(country)])),
 }));
 
+/** The country of the most photos. */
+export function homeOf(cities: PlaceCount[]): string | undefined {
+    const totals = new Map<string, number>();
+    for (const { country, total } of cities.filter((each) => each.country))
+        totals.set(country, (totals.get(country) ?? 0) + total);
+    return [...totals].sort((a, b) => b[1] - a[1] || a[0].localeCompare(b[0]))[0]?.[0];
+}
+
+function abroadOf(countries: string[], home: string): PlaceEntry {
+    const others = countries.filter((country) => country && country !== home).slice(0, MOST_PLACES);
+    const isAbsent = others.length === 0;
+    const places = (isAbsent ? ['Abroad'] : others).map((country) => ({ country }));
+    return { label: 'Abroad', places, isWord: false, isAbsent };
+}
+
 export function indexPlaces(cities: PlaceCount[]): PlaceIndex {
     const own: PlaceIndex['byName'] = new Map();
     const namesAt = (level: keyof Place) => [...new Set(cities.map((each) => each[level]))];
@@ -91,6 +107,8 @@ export function indexPlaces(cities: PlaceCount[]): PlaceIndex {
                 false
             );
     }
+    const home = homeOf(cities);
+    if (home) for (const key of ABROAD) own.set(key, abroadOf(namesAt('country'), home));
     // Where no photo has a position, nothing says that none is of Paris: the picture must tell.
     const lacking = cities.length > 0 ? [...absentPlaces].filter(([key]) => !own.has(key)) : [];
     return { byName: new Map([...own, ...lacking]), cities };
@@ -156,7 +174,7 @@ export function placeAt(index: PlaceIndex, tokens: Token[], from: number): Meani
     return { from, to, chip: placeChip(entry), doubt: doubtOf(entry) };
 }
 
-/** Taken as doubtful, like a place that is also a word. */
+/** A short name is doubtful, like a place that is also a word: "porta potty" is not in Porto. */
 export function misspeltPlaceAt(
     { byName }: PlaceIndex,
     tokens: Token[],
@@ -164,5 +182,6 @@ export function misspeltPlaceAt(
 ): Meaning | undefined {
     const entry = misspelt(byName, tokens[from]?.key ?? '', SHORTEST_MISSPELLING);
     if (!entry || entry.isAbsent || entry.isWord) return undefined;
-    return { from, to: from + 1, chip: placeChip(entry), doubt: 'word' };
+    const doubt = entry.label.length > SHORTEST_MISSPELLING ? undefined : 'word';
+    return { from, to: from + 1, chip: placeChip(entry), doubt };
 }

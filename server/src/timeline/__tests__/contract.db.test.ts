@@ -54,6 +54,8 @@ describeContract('timeline', (backend) => {
             [{ kinds: ['favorite'] }, [lisbon]],
             [{ kinds: ['video'] }, [fiji]],
             [{ kinds: ['video', 'favorite'] }, []],
+            [{ eitherKinds: [['video', 'screenshot']] }, [fiji, screenshot]],
+            [{ kinds: ['located'] }, [fiji]],
             [{ withoutKinds: ['screenshot'] }, [lisbon, fiji]],
             [{ places: [{ country: 'Portugal' }] }, [lisbon]],
             [{ withoutPlaces: [{ country: 'Portugal' }] }, [fiji, screenshot]],

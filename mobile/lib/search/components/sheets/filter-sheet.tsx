@@ -56,7 +56,7 @@ function KindChoices({ chip, onChoose }: ChoicesProps): ReactElement[] {
             key={kind}
             label={kindChip(kind).label}
             icon={KIND_ICONS[kind]}
-            isChosen={chip?.type === 'kind' && chip.kind === kind}
+            isChosen={chip?.type === 'kind' && chip.kinds.includes(kind)}
             onPress={() => onChoose(kindChip(kind))}
         />
     ));
