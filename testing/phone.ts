@@ -3,10 +3,10 @@ import { copyFile, mkdir, readdir, readFile, rm, stat, utimes, writeFile } from 
 import { dirname, join } from 'node:path';
 import { type Client, createClient, unreachable } from '@gallery/api';
 import { type BackupEngine, createBackupEngine } from '../mobile/lib/backup/engine/engine';
-import type { LocalFile, Phone, UploadRequest } from '../mobile/lib/backup/engine/phone';
 import { indexSource } from '../mobile/lib/sync/index-source';
 import { pullChanges } from '../mobile/lib/sync/pull';
 import type { ListFilter } from '../mobile/lib/sync/types';
+import type { LocalFile, Phone, UploadRequest } from '../mobile/services/phone-types';
 import { deviceDatabase } from '../mobile/stores/db/database';
 import { type BackupSettings, writeFact } from '../mobile/stores/db/facts';
 import type { LocalAsset } from '../mobile/stores/db/local-assets';

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { packagePath } from '../server/src/platform/package';
 
-export const PHOTOS_DIR = packagePath('testing', 'photos');
+const PHOTOS_DIR = packagePath('testing', 'photos');
 
 /** What each photo shows, which is also its file's name: `beach`, `dogs`, `mountains`, ... */
 export const PHOTO_NAMES = readdirSync(PHOTOS_DIR)

@@ -44,3 +44,6 @@ export function refusal(status: number, body: unknown): ApiError {
     if (status >= 502 && status <= 504) return unreachable();
     return new ApiError(status, 'unexpected', `The server answered with status ${status}`);
 }
+
+export const reasonOf = (error: unknown): string =>
+    error instanceof Error ? error.message : String(error);

@@ -7,11 +7,11 @@ import { linkRoutes } from '@/lib/links/routes';
 import { mapRoutes } from '@/lib/map/routes';
 import { memoryRoutes } from '@/lib/memories/routes';
 import { peopleRoutes } from '@/lib/people/routes';
-import { searchRoutes, searchTab } from '@/lib/search/routes';
-import { settingsRoutes, settingsTab } from '@/lib/settings/routes';
+import { searchTab } from '@/lib/search/routes';
+import { settingsTab } from '@/lib/settings/routes';
 import { spaceRoutes, spaceTab } from '@/lib/spaces/routes';
 import { syncRoutes } from '@/lib/sync/routes';
-import { timelineRoutes, timelineTab } from '@/lib/timeline/routes';
+import { timelineTab } from '@/lib/timeline/routes';
 import { trashRoutes } from '@/lib/trash/routes';
 import { viewerRoutes } from '@/lib/viewer/routes';
 import type { FeatureRoutes } from '@/utils/screens';
@@ -25,10 +25,8 @@ export const tabs = {
 };
 
 export const features: Record<string, FeatureRoutes> = {
-    timelineRoutes,
     viewerRoutes,
     importRoutes,
-    searchRoutes,
     syncRoutes,
     backupRoutes,
     peopleRoutes,
@@ -38,7 +36,6 @@ export const features: Record<string, FeatureRoutes> = {
     spaceRoutes,
     linkRoutes,
     trashRoutes,
-    settingsRoutes,
     adminRoutes,
 };
 

@@ -5,6 +5,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { type ComponentType, type ReactElement, useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { rootNavigation } from '@/services/navigation';
 import { queryClient } from '@/services/query-client';
 import { useColors, useIsDark, useIsWide } from '@/theme';
 import { features, screens, tabs } from './features';
@@ -60,6 +61,7 @@ export function SignedIn(): ReactElement {
     const contentStyle = { paddingLeft: left, paddingRight: right };
     return (
         <NavigationContainer
+            ref={rootNavigation}
             linking={linking}
             theme={useNavigationTheme()}
             documentTitle={{

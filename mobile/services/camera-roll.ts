@@ -15,12 +15,7 @@ import {
     requestPermissionsAsync,
 } from 'expo-media-library';
 import { Platform } from 'react-native';
-import {
-    type CameraRoll,
-    type LocalFile,
-    type RollItem,
-    WHOLE_ROLL,
-} from '@/lib/backup/engine/phone';
+import { type CameraRoll, type LocalFile, type RollItem, WHOLE_ROLL } from './phone-types';
 
 export type Access = 'all' | 'limited' | 'denied' | 'unasked';
 

@@ -1,7 +1,7 @@
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import { type Palette, palettes } from './colors';
 
-export { type Palette, type Tint, tints } from './colors';
+export { type Tint, tints } from './colors';
 
 export const useIsDark = (): boolean => useColorScheme() === 'dark';
 

@@ -3,9 +3,6 @@ import { collection, collectionEndpoints, role } from '../collections/endpoints'
 import { endpoint } from '../endpoint';
 import { id, title } from '../fields';
 
-export * from '../collections/endpoints';
-export * from '../collections/rules';
-
 const album = collection.extend({ title: z.string() });
 export type Album = z.infer<typeof album>;
 

@@ -7,7 +7,7 @@ import { selection } from './filter';
 export const dateSource = z.enum(['edit', 'sidecar', 'capture', 'fileName', 'fileTime']);
 export type DateSource = z.infer<typeof dateSource>;
 
-export const face = z.object({
+const face = z.object({
     id,
     assetId: id,
     personId: id.nullable(),
@@ -17,7 +17,6 @@ export const face = z.object({
     boxW: z.number(),
     boxH: z.number(),
 });
-export type Face = z.infer<typeof face>;
 
 export const asset = z.object({
     id,

@@ -1,6 +1,7 @@
+import { selectionsOf } from '../batches';
 import type { Client } from '../client';
-import { MAX_IDS } from '../fields';
-import { type ImportReport, reasonOf } from './report';
+import { reasonOf } from '../errors';
+import type { ImportReport } from './report';
 
 /** Adds to the user's own album of each title, making it if there is none. */
 export async function fillAlbums(
@@ -16,9 +17,7 @@ export async function fillAlbums(
             const { id } =
                 own.find((album) => album.title === title) ??
                 (await client.albums.create({ title }));
-            const ids = [...members];
-            for (let start = 0; start < ids.length; start += MAX_IDS) {
-                const selection = { ids: ids.slice(start, start + MAX_IDS) };
+            for (const selection of selectionsOf([...members])) {
                 await client.albums.addAssets({ id, selection });
             }
             report.albums++;

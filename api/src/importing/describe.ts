@@ -1,3 +1,4 @@
+import { reasonOf } from '../errors';
 import {
     parseTakeout,
     parseXmp,
@@ -8,7 +9,7 @@ import {
     takeoutFolder,
 } from '../sidecars';
 import { inLanes } from './lanes';
-import { type ImportFile, pathOf, reasonOf } from './report';
+import { type ImportFile, pathOf } from './report';
 
 /** Lightroom's, with many masks, reach a few megabytes. */
 const MAX_SIDECAR_BYTES = 20e6;

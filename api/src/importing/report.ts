@@ -52,6 +52,3 @@ export const newReport = (): ImportReport => ({
     foreign: [],
     failed: [],
 });
-
-export const reasonOf = (error: unknown): string =>
-    error instanceof Error ? error.message : String(error);

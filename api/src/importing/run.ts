@@ -1,12 +1,12 @@
 import type { Client } from '../client';
-import { ApiError } from '../errors';
+import { ApiError, reasonOf } from '../errors';
 import { sidecarKind } from '../sidecars';
 import { withDeviceOffset } from '../wall-clock';
 import { fillAlbums } from './albums';
 import { describer } from './describe';
 import { inLanes } from './lanes';
 import { isArchive, isNamedAsMedia } from './names';
-import { type ImportFile, type ImportReport, pathOf, reasonOf } from './report';
+import { type ImportFile, type ImportReport, pathOf } from './report';
 
 /** Up to this size, a file with an unknown ending is sent for the server to judge by its content. */
 const MAX_UNKNOWN_BYTES = 200e6;

@@ -3,7 +3,7 @@ import { type AssetFilter, bounds } from '../assets/filter';
 import { endpoint } from '../endpoint';
 import { day, id } from '../fields';
 
-export const MOST_MAP_ZOOM = 20;
+const MOST_MAP_ZOOM = 20;
 
 const mapFilter = z.object({
     onlyFavorites: z.boolean().optional(),

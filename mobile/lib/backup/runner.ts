@@ -94,7 +94,7 @@ function createRunner({ db, signal }: Account) {
     };
 }
 
-export type BackupRunner = ReturnType<typeof createRunner>;
+type BackupRunner = ReturnType<typeof createRunner>;
 
 const runners = new WeakMap<Account, BackupRunner>();
 

@@ -1,10 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
-import { useEffect } from 'react';
-import { create } from 'zustand';
 import type { AssetAction, Chosen } from '@/lib/selection/types';
-
-const useWanted = create<{ like?: string }>(() => ({}));
+import { rootNavigation } from '@/services/navigation';
 
 export const isOne = ({ count, tiles, isOnServer }: Chosen): boolean =>
     count === 1 && tiles.length === 1 && isOnServer;
@@ -16,19 +12,7 @@ export const moreLikeThis: AssetAction = {
     isOffered: (chosen) => isOne(chosen) && chosen.filter.scope !== 'trash',
     run({ tiles: [tile], done }) {
         done();
-        useWanted.setState({ like: tile?.id });
+        const params = { like: tile?.id };
+        rootNavigation.navigate('Tabs', { screen: 'Search', params }, { pop: true });
     },
 };
-
-/** Opens Search for the action above, which is no component and cannot navigate. */
-export function LikenessOpener(): null {
-    const { navigate } = useNavigation();
-    useEffect(
-        () =>
-            useWanted.subscribe(({ like }) =>
-                navigate('Tabs', { screen: 'Search', params: { like } }, { pop: true })
-            ),
-        [navigate]
-    );
-    return null;
-}

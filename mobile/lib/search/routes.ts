@@ -1,5 +1,4 @@
-import type { FeatureRoutes, Tab } from '@/utils/screens';
-import { LikenessOpener } from './more-like-this';
+import type { Tab } from '@/utils/screens';
 import { SearchScreen } from './screens/search-screen';
 
 declare global {
@@ -10,5 +9,3 @@ declare global {
 }
 
 export const searchTab: Tab<'Search'> = { component: SearchScreen, path: 'search' };
-
-export const searchRoutes: FeatureRoutes = { Resident: LikenessOpener };

@@ -1,4 +1,4 @@
-import type { Selection } from '@gallery/api';
+import { type Selection, selectionsOf } from '@gallery/api';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Heart from 'lucide-react-native/icons/heart';
 import HeartOff from 'lucide-react-native/icons/heart-off';
@@ -10,7 +10,7 @@ import { api } from '@/services/api';
 import { counted, formatNumber } from '@/utils/format';
 import { askForDate } from './components/date-sheet';
 import type { AssetAction, Chosen } from './types';
-import { changeEach, selectionsOf } from './utils/change';
+import { changeEach } from './utils/change';
 import { areAllFavorites, isInTrash } from './utils/chosen';
 
 const mayEdit = (chosen: Chosen): boolean => chosen.isOwn && !isInTrash(chosen);

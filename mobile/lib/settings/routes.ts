@@ -1,4 +1,4 @@
-import type { FeatureRoutes, Tab } from '@/utils/screens';
+import type { Tab } from '@/utils/screens';
 import { SettingsScreen } from './screens/settings-screen';
 
 declare global {
@@ -8,5 +8,3 @@ declare global {
 }
 
 export const settingsTab: Tab<'Settings'> = { component: SettingsScreen, path: 'settings' };
-
-export const settingsRoutes: FeatureRoutes = {};

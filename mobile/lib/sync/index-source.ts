@@ -4,14 +4,13 @@ import {
     DAY_MS,
     dayStartMs,
     dayText,
-    MAX_IDS,
     notFound,
+    selectionsOf,
     type Tile,
     TileFlag,
 } from '@gallery/api';
 import type { DeviceDatabase } from '../../stores/db/database';
 import { PHONE_TILE_PREFIX, PhoneFlag } from '../../stores/db/flags';
-import { inBatches } from './batches';
 import { isPhoneTile } from './phone-tile';
 import type { ListFilter, TileSource } from './types';
 
@@ -114,7 +113,7 @@ export function indexSource(db: DeviceDatabase, filter: ListFilter): TileSource 
                 for (const id of except) chosen.delete(id);
                 const assetIds = [...chosen].filter((id) => !isPhoneTile(id));
                 return {
-                    onServer: inBatches(assetIds, MAX_IDS).map((batch) => ({ ids: batch })),
+                    onServer: selectionsOf(assetIds),
                     phoneIds: [...chosen].filter(isPhoneTile),
                 };
             }),

@@ -1,7 +1,6 @@
-import type { FeatureRoutes, Tab } from '@/utils/screens';
+import type { Tab } from '@/utils/screens';
 import type { Address } from './address';
 import { TimelineScreen } from './screens/timeline-screen';
-import { TimelineUsher } from './show-in-timeline';
 
 declare global {
     interface TabParams {
@@ -10,5 +9,3 @@ declare global {
 }
 
 export const timelineTab: Tab<'Timeline'> = { component: TimelineScreen, path: '' };
-
-export const timelineRoutes: FeatureRoutes = { Resident: TimelineUsher };

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { TileList } from '@/components/media/model/tile-list';
 import type { GridTile } from '@/components/media/types';
 import type { AssetAction } from '@/lib/selection/types';
 import type { ListFilter } from '@/lib/sync';
+import { rootNavigation } from '@/services/navigation';
 import type { Frame } from './utils/geometry';
 
 /** All that survives a reload: the photo, and the dated list to swipe through. */
@@ -23,19 +23,13 @@ export interface Opener {
     frameOf?(id: string): Promise<Frame | null>;
 }
 
-let navigation: { navigate(name: 'Viewer', params: ViewerParams): void } | undefined;
-
-export function useViewerOpening(): void {
-    navigation = useNavigation();
-}
-
 let latest: { id: string; opener: Opener } | undefined;
 
 export function openViewer({ id, filter, startSec, ...opener }: ViewerParams & Opener): void {
     latest = { id, opener };
     const isNarrowed = filter && Object.values(filter).some((part) => part !== undefined);
     const params = { id, ...(isNarrowed && { filter }), ...(startSec && { startSec }) };
-    navigation?.navigate('Viewer', params);
+    rootNavigation.navigate('Viewer', params);
 }
 
 export const openerOf = (id: string): Opener => (latest?.id === id ? latest.opener : {});

@@ -1,5 +1,5 @@
+import { DateSheet } from '@/lib/selection/components/date-sheet';
 import type { FeatureRoutes } from '@/utils/screens';
-import { ViewerResident } from './components/viewer-resident';
 import type { ViewerParams } from './open';
 import { ViewerScreen } from './screens/viewer-screen';
 import { readFilter } from './utils/address';
@@ -29,5 +29,5 @@ export const viewerRoutes: FeatureRoutes = {
             },
         },
     },
-    Resident: ViewerResident,
+    Resident: DateSheet,
 };

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Readable } from 'node:stream';
 import { notFound, type ParsedSelection, wallClockText } from '@gallery/api';
+import contentDisposition from 'content-disposition';
+import type { FastifyReply } from 'fastify';
 import { ZipFile } from 'yazl';
 import { z } from 'zod';
 import { mayOpen } from '../access';
@@ -14,7 +16,7 @@ import { distinctNames } from './file-names';
 
 const LIFETIME_MS = 3_600_000;
 
-interface Original {
+export interface Original {
     storageKey: string;
     originalFileName: string;
     byteSize: number;
@@ -35,7 +37,7 @@ function findOriginals(db: Queries, userId: string, ids: string[]): Promise<Orig
 }
 
 /** Opens one original at a time, as the zip is read. */
-export function zipOriginals(storage: Storage, originals: Original[]): Readable {
+function zipOriginals(storage: Storage, originals: Original[]): Readable {
     const zip = new ZipFile();
     const output = zip.outputStream as Readable;
     const nameOf = distinctNames();
@@ -60,6 +62,18 @@ export function zipOriginals(storage: Storage, originals: Original[]): Readable 
     zip.end();
     return output;
 }
+
+export const sendZip = (
+    reply: FastifyReply,
+    storage: Storage,
+    name: string,
+    originals: Original[]
+): FastifyReply =>
+    reply
+        .type('application/zip')
+        .header('cache-control', 'no-store')
+        .header('content-disposition', contentDisposition(`${name}.zip`))
+        .send(unlessHead(reply, () => zipOriginals(storage, originals)));
 
 /** A browser saves only what it can GET, and a selection is too long for an address. */
 export async function prepareDownload(
@@ -107,11 +121,7 @@ export function downloadRoute(app: App, { db, storage }: Context): void {
                 .executeTakeFirst();
             if (!download) throw notFound('Download');
             const originals = await findOriginals(db.scan, user.id, JSON.parse(download.assetIds));
-            return reply
-                .type('application/zip')
-                .header('cache-control', 'no-store')
-                .header('content-disposition', 'attachment; filename="Photos.zip"')
-                .send(unlessHead(reply, () => zipOriginals(storage, originals)));
+            return sendZip(reply, storage, 'Photos', originals);
         }
     );
 }

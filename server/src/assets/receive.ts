@@ -8,7 +8,7 @@ import { assertRoomFor } from '../platform/storage/room';
 import { withScratchPath } from '../platform/storage/scratch';
 import type { ReceivedFile } from './intake';
 
-export const MAX_FILE_BYTES = 100e9;
+const MAX_FILE_BYTES = 100e9;
 
 export function assertAllowedSize(byteSize: number): void {
     if (byteSize <= MAX_FILE_BYTES) return;

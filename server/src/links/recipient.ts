@@ -3,7 +3,7 @@ import { ApiError, forbidden, notFound } from '@gallery/api';
 import contentDisposition from 'content-disposition';
 import type { FastifyError, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
-import { zipOriginals } from '../assets/downloads';
+import { sendZip } from '../assets/downloads';
 import { keyColumnOf, storedFile } from '../assets/files';
 import type { Context } from '../platform/context';
 import type { App } from '../platform/http/app';
@@ -122,11 +122,7 @@ export async function recipientRoutes(app: App, context: Context): Promise<void>
         async (link, _, reply) => {
             requireDownload(link);
             const originals = await originalsOf(db.scan, link);
-            return reply
-                .type('application/zip')
-                .header('cache-control', 'no-store')
-                .header('content-disposition', contentDisposition(`${link.title || 'Photos'}.zip`))
-                .send(zipOriginals(storage, originals));
+            return sendZip(reply, storage, link.title || 'Photos', originals);
         }
     );
 

@@ -1,7 +1,7 @@
 import { notFound } from '@gallery/api';
 import { type Expression, type SqlBool, sql } from 'kysely';
 import { isLinkEntry } from '../access';
-import type { zipOriginals } from '../assets/downloads';
+import type { Original } from '../assets/downloads';
 import type { Queries } from '../platform/database';
 import type { AssetRow } from '../platform/database/tables/assets';
 import { entryRows } from '../timeline/lists';
@@ -105,10 +105,7 @@ export async function itemOf(db: Queries, link: LiveLink, id: string): Promise<S
 }
 
 /** With the video halves of Live Photos. */
-export function originalsOf(
-    db: Queries,
-    link: LiveLink
-): Promise<Parameters<typeof zipOriginals>[1]> {
+export function originalsOf(db: Queries, link: LiveLink): Promise<Original[]> {
     const shown = entries(db, link).select('assetId');
     const files = db
         .selectFrom('assets')

@@ -1,6 +1,6 @@
 import { withDeviceOffset } from '@gallery/api';
+import type { LocalFile } from '../../../services/phone-types';
 import type { LocalAsset } from '../../../stores/db/local-assets';
-import type { LocalFile } from './phone';
 import { type ItemChange, updateItem } from './queue';
 import type { Run } from './run';
 import { transfer } from './transfer';

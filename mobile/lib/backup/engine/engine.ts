@@ -1,10 +1,10 @@
-import { ApiError, type Client } from '@gallery/api';
+import { ApiError, type Client, reasonOf } from '@gallery/api';
+import type { Phone } from '../../../services/phone-types';
 import type { DeviceDatabase } from '../../../stores/db/database';
 import { readFact } from '../../../stores/db/facts';
 import type { LocalAsset } from '../../../stores/db/local-assets';
 import { oneAtATime } from '../../sync/one-at-a-time';
 import { backUp } from './back-up';
-import type { Phone } from './phone';
 import { countAttempt, newestDue, requeueInterrupted, updateItem } from './queue';
 import type { Run } from './run';
 import { scanAlbums } from './scan';
@@ -43,9 +43,6 @@ export interface BackupEngine {
     /** Ends the current run and any that waits behind it. */
     interrupt(): void;
 }
-
-const reasonOf = (error: unknown): string =>
-    error instanceof Error ? error.message : String(error);
 
 function pauseFor(error: unknown): Pause {
     if (error instanceof ApiError && error.status === 0) return { cause: 'offline' };

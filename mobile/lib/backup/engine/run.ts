@@ -1,6 +1,6 @@
 import type { Client } from '@gallery/api';
+import type { Phone } from '../../../services/phone-types';
 import type { DeviceDatabase } from '../../../stores/db/database';
-import type { Phone } from './phone';
 
 /** What each step of one run of the engine is given. */
 export interface Run {

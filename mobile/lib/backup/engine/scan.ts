@@ -1,8 +1,7 @@
-import { deviceWallClockMs, TileFlag } from '@gallery/api';
+import { deviceWallClockMs, inBatches, TileFlag } from '@gallery/api';
+import type { CameraRoll, RollItem } from '../../../services/phone-types';
 import type { DeviceDatabase } from '../../../stores/db/database';
 import { FRESH_START } from '../../../stores/db/local-assets';
-import { inBatches } from '../../sync/batches';
-import type { CameraRoll, RollItem } from './phone';
 
 /** Timeline reads between batches, so a first scan shows its newest photos at once. */
 const BATCH = 2000;

@@ -1,5 +1,5 @@
 import { sendInParts, type UploadDetails } from '@gallery/api';
-import type { LocalFile } from './phone';
+import type { LocalFile } from '../../../services/phone-types';
 import type { Run } from './run';
 
 /** Sends a file from wherever it got to, also in an earlier run. Gives the id of the durable asset. */

@@ -1,6 +1,6 @@
+import { inBatches } from '@gallery/api';
 import { readFact, writeFact } from '../../../stores/db/facts';
 import { doubtBackups, type LocalAsset } from '../../../stores/db/local-assets';
-import { inBatches } from '../../sync/batches';
 import { type ItemChange, updateItems } from './queue';
 import type { Run } from './run';
 

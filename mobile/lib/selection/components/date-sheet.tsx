@@ -1,4 +1,4 @@
-import { deviceWallClockMs, type Selection, wallClockText } from '@gallery/api';
+import { deviceWallClockMs, type Selection, selectionsOf, wallClockText } from '@gallery/api';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
@@ -15,7 +15,7 @@ import { useForm } from '@/hooks/use-form';
 import { api } from '@/services/api';
 import { counted } from '@/utils/format';
 import type { ActionTarget } from '../types';
-import { changeEach, selectionsOf } from '../utils/change';
+import { changeEach } from '../utils/change';
 import { dateFields, dateForm, readDay, shiftForm } from '../utils/date-form';
 
 const useAsked = create<{ isOpen: boolean; target?: ActionTarget }>(() => ({ isOpen: false }));

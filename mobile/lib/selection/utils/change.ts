@@ -1,14 +1,8 @@
-import { MAX_IDS, type Selection } from '@gallery/api';
+import type { Selection } from '@gallery/api';
 import { refreshLibrary } from '@/lib/sync';
 import { queryClient } from '@/services/query-client';
 
 export const assetKey = (id: string): string[] => ['asset', id];
-
-export function selectionsOf(ids: string[]): Selection[] {
-    return Array.from({ length: Math.ceil(ids.length / MAX_IDS) }, (_, part) => ({
-        ids: ids.slice(part * MAX_IDS, (part + 1) * MAX_IDS),
-    }));
-}
 
 /** Makes one call for each selection, has every list reloaded, and answers the ids that changed. */
 export async function changeEach(

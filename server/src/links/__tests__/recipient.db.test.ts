@@ -71,6 +71,10 @@ test('by default, nothing that a link serves holds a position, date, path or fil
     const generous = await anna.api.links.create({ assetIds: [id], allowDownload: true });
     expect((await open(`${generous.url}/photos/${id}/original`)).bytes).toEqual(jpeg);
     expect((await open(`${generous.url}/photos.zip`)).bytes.includes(jpeg)).toBe(true);
+
+    const stream = vi.spyOn(server.context.storage, 'stream');
+    const { status } = await open(`${generous.url}/photos.zip`, { method: 'HEAD' });
+    expect([status, stream.mock.calls]).toEqual([200, []]);
 });
 
 test('a video is served in ranges, from a copy without its metadata', async () => {

@@ -38,7 +38,7 @@ const FORMATS = [
 export const seconds = (ticks: bigint, { num, den }: IRational): number =>
     (Number(ticks) * num) / den;
 
-export const MICROSECONDS = { num: 1, den: 1e6 };
+const MICROSECONDS = { num: 1, den: 1e6 };
 
 /** The matrix takes (x, y) to (ax + cy, bx + dy). */
 function turnOf({ codecpar }: Stream): Turn {

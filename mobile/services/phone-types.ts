@@ -1,6 +1,6 @@
 import type { TusAnswer, TusRequest } from '@gallery/api';
 
-/** What backup needs of the phone. `services/` has the real thing; tests use a folder. */
+/** What backup needs of the phone. `phone.ts` is the real thing; tests use a folder. */
 
 /** The album that every phone has. */
 export const WHOLE_ROLL = 'all';
