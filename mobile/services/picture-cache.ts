@@ -1,5 +1,6 @@
 import { Directory, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
+import { postersFolder } from './video-posters';
 
 /** Where expo-image's engines keep their files: SDWebImage on iOS, Glide on Android. */
 const FOLDERS = ['com.hackemist.SDImageCache', 'image_manager_disk_cache'];
@@ -7,11 +8,13 @@ const FOLDERS = ['com.hackemist.SDImageCache', 'image_manager_disk_cache'];
 export const pictureCache = {
     /** Null where the platform does not tell. */
     async byteSize(): Promise<number | null> {
-        return FOLDERS.map((name) => new Directory(Paths.cache, name))
+        return [postersFolder(), ...FOLDERS.map((name) => new Directory(Paths.cache, name))]
             .filter((folder) => folder.exists)
             .reduce((sum, folder) => sum + (folder.size ?? 0), 0);
     },
     async clear(): Promise<void> {
+        const posters = postersFolder();
+        if (posters.exists) posters.delete();
         await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
     },
 };

@@ -46,9 +46,12 @@ export async function beginSession(session: { token: string; user: User }): Prom
 
 export function endSession(why: 'expired' | 'signedOut'): void {
     const { user } = useSession.getState();
-    if (!user) return;
+    if (!user && why === 'expired') return;
     token = null;
-    useSession.setState({ user: null, expiredEmail: why === 'expired' ? user.email : null });
+    useSession.setState({
+        user: null,
+        expiredEmail: user && why === 'expired' ? user.email : null,
+    });
     void credentials.forget();
 }
 

@@ -1,5 +1,7 @@
 import { api } from '@/services/api';
 import { originalUri } from '@/services/camera-roll';
+import { openDeviceDatabase } from '@/stores/db/open';
+import type { SessionState } from '@/stores/session';
 import { currentAccount } from './account';
 import { announceChange } from './changes';
 import { indexSource, isInIndex } from './index-source';
@@ -42,9 +44,9 @@ export async function refreshLibrary(): Promise<void> {
     announceChange(true);
 }
 
-/** For a deliberate sign-out, while the session still stands. The backup queue is kept. */
-export async function forgetLibrary(): Promise<void> {
-    await currentAccount()?.db.write(forgetServerTiles);
+/** For a deliberate sign-out, once that session has ended. The backup queue is kept. */
+export async function forgetLibrary({ server, user }: SessionState): Promise<void> {
+    if (server && user) await openDeviceDatabase(server.serverId, user.id).write(forgetServerTiles);
 }
 
 /** The `file://` address of a phone tile's original. On iOS this may download it from iCloud. */

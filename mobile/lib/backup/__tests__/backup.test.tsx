@@ -10,11 +10,13 @@ import { tasks } from 'expo-task-manager';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { addUser, fake, openApp, press } from '@/__tests__/support/app';
-import { forgetLibrary, isBackedUp, tileSource } from '@/lib/sync';
+import { signOut } from '@/lib/settings/utils/sign-out';
+import { isBackedUp, tileSource } from '@/lib/sync';
 import { endSession } from '@/stores/session';
 import { beginUpload, files, sha1, wire } from './phone-files';
 
 jest.mock('expo-file-system', () => require('./phone-files'));
+jest.mock('@/services/picture-cache', () => ({ pictureCache: { clear() {} } }));
 jest.mock('expo-linking', () => ({
     ...jest.requireActual('expo-linking'),
     openSettings: jest.fn(),
@@ -180,7 +182,20 @@ test('offline, the library opens from the index and a new photo joins it at once
     expect(await clouds()).toEqual([false, true]);
     expect(await screen.findByTestId('tile-phone:ph://IMG_1.jpg')).toBeOnTheScreen();
     expect(screen.getByTestId(`tile-${id}`)).toBeOnTheScreen();
+});
 
-    await forgetLibrary();
-    expect(await clouds()).toEqual([false]);
+test('signing out erases the index and keeps the queue, also when a refusal comes first', async () => {
+    take('IMG_1.jpg');
+    joinNetwork('cellular');
+    const user = addUser();
+    addFakeAsset(fake.world, { ownerId: user.id, takenAt: '2020-01-01T10:00:00' });
+    await openApp(user);
+    await press('Start backup');
+    const index = tileSource({});
+    await waitFor(async () => expect((await index.days()).days).toHaveLength(2));
+
+    fake.world.sessions.clear();
+    await signOut();
+    expect(await index.page({ limit: 9 })).toMatchObject([{ id: 'phone:ph://IMG_1.jpg' }]);
+    expect(await screen.findByLabelText('E-mail')).toHaveDisplayValue('');
 });

@@ -2,15 +2,17 @@ import { forgetLibrary } from '@/lib/sync';
 import { api } from '@/services/api';
 import { credentials } from '@/services/credentials';
 import { pictureCache } from '@/services/picture-cache';
-import { endSession } from '@/stores/session';
+import { endSession, useSession } from '@/stores/session';
 
 /** Leaves none of the account's photos on this device. */
 export async function signOut(): Promise<void> {
+    // Read first, since another call may be refused, and end the session, before this one answers.
+    const session = useSession.getState();
     await api.accounts.signOut().catch((error) => {
         // A phone can forget its token offline, but only the server can take back a cookie.
         if (credentials.homeUrl) throw error;
     });
-    await forgetLibrary();
     endSession('signedOut');
+    await forgetLibrary(session);
     await pictureCache.clear();
 }

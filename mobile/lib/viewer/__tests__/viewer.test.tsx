@@ -6,7 +6,6 @@ import { shareAsync } from 'expo-sharing';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import Share from 'react-native-share';
 import { addUser, fake, openApp, press, SERVER_URL } from '@/__tests__/support/app';
-import { forgetLibrary } from '@/lib/sync';
 
 jest.mock('expo-battery', () => ({
     ...jest.requireActual('expo-battery'),
@@ -14,9 +13,8 @@ jest.mock('expo-battery', () => ({
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-afterEach(async () => {
+afterEach(() => {
     Object.assign(library, { access: undefined, assets: [] });
-    await forgetLibrary();
 });
 
 /** Opens the app on these assets, the first of them the newest. */
