@@ -5,11 +5,10 @@ import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { AppState } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-import type { LocalFile, Phone, UploadRequest } from './phone-types';
 import { serverSource } from './api';
 import { cameraRoll } from './camera-roll';
 import { NetInfo } from './network';
-import type { LocalFile, Phone, UploadAnswer, UploadRequest } from './phone-types';
+import type { LocalFile, Phone, UploadRequest } from './phone-types';
 
 /** expo-crypto hashes only what is whole in memory. Larger files are streamed by native code. */
 const MOST_BYTES_IN_MEMORY = 16 * 2 ** 20;

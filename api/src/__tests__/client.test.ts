@@ -12,6 +12,8 @@ import {
     withDeviceOffset,
 } from '..';
 
+const silence = () => {};
+
 /** Makes one call to a server that answers as told, and gives all that the client made of it. */
 async function outcomeOf(answer) {
     const server = createServer((_, response) => answer(response)).listen(0, '127.0.0.1');
@@ -22,7 +24,7 @@ async function outcomeOf(answer) {
         token: () => 'secret',
         onSignedOut: () => Object.assign(heard, { isSignedOut: true }),
         onReachability: (isReachable) => Object.assign(heard, { isReachable }),
-        axios: { timeout: 2000 },
+        axios: { timeout: answer === silence ? 50 : 0 },
     });
     const { code, message } = await client.accounts.me().catch((error) => error);
     server.close().closeAllConnections();
@@ -45,7 +47,7 @@ test.each([
         (response) => response.destroy(),
         { code: 'unreachable', message: 'Server not reachable', isReachable: false },
     ],
-    [() => {}, { code: 'timeout', message: 'The server is taking too long' }],
+    [silence, { code: 'timeout', message: 'The server is taking too long' }],
 ])('refusal %#', async (answer, expected) => {
     expect(await outcomeOf(answer)).toEqual(expected);
 });

@@ -1,5 +1,4 @@
 import { hash } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
 import { request } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { DAY_MS } from '@gallery/api';
@@ -8,7 +7,7 @@ import { expect, test } from 'vitest';
 import yauzl from 'yauzl';
 import { makeJpeg } from '../../../../testing/pictures';
 import { serverForTests } from '../../../../testing/server';
-import { storedKeys } from '../../../../testing/storage';
+import { scratchSizes, storedKeys } from '../../../../testing/storage';
 import { changeAssets } from '../changes';
 import { distinctNames } from '../file-names';
 import { emptyOldTrash } from '../trash';
@@ -17,8 +16,7 @@ const server = serverForTests();
 const bytesOf = async (response) => Buffer.from(await response.arrayBuffer());
 const keysOf = async (id) =>
     (await storedKeys(server.context.storage)).filter((key) => key.includes(id));
-const partialFiles = async () =>
-    (await readdir(server.context.scratchDir)).filter((name) => /^[\w-]{36}$/.test(name));
+const partialFiles = () => scratchSizes(server.context);
 
 test('the original comes back byte for byte, in ranges too, whatever its name', async () => {
     const anna = await server.addAccount();
@@ -70,7 +68,7 @@ test('what is not media, or was changed on its way, is refused and leaves nothin
         api.upload(await makeJpeg(), { fileName: 'a.jpg', checksum: '0'.repeat(40) })
     ).rejects.toMatchObject({ code: 'checksum_mismatch' });
     expect(await storedKeys(server.context.storage)).toEqual(before);
-    expect(await partialFiles()).toEqual([]);
+    expect(partialFiles()).toEqual([]);
 });
 
 test('an upload that the network cuts leaves no asset and no partial file', async () => {

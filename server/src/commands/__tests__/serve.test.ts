@@ -59,7 +59,7 @@ test('says plainly why it cannot start, and disturbs nothing', async () => {
 
     await rename(join(second.dataDir, 'media'), join(second.dataDir, 'unmounted'));
     expect(await refusal(serve(second.dataDir))).toContain('Is its volume mounted');
-}, 120_000);
+});
 
 test('a forgotten password is reset from the shell', async () => {
     const sandbox = await place();
@@ -93,7 +93,7 @@ test('serves HTTPS from a certificate, to import and export too, which say when 
     expect(plain).toContain('--cert');
     await expect.poll(() => run('export', url)).toContain('Exported 1 of 1');
     expect((await stat(join(sandbox.dataDir, 'gallery.sqlite'))).mode & 0o077).toBe(0);
-}, 120_000);
+});
 
 test.skipIf(!onPath('nginx'))('works behind the example proxy, and logs no secret', async () => {
     const sandbox = await place({ GALLERY_LOG_LEVEL: 'trace' });

@@ -165,4 +165,4 @@ test('no input to any call makes the server fail', async () => {
     }
     expect(failures).toEqual([]);
     expect(accepted.size).toBeGreaterThan(calls.length / 2);
-}, 180_000);
+});

@@ -52,14 +52,14 @@ test.skipIf(!postgres)(
         }).listen(0, '127.0.0.1');
         await once(relay, 'listening');
         url.host = `127.0.0.1:${relay.address().port}`;
-        const db = openPostgres(url.href, 1000);
+        const db = openPostgres(url.href, 2000);
         onTestFinished(async () => {
             await db.close();
             relay.close();
             await sandbox.remove();
         });
 
-        await db.write((tx) => sql`select pg_sleep(2.3)`.execute(tx));
+        await db.write((tx) => sql`select pg_sleep(4.3)`.execute(tx));
         const cut = db.write((tx) => {
             isSilent = true;
             return ask(tx);

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { jobsDone, signIn } from '../../../../testing/accounts';
 import { ADMIN, createSandbox } from '../../../../testing/environment';
 import { makeJpeg } from '../../../../testing/pictures';
@@ -43,8 +43,16 @@ test('a decoder that crashes costs only a retry, and no process outlives a kille
         expect(await admin.api.assets.get({ id })).toMatchObject({ width: 400, problem: null });
     }
 
-    const left = children();
-    expect(left.some(({ args }) => args.includes('exiftool'))).toBe(true);
+    // ExifTool leaves when it has been idle, so it is given work until it is seen.
+    const left = await vi.waitFor(
+        async () => {
+            await add();
+            const found = children();
+            expect(found.map(({ args }) => args).join()).toMatch(/exiftool/);
+            return found;
+        },
+        { timeout: 30_000, interval: 500 }
+    );
     await server.stop('SIGKILL');
     const survivors = () =>
         processes().filter(({ pid }) => left.some((child) => child.pid === pid));

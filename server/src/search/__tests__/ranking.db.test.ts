@@ -10,6 +10,7 @@ import { ADMIN, createSandbox } from '../../../../testing/environment';
 import { seedPerson } from '../../../../testing/people';
 import { makeJpeg } from '../../../../testing/pictures';
 import { spawnServer } from '../../../../testing/process';
+import { searchReady } from '../../../../testing/search-model';
 import { type Seed, seedAssets } from '../../../../testing/seed';
 import { serverForTests, startTestServer } from '../../../../testing/server';
 import { makeVideo } from '../../../../testing/videos';
@@ -26,6 +27,7 @@ beforeAll(async () => {
     return () => rm(modelsDir, { recursive: true });
 });
 const server = serverForTests(settings);
+beforeAll(() => searchReady(server.admin));
 
 const blend = (main: Float32Array, share: number, other: Float32Array) =>
     toUnitLength(
@@ -215,6 +217,7 @@ test("another model indexes again, and never searches the old one's vectors", as
     const api = await spawnServer(sandbox, ['--role', 'api']);
     onTestFinished(() => api.stop());
     const owner = await signIn(api.url, ADMIN);
+    await searchReady(owner);
     expect(await owner.api.search.find({ text: 'red', closest: true })).toMatchObject({
         assets: [],
         isWordsOnly: false,

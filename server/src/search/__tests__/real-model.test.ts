@@ -92,4 +92,4 @@ test('with no setting and a hub that refuses clip, `small` finds photos and thei
     expect(asked).toHaveLength(1);
     // With its telemetry on, onnxruntime leaves a device id and a queue of events here.
     expect((await readdir(home)).filter((name) => name !== 'fontconfig')).toEqual([]);
-}, 180_000);
+});

@@ -99,7 +99,7 @@ test('a large share is followed without holding searches up, and is lost at once
     await ben.api.albums.setMember({ id, userId: anna.id, role: 'viewer' });
     expect(await suggested(anna, 'lis')).toEqual(['Lisbon (5001)']);
     await share([tromso]);
-    await expect.poll(() => labels(anna, 'tromso'), { timeout: 10_000 }).toEqual(['Tromsø']);
+    await expect.poll(() => labels(anna, 'tromso')).toEqual(['Tromsø']);
     await ben.api.albums.removeMember({ id, userId: anna.id });
     expect(await labels(anna, 'tromso')).toEqual([]);
 });

@@ -131,4 +131,4 @@ test('each write step of upload, edit, delete and purge can fail, and the call b
     }
     await stop();
     await sandbox.remove();
-}, 180_000);
+});

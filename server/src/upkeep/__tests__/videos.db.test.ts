@@ -72,7 +72,7 @@ test('videos, Live Photos and motion photos leave in an export, and import as th
     await server.jobsDone();
     expect(await contents(again)).toEqual(expected);
     await server.admin.api.admin.deleteUser({ id: again.id });
-}, 120_000);
+});
 
 test('they play again after a restore, also one whose copy was not yet made', async () => {
     const { context } = server;
@@ -94,4 +94,4 @@ test('they play again after a restore, also one whose copy was not yet made', as
     await restored.jobsDone();
     expect(await contents(restored.admin)).toEqual(expected);
     expect(await checkLibrary(restored.context, quietly)).toEqual(whole);
-}, 120_000);
+});

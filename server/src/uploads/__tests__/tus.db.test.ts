@@ -1,5 +1,4 @@
 import { hash, randomBytes } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
 import { request } from 'node:http';
 import { ASSET_ID_HEADER, DAY_MS, UPLOADS_PATH } from '@gallery/api';
 import { Upload } from 'tus-js-client';
@@ -7,6 +6,7 @@ import { expect, test, vi } from 'vitest';
 import type { Account } from '../../../../testing/accounts';
 import { makeJpeg } from '../../../../testing/pictures';
 import { serverForTests, startTestServer } from '../../../../testing/server';
+import { scratchSizes, storedKeys } from '../../../../testing/storage';
 import { sweepUploads } from '../parts';
 
 const server = serverForTests({ GALLERY_LOG_LEVEL: 'silent' });
@@ -37,11 +37,8 @@ const offsetOf = async (user: Account, path: string) =>
 const original = async (user: Account, id: string | null | undefined) =>
     Buffer.from(await (await user.fetch(`/api/assets/${id}/original`)).arrayBuffer());
 
-async function storedParts(): Promise<string[]> {
-    const keys: string[] = [];
-    for await (const key of server.context.storage.keys()) keys.push(key);
-    return keys.filter((key) => key.startsWith('uploads/'));
-}
+const storedParts = async () =>
+    (await storedKeys(server.context.storage)).filter((key) => key.startsWith('uploads/'));
 
 test('tus-js-client uploads, stops, and resumes against another process', async () => {
     const anna = await server.addAccount();
@@ -92,8 +89,10 @@ test('a cut part keeps what arrived, and of two rivals for one offset one wins',
         method: 'PATCH',
         headers: { ...headers, authorization: `Bearer ${anna.token}` },
     }).on('error', () => {});
+    // The jobs of earlier tests use the scratch folder too.
+    await server.jobsDone();
     cut.write(file.subarray(0, 200_000));
-    await expect.poll(() => readdir(server.context.scratchDir)).not.toEqual([]);
+    await expect.poll(() => scratchSizes(server.context)).toEqual([200_000]);
     cut.destroy();
     await expect.poll(() => offsetOf(anna, path)).toBeGreaterThan(0);
 
