@@ -63,6 +63,13 @@ export const install = () =>
         });
     });
 
+/** Their 600 small files take a quarter of a start to load one by one. */
+const BUNDLED = ['fastify', '@fastify/swagger', 'fastify-type-provider-zod', 'kysely', 'zod'];
+
+/** Bundled CommonJS still requires Node's own modules. */
+const WITH_REQUIRE = `import { createRequire as requireFrom } from 'node:module';
+const require = requireFrom(import.meta.url);`;
+
 export function buildServer() {
     const sources = [...filesIn('server/src'), ...filesIn('api/src')];
     return unlessFresh('dist/.server-stamp', [...sources, 'package-lock.json'], async () => {
@@ -83,7 +90,8 @@ export function buildServer() {
             format: 'esm',
             platform: 'node',
             target: 'node20',
-            external: Object.keys(dependencies),
+            external: Object.keys(dependencies).filter((name) => !BUNDLED.includes(name)),
+            banner: { js: WITH_REQUIRE },
             logLevel: 'warning',
         }).finally(stop);
     });
