@@ -1,5 +1,4 @@
 import 'react-native-gesture-handler/jestSetup';
-import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 // Other native modules that cannot load here have their stand-ins in `mobile/__mocks__`.
@@ -39,10 +38,8 @@ jest.mock('@/services/transport', () => ({
 
 configure({ asyncUtilTimeout: 40_000 });
 
-// The cache's timers run for minutes, and would keep a worker from ending.
-timeoutManager.setTimeoutProvider({
-    setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-    setInterval: (callback, delay) => setInterval(callback, delay).unref(),
-    clearTimeout: (timer) => clearTimeout(timer),
-    clearInterval: (timer) => clearInterval(timer),
-});
+// The app's timers outlive a file's last test, and would keep its worker from ending.
+for (const name of ['setTimeout', 'setInterval']) {
+    const start = globalThis[name];
+    globalThis[name] = (...input) => start(...input).unref();
+}
