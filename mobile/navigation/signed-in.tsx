@@ -3,7 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
-import { type ComponentType, type ReactElement, useEffect } from 'react';
+import { type ComponentType, type ReactElement, useDeferredValue, useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { rootNavigation } from '@/services/navigation';
 import { queryClient } from '@/services/query-client';
@@ -53,9 +53,7 @@ function useNavigationTheme(): Theme {
     };
 }
 
-export function SignedIn(): ReactElement {
-    // What one account loaded must never show for the next.
-    useEffect(() => () => queryClient.clear(), []);
+function Screens(): ReactElement {
     // A phone on its side has its camera or its buttons there.
     const { left, right } = useSafeAreaInsets();
     const contentStyle = { paddingLeft: left, paddingRight: right };
@@ -94,4 +92,11 @@ export function SignedIn(): ReactElement {
             </BottomSheetModalProvider>
         </NavigationContainer>
     );
+}
+
+export function SignedIn(): ReactElement | null {
+    // What one account loaded must never show for the next.
+    useEffect(() => () => queryClient.clear(), []);
+    // Deferred work is drawn in slices, between which the first answers are taken in.
+    return useDeferredValue(true, false) ? <Screens /> : null;
 }

@@ -9,6 +9,9 @@
         <meta name="mobile-web-app-capable" content="yes" />
         <link rel="manifest" href="/manifest.json" />
         <link rel="apple-touch-icon" href="/icon.png" />
+        <!-- The app's first two calls, which need not wait for its script. -->
+        <link rel="preload" href="/api/ping" as="fetch" crossorigin />
+        <link rel="preload" href="/api/me" as="fetch" crossorigin />
         <title>Gallery</title>
         <style>
             html,

@@ -6,8 +6,9 @@ import { createClient } from './transport';
 const baseUrl = (): string => useSession.getState().server?.url ?? '';
 
 // A phone's own cookie jar would keep the session outside the keychain, and past signing out. A
-// browser sends its cookie to its own origin regardless.
-const axios = { withCredentials: false };
+// browser sends its cookie to its own origin regardless. There is no XSRF cookie, and looking for
+// one would hold up every call.
+const axios = { withCredentials: false, withXSRFToken: false };
 
 export const api: Client = createClient({
     axios,

@@ -1,6 +1,11 @@
-const numbers = new Intl.NumberFormat();
+let numbers: Intl.NumberFormat | undefined;
 
-export const formatNumber = (count: number): string => numbers.format(count);
+export function formatNumber(count: number): string {
+    // The first use of Intl loads its tables, which opening the app need not wait for.
+    if (count < 1000) return String(count);
+    numbers ??= new Intl.NumberFormat();
+    return numbers.format(count);
+}
 
 /** `1 item`, `1,200 items` */
 export const counted = (count: number, one: string, many = `${one}s`): string =>

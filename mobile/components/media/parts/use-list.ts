@@ -1,12 +1,11 @@
-import { hashKey, useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
-import { type ListFilter, tileSource, useLibraryChange } from '@/lib/sync';
+import { useQuery } from '@tanstack/react-query';
+import { useDeferredValue, useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
+import { type ListFilter, useLibraryChange } from '@/lib/sync';
 import { useConnection } from '@/stores/connection';
 import type { Grid } from '../control/grid';
-import { PATIENCE_MS, pause } from '../control/loading';
-import { indexDays } from '../model/day-index';
-import { datedList, PAGE, rankedList } from '../model/tile-list';
+import { rankedList } from '../model/tile-list';
 import type { GridTile } from '../types';
+import { listQuery, nameOf } from './list-query';
 
 interface Options {
     filter?: ListFilter;
@@ -19,29 +18,15 @@ export function useList(
     grid: Grid,
     { filter, tiles, onShown }: Options
 ): { error: unknown; retry(): void } {
-    const { revision, isAsked } = useLibraryChange();
-    const name = filter ? hashKey([filter]) : (tiles?.[0]?.id ?? '');
+    const name = filter ? nameOf(filter) : (tiles?.[0]?.id ?? '');
     const shownName = useRef<string>(undefined);
-    const { data, error, refetch } = useQuery({
-        queryKey: ['dated-list', name, revision],
+    const query = useQuery({
+        ...listQuery(filter ?? {}, useLibraryChange(), () => shownName.current === name),
         enabled: filter !== undefined,
-        staleTime: Infinity,
-        gcTime: 0,
-        structuralSharing: false,
-        async queryFn({ signal }) {
-            const source = tileSource(filter ?? {});
-            const isNew = shownName.current !== name;
-            const firstPage = isNew
-                ? source.page({ limit: PAGE }).catch(() => undefined)
-                : undefined;
-            const list = datedList(source, indexDays(await source.days({ signal })), firstPage);
-            if (firstPage && list.index.total > 0) {
-                const loaded = list.load({ from: 0, to: PAGE }).catch(() => {});
-                await Promise.race([loaded, pause(2 * PATIENCE_MS)]);
-            }
-            return { list, isAsked };
-        },
     });
+    const { error, refetch } = query;
+    // A list that is there already is drawn after its screen, so that neither makes a long frame.
+    const data = useDeferredValue(true, false) ? query.data : undefined;
 
     const give = useEffectEvent(
         (loaded: typeof data, ranked: typeof tiles, next: string, hasFailed: boolean) => {

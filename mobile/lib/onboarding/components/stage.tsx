@@ -2,7 +2,6 @@ import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import Animated, {
     Easing,
     useAnimatedStyle,
@@ -13,6 +12,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 import { Text } from '@/components/ui/text';
+import { KeyboardAwareScrollView } from '@/services/keyboard';
 
 const GLOWS = [
     { id: 'dusk', color: '#1B3A6B', cx: '36%', cy: '34%' },

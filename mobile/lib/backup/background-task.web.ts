@@ -1,2 +1,0 @@
-// A browser can do nothing while its page is closed.
-export {};
