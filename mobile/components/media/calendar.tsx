@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
-import { type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useDeferredValue, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
@@ -11,11 +11,6 @@ import { classes } from '@/utils/classes';
 import { longPeriodName, periodName, today, WEEKDAYS } from './model/labels';
 import { monthAfter, weeksOf } from './model/month';
 import { isMonthFirst, readTypedDate } from './model/typed-date';
-
-/** Places that write the month first begin their weeks on Sunday. */
-const FIRST_WEEKDAY = isMonthFirst ? 0 : 1;
-
-const COLUMNS = [...WEEKDAYS.slice(FIRST_WEEKDAY), ...WEEKDAYS.slice(0, FIRST_WEEKDAY)];
 
 interface Props {
     /** The day to open on. */
@@ -63,15 +58,63 @@ function Day({ day, isCurrent, isMarked, onPress }: DayProps): ReactElement {
     );
 }
 
+interface WeeksProps extends Pick<Props, 'marked' | 'onChoose'> {
+    month: string;
+    current?: string;
+}
+
+const Weeks = memo(function Weeks({ month, current, marked, onChoose }: WeeksProps) {
+    const markedDays = marked?.filter((day) => day.startsWith(month));
+    // Places that write the month first begin their weeks on Sunday.
+    const firstWeekday = isMonthFirst ? 0 : 1;
+    const columns = [...WEEKDAYS.slice(firstWeekday), ...WEEKDAYS.slice(0, firstWeekday)];
+    return (
+        <>
+            <View aria-hidden className="flex-row pb-1">
+                {columns.map((name) => (
+                    <Text
+                        key={name}
+                        variant="note"
+                        tone="soft"
+                        numberOfLines={1}
+                        className="flex-1 text-center"
+                    >
+                        {name}
+                    </Text>
+                ))}
+            </View>
+            {weeksOf(month, firstWeekday).map((week) => (
+                <View key={week[0]} className="h-11 flex-row">
+                    {week.map((day) =>
+                        day.startsWith(month) ? (
+                            <Day
+                                key={day}
+                                day={day}
+                                isCurrent={day === current}
+                                isMarked={markedDays?.includes(day)}
+                                onPress={() => onChoose(day)}
+                            />
+                        ) : (
+                            <View key={day} className="flex-1" />
+                        )
+                    )}
+                </View>
+            ))}
+        </>
+    );
+});
+
 /** A month to tap a day in, under a field that takes a typed date. */
 export function Calendar(props: Props): ReactElement {
     const { value, marked, onChoose, onChoosePeriod } = props;
     const [month, setMonth] = useState((value ?? today()).slice(0, 7));
     const [text, setText] = useState('');
     const [isRefused, setIsRefused] = useState(false);
-    const markedDays = useMemo(() => marked && new Set(marked), [marked]);
     const read = (typed: string) => readTypedDate(typed, { today: today(), isMonthFirst });
-    const period = read(text);
+    const period = text ? read(text) : undefined;
+    // The days take longest to draw, and neither the sheet nor the typing waits for them.
+    const drawnMonth = useDeferredValue(month, '');
+    const drawnDay = useDeferredValue(period ?? value);
 
     function type(typed: string): void {
         const next = read(typed);
@@ -114,37 +157,10 @@ export function Calendar(props: Props): ReactElement {
                 {arrow(ChevronRight, 'Later month', 1)}
                 {arrow(ChevronsRight, 'Later year', 12)}
             </View>
-            <View>
-                <View aria-hidden className="flex-row pb-1">
-                    {COLUMNS.map((name) => (
-                        <Text
-                            key={name}
-                            variant="note"
-                            tone="soft"
-                            numberOfLines={1}
-                            className="flex-1 text-center"
-                        >
-                            {name}
-                        </Text>
-                    ))}
-                </View>
-                {weeksOf(month, FIRST_WEEKDAY).map((week) => (
-                    <View key={week[0]} className="h-11 flex-row">
-                        {week.map((day) =>
-                            day.startsWith(month) ? (
-                                <Day
-                                    key={day}
-                                    day={day}
-                                    isCurrent={day === (period ?? value)}
-                                    isMarked={markedDays?.has(day)}
-                                    onPress={() => onChoose(day)}
-                                />
-                            ) : (
-                                <View key={day} className="flex-1" />
-                            )
-                        )}
-                    </View>
-                ))}
+            <View className="min-h-[286px]">
+                {drawnMonth ? (
+                    <Weeks month={drawnMonth} current={drawnDay} {...{ marked, onChoose }} />
+                ) : null}
             </View>
         </View>
     );

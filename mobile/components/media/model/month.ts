@@ -18,10 +18,10 @@ export function monthAfter(month: string, months: number, days?: string[]): stri
     const date = new Date(dayStartMs(`${month}-01`));
     const next = dayText(date.setUTCMonth(date.getUTCMonth() + months)).slice(0, 7);
     if (!days) return /^[1-9]\d{3}-/.test(next) ? next : undefined;
-    const held = [...new Set(days.map((day) => day.slice(0, 7)))];
-    const onward =
+    const reached =
         months < 0
-            ? held.filter((each) => each < month)
-            : held.filter((each) => each > month).reverse();
-    return onward.find((each) => (months < 0 ? each <= next : each >= next)) ?? onward.at(-1);
+            ? (days.find((day) => day < `${next}~`) ?? days.at(-1))
+            : (days.findLast((day) => day >= next) ?? days[0]);
+    const found = reached?.slice(0, 7) ?? month;
+    return (months < 0 ? found < month : found > month) ? found : undefined;
 }

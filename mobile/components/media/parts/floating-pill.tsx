@@ -8,7 +8,7 @@ export function FloatingPill({ className, ...props }: ViewProps): ReactElement {
         <View
             {...props}
             className={classes(
-                'flex-row items-center rounded-full border border-white/15 bg-black/85',
+                'flex-row items-center rounded-full border border-white/15 bg-[#1C1C1E]',
                 className
             )}
         />

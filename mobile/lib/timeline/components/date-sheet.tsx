@@ -18,10 +18,10 @@ const Chooser = memo(function Chooser({ grid, onClose }: Props): ReactElement {
     const { moving, zooming, scene } = grid;
     const [{ index }] = useState(scene.getState().list);
 
-    async function go(period: string): Promise<void> {
+    function go(period: string): void {
         const isOverview = scene.getState().layout.outline.level !== 'days';
         if (isOverview && period.length > 7) zooming.to('medium');
-        await moving.toPeriod(period);
+        void moving.toPeriod(period);
         Keyboard.dismiss();
         onClose();
         const { from, to } = photosOf(index, period);

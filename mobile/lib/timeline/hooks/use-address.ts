@@ -10,6 +10,9 @@ export type TimelineNavigation = NavigationProp<{ Timeline: Address }, 'Timeline
 
 const POINTING_MS = 2500;
 
+/** A new address draws every navigator again. The grid, which has just come to rest, goes first. */
+const WRITING_MS = 100;
+
 export function goToAddress(grid: Grid, address: Address): void {
     const position = positionOf(address);
     grid.zooming.to(zoomOf(address));
@@ -54,7 +57,16 @@ export function useAddress(address: Address): void {
     useEffect(() => {
         if (!isFocused) return;
         if (grid.sight.getState().isResting) write();
-        return grid.sight.subscribe((now, before) => now.isResting && !before.isResting && write());
+        let timer: ReturnType<typeof setTimeout> | undefined;
+        const stop = grid.sight.subscribe(({ isResting }, before) => {
+            if (isResting === before.isResting) return;
+            clearTimeout(timer);
+            if (isResting) timer = setTimeout(() => write(), WRITING_MS);
+        });
+        return () => {
+            stop();
+            clearTimeout(timer);
+        };
     }, [grid, isFocused]);
 
     useEffect(() => {
