@@ -196,7 +196,13 @@ test.describe('on a desktop', () => {
         await expectAtTop(page, `${day} ${month.slice(0, -5)}`, month);
 
         await page.keyboard.press('g');
-        await page.getByLabel('Type a date').fill('the beach');
+        await expect(page.getByLabel('Type a date')).toBeFocused();
+        const lastDay = page.getByRole('dialog').getByRole('button', { name: month }).last();
+        await expect(lastDay).toBeAttached();
+        await page.keyboard.press('Shift+Tab');
+        await expect(lastDay).toBeFocused();
+        await page.keyboard.press('Tab');
+        await page.keyboard.type('the beach');
         await page.keyboard.press('Enter');
         await expect(page.getByRole('alert')).toContainText('Try a date like');
         await page.getByLabel('Type a date').fill('mar 2023');

@@ -5,11 +5,14 @@ import {
     BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, use, useEffect, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEscape } from '@/hooks/use-escape';
 import { motion, useColors } from '@/theme';
+import { IconButton } from './button';
 import { DialogView } from './dialog-view';
 import { Text } from './text';
 
@@ -32,6 +35,8 @@ export interface SheetProps {
     explanation?: string;
     /** Fixed heights, such as `['50%', '80%']`, for content that does its own scrolling. */
     heights?: string[];
+    /** Follows the sheet's upper edge. With this, what lies above it stays lit and in use. */
+    edge?: SharedValue<number>;
     children: ReactNode;
 }
 
@@ -42,6 +47,7 @@ export function Sheet({
     title,
     explanation,
     heights,
+    edge,
     children,
 }: SheetProps): ReactElement {
     const sheet = useRef<BottomSheetModal>(null);
@@ -74,6 +80,11 @@ export function Sheet({
                             {explanation}
                         </Text>
                     )}
+                    {edge && (
+                        <View className="absolute -top-2 right-3">
+                            <IconButton icon={X} label="Close" onPress={onClose} />
+                        </View>
+                    )}
                 </View>
             )}
             <NavigationContext value={navigation}>{children}</NavigationContext>
@@ -95,10 +106,14 @@ export function Sheet({
             topInset={top}
             keyboardBlurBehavior="restore"
             animationConfigs={motion.quick}
-            backdropComponent={Backdrop}
+            animatedPosition={edge}
+            backdropComponent={edge ? undefined : Backdrop}
             style={{ marginHorizontal: Math.max(0, (window.width - MAX_WIDTH) / 2) }}
             backgroundStyle={{
                 backgroundColor: colors.surface,
+                borderColor: colors.line,
+                borderWidth: 1,
+                borderBottomWidth: 0,
                 borderRadius: 16,
                 borderBottomLeftRadius: 0,
                 borderBottomRightRadius: 0,
