@@ -101,7 +101,23 @@ test('by touch: open, swipe, zoom, edit, delete with undo, and drag shut', async
     ]);
     const info = page.getByRole('dialog', { name: 'Info' });
     await expect(info).toContainText(/Read from the file's name.*Canon EOS R.*IMG_1\.jpg12\.2 MP/);
-    await tapInSheet(page, 'Add a description');
+    await expect(async () => {
+        const picture = await page.getByTestId('current-picture').boundingBox();
+        expect(picture.y).toBeGreaterThanOrEqual(0);
+        expect(picture.y + picture.height).toBeLessThan(844 * 0.48);
+    }).toPass();
+    await touch(page, [
+        [330, 200],
+        [60, 200],
+    ]);
+    await expect(info).toContainText('IMG_2.jpg');
+    await expect(page).not.toHaveURL(`/photo/${second}`);
+    await touch(page, [
+        [60, 200],
+        [330, 200],
+    ]);
+    await expect(info).toContainText('IMG_1.jpg');
+    await button(page, 'Add a description').tap();
     await page.getByRole('textbox', { name: 'Description' }).fill('<b>Zoë</b> & me');
     await tapInSheet(page, 'Save');
     await expect(info).toContainText('<b>Zoë</b> & me');

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
-import { between, fitted, keptInView, WHOLE, zoomedAt } from '../utils/geometry';
+import { aboveSheet, between, fitted, keptInView, zoomedAt } from '../utils/geometry';
+
+const WHOLE = { scale: 1, x: 0, y: 0 };
 
 const stage = { width: 390, height: 844 };
 const number = (min, max) => fc.double({ min, max, noNaN: true });
@@ -37,6 +39,18 @@ test('the flight begins exactly on the tile and ends on the whole picture', () =
                 [129, 129, 131 + 129 / 2].map((each) => expect.closeTo(each))
             );
             expect(between(tile, WHOLE, size, stage, 1).width).toBeCloseTo(size.width);
+        })
+    );
+});
+
+test('above a half-open sheet the whole picture shows, and without one it is left alone', () => {
+    check(
+        fc.property(number(340, 844), picture, (clearance, size) => {
+            const { scale, y } = aboveSheet(clearance, size, stage);
+            const [middle, half] = [stage.height / 2 + y, (size.height * scale) / 2];
+            expect(middle - half).toBeGreaterThan(-0.01);
+            expect(middle + half).toBeLessThan(clearance + 0.01);
+            expect(aboveSheet(Infinity, size, stage).scale).toBeCloseTo(1);
         })
     );
 });

@@ -1,6 +1,8 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
@@ -13,19 +15,39 @@ export const PANEL_WIDTH = 380;
 
 interface Props extends Omit<InfoProps, 'onLeave'> {
     isOpen: boolean;
+    clearance: SharedValue<number>;
     onClose(): void;
 }
 
-/** A sheet on a phone. On a wide screen it stands beside the picture, and stays open from one to the next. */
-export function InfoHolder({ isOpen, onClose, ...info }: Props): ReactElement | null {
+const HEIGHTS = ['52%', '92%'];
+
+function SheetBody({ clearance, children }: Pick<Props, 'clearance'> & { children: ReactNode }) {
+    const { bottom } = useSafeAreaInsets();
+    // The sheet's last word is the window's height, which changes when the phone is turned.
+    useEffect(() => () => clearance.set(Number.POSITIVE_INFINITY), [clearance]);
+    return (
+        <BottomSheetScrollView contentContainerStyle={{ paddingBottom: bottom + 16 }}>
+            {children}
+        </BottomSheetScrollView>
+    );
+}
+
+/** Below the picture on a phone, and beside it on a wide screen. It stays open from one to the next. */
+export function InfoHolder({ isOpen, clearance, onClose, ...info }: Props): ReactElement | null {
     const isWide = useIsWide();
     const { top, bottom } = useSafeAreaInsets();
     useEscape(isWide && isOpen, onClose);
     const content = <Info {...info} onLeave={onClose} />;
     if (!isWide) {
         return (
-            <Sheet isOpen={isOpen} onClose={onClose} title="Info">
-                <View className="-mx-4 -mt-2">{content}</View>
+            <Sheet
+                isOpen={isOpen}
+                onClose={onClose}
+                title="Info"
+                heights={HEIGHTS}
+                edge={clearance}
+            >
+                <SheetBody clearance={clearance}>{content}</SheetBody>
             </Sheet>
         );
     }

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { type Pose, presence } from '../hooks/use-pose';
-import { between, type Size, WHOLE } from '../utils/geometry';
+import { aboveSheet, between, type Size } from '../utils/geometry';
 
 const GAP = 24;
 const CENTRED = { alignItems: 'center', justifyContent: 'center' } as const;
@@ -18,16 +18,21 @@ interface Props {
 
 /** Puts one picture in its place. Its content keeps one size, so that moving it never decodes it again. */
 export function Page({ pose, slot, isCurrent, picture, stage, children }: Props): ReactElement {
-    const { paging, scale, x, y, dragX, dragY, openness, tile } = pose;
+    const { paging, scale, x, y, dragX, dragY, openness, clearance, tile } = pose;
     const sliding = useAnimatedStyle(
         () => ({ transform: [{ translateX: (slot - paging.get()) * (stage.width + GAP) }] }),
         [slot, stage.width, paging]
     );
     const posing = useAnimatedStyle(() => {
         const shrink = 0.5 + presence(dragY.get()) / 2;
+        const rest = aboveSheet(clearance.get(), picture, stage);
         const open = isCurrent
-            ? { scale: scale.get() * shrink, x: x.get() + dragX.get(), y: y.get() + dragY.get() }
-            : WHOLE;
+            ? {
+                  scale: rest.scale * scale.get() * shrink,
+                  x: x.get() + dragX.get(),
+                  y: rest.y + y.get() + dragY.get(),
+              }
+            : rest;
         const frame = isCurrent ? tile.get() : null;
         const share = openness.get();
         const now = frame ? between(frame, open, picture, stage, share) : { ...open, ...picture };
@@ -49,6 +54,7 @@ export function Page({ pose, slot, isCurrent, picture, stage, children }: Props)
         dragX,
         dragY,
         openness,
+        clearance,
         tile,
     ]);
     return (

@@ -1,6 +1,6 @@
 import { Image, type ImageProps } from 'expo-image';
 import { type ReactElement, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import type { GridTile } from '@/components/media/types';
 import { isPhoneTile, usePhonePicture } from '@/lib/sync';
 import { assetSource, serverSource } from '@/services/api';
@@ -40,6 +40,16 @@ const DETAIL = {
     testID: 'detail',
 } satisfies ImageProps;
 
+/** iOS reads a photo of the phone no larger than its view, so that view is made large and shrunk. */
+const OVERSIZED = {
+    position: 'absolute',
+    left: '-150%',
+    top: '-150%',
+    width: '400%',
+    height: '400%',
+    transform: [{ scale: 1 / 4 }],
+} as const;
+
 function PhonePicture({ tile, detail, attempt, onOutcome }: Props): ReactElement {
     const source = usePhonePicture(tile.id, has(tile, 'video'));
     return (
@@ -52,7 +62,11 @@ function PhonePicture({ tile, detail, attempt, onOutcome }: Props): ReactElement
                 testID="preview"
                 onError={() => onOutcome(tile.id, 'preview', true)}
             />
-            {detail && <Image {...DETAIL} source={source} />}
+            {detail && (
+                <View style={OVERSIZED}>
+                    <Image {...DETAIL} source={source} />
+                </View>
+            )}
         </>
     );
 }

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
@@ -59,17 +59,21 @@ export function Viewer({
     const details = useAsset(listed.current.id);
     const asset = details.data;
     const tile = withEdits(listed.current, asset);
-    const tiles = { ...listed, current: tile };
-    const [isChromeShown, setIsChromeShown] = useState(true);
+    // The photo sets off from its tile at once. What surrounds it is drawn on the way.
+    const isFurnished = useDeferredValue(true, false);
+    const tiles = { ...(isFurnished && listed), current: tile };
+    const [isChromeWanted, setIsChromeWanted] = useState(true);
     const [isInfoOpen, setIsInfoOpen] = useState(false);
     const isFocused = useIsFocused();
     const window = useWindowDimensions();
     const hasPanel = useIsWide() && isInfoOpen;
+    const isAboveInfo = isInfoOpen && !hasPanel;
+    const isChromeShown = isChromeWanted && !isAboveInfo;
     const stage = { width: window.width - (hasPanel ? PANEL_WIDTH : 0), height: window.height };
     const picture = fitted(tile.ratio, stage);
 
     const pose = usePose();
-    const canZoom = !has(tile, 'undrawable');
+    const canZoom = !has(tile, 'undrawable') && !isAboveInfo;
     const zoom = useZoom(pose, tile.id, picture, stage, canZoom);
     const pictures = usePictures(tile, asset, picture, zoom.isZoomed);
     const playback = usePlayback(tile, startSec, isFocused);
@@ -87,14 +91,14 @@ export function Viewer({
     const toggleInfo = (): void => setIsInfoOpen(!isInfoOpen);
 
     const gestures = useStageGestures({
-        ...{ pose, zoom, picture, slot, canZoom, onStep },
+        ...{ pose, zoom, picture, slot, canZoom, isAboveInfo, onStep },
         size: stage,
         hasPrevious: tiles.previous !== undefined,
         hasNext: tiles.next !== undefined,
-        onTap: () => setIsChromeShown((isShown) => !isShown),
+        onTap: () => (isAboveInfo ? setIsInfoOpen(false) : setIsChromeWanted((is) => !is)),
         onHold: isPlayableLive(tile) ? playback.toggle : undefined,
         onClose: close,
-        onInfo: () => setIsInfoOpen(true),
+        onInfo: setIsInfoOpen,
     });
     const surface = useRef<View>(null);
     const remove = ifOffered(moveToTrash, deleteForGood);
@@ -179,23 +183,26 @@ export function Viewer({
                     />
                     <Animated.View
                         pointerEvents={isChromeShown ? 'box-none' : 'none'}
-                        onFocus={() => setIsChromeShown(true)}
+                        onFocus={() => setIsChromeWanted(true)}
                         style={[StyleSheet.absoluteFill, fading]}
                     >
-                        <Chrome
-                            {...{ tiles, playback, actions, onStep }}
-                            description={asset?.description}
-                            running={runner.running}
-                            onRun={run}
-                            onInfo={toggleInfo}
-                            onClose={close}
-                        />
+                        {isFurnished && (
+                            <Chrome
+                                {...{ tiles, playback, actions, onStep }}
+                                description={asset?.description}
+                                running={runner.running}
+                                onRun={run}
+                                onInfo={toggleInfo}
+                                onClose={close}
+                            />
+                        )}
                     </Animated.View>
                 </Animated.View>
             </View>
             <InfoHolder
                 {...{ tile, details }}
                 isOpen={isInfoOpen}
+                clearance={pose.clearance}
                 onClose={() => setIsInfoOpen(false)}
                 onEditDate={ifOffered(changeDate)}
             />

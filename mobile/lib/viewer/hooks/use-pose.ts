@@ -14,6 +14,8 @@ export interface Pose {
     dragY: SharedValue<number>;
     /** 0 at the tile, 1 on the stage. */
     openness: SharedValue<number>;
+    /** How far down the stage is free of the info's sheet. */
+    clearance: SharedValue<number>;
     /** Without one, the picture fades instead. */
     tile: SharedValue<Frame | null>;
 }
@@ -27,6 +29,7 @@ export function usePose(): Pose {
         dragX: makeMutable(0),
         dragY: makeMutable(0),
         openness: makeMutable(0),
+        clearance: makeMutable(Number.POSITIVE_INFINITY),
         tile: makeMutable<Frame | null>(null),
     }))[0];
 }

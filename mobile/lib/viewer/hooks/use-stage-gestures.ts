@@ -25,11 +25,13 @@ interface Stage {
     hasPrevious: boolean;
     hasNext: boolean;
     canZoom: boolean;
+    /** A drag down then closes the info, and not the Viewer. */
+    isAboveInfo: boolean;
     onStep(direction: number): void;
     onTap(): void;
     onHold?(): void;
     onClose(): void;
-    onInfo(): void;
+    onInfo(isOpen: boolean): void;
 }
 
 function usePan({
@@ -40,6 +42,7 @@ function usePan({
     slot,
     hasPrevious,
     hasNext,
+    isAboveInfo,
     onStep,
     onClose,
     onInfo,
@@ -74,7 +77,7 @@ function usePan({
             } else if (drag.get() === 'turn') {
                 const isOpenEnded = translationX < 0 ? hasNext : hasPrevious;
                 paging.set(paging.get() - (changeX / size.width) * (isOpenEnded ? 1 : 0.3));
-            } else {
+            } else if (!isAboveInfo) {
                 dragX.set(translationY > 0 ? translationX : 0);
                 dragY.set(translationY > 0 ? translationY : translationY * 0.3);
             }
@@ -93,8 +96,9 @@ function usePan({
                 if (isFar && isOpenEnded && thrownX * translationX > 0)
                     direction = -Math.sign(thrownX);
             } else if (drag.get() === 'lift') {
-                if (translationY > 0 && thrownY > TO_CLOSE) return scheduleOnRN(onClose);
-                if (translationY < 0 && thrownY < -TO_OPEN_INFO) scheduleOnRN(onInfo);
+                if (isAboveInfo) scheduleOnRN(onInfo, translationY < 0);
+                else if (translationY > 0 && thrownY > TO_CLOSE) return scheduleOnRN(onClose);
+                else if (translationY < 0 && thrownY < -TO_OPEN_INFO) scheduleOnRN(onInfo, true);
                 dragX.set(withSpring(0, motion.bar));
                 dragY.set(withSpring(0, motion.bar));
             }

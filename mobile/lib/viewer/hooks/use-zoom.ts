@@ -35,13 +35,13 @@ export function useZoom(
         },
         [scale, id]
     );
-    // biome-ignore lint/correctness/useExhaustiveDependencies: another photo or a turned phone starts whole
+    // biome-ignore lint/correctness/useExhaustiveDependencies: another photo, a turned phone or the info shows it whole
     useLayoutEffect(() => {
         scale.set(1);
         x.set(0);
         y.set(0);
         setZoomedId(undefined);
-    }, [id, stage.width]);
+    }, [id, stage.width, isAllowed]);
 
     const now = (): Zoom => {
         'worklet';

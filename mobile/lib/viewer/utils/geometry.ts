@@ -16,8 +16,6 @@ export interface Zoom {
     y: number;
 }
 
-export const WHOLE: Zoom = { scale: 1, x: 0, y: 0 };
-
 /** The largest size at which the whole picture shows. */
 export function fitted(ratio: number, stage: Size): Size {
     const shape = ratio > 0 ? ratio : 1;
@@ -62,6 +60,14 @@ export function zoomedAt(
     const y = point.y - stage.height / 2;
     const change = scale / zoom.scale;
     return { scale, x: x - (x - zoom.x) * change, y: y - (y - zoom.y) * change };
+}
+
+/** Where the picture stands when only the stage's top, down to `clearance`, is free. */
+export function aboveSheet(clearance: number, picture: Size, stage: Size): Zoom {
+    'worklet';
+    // A sheet that is pulled up further slides over the picture.
+    const room = Math.min(stage.height, Math.max(clearance, stage.height * 0.4));
+    return { scale: Math.min(1, room / picture.height), x: 0, y: (room - stage.height) / 2 };
 }
 
 /** The picture on its way between a tile, which crops it, and its place on the stage. */
