@@ -1,4 +1,4 @@
-export { useLibraryChange } from './changes';
+export { type LibraryChange, useLibraryChange } from './changes';
 export {
     forgetLibrary,
     HAS_PHONE_PHOTOS,
