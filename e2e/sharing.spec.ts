@@ -78,6 +78,19 @@ test('Acceptance 7: a viewer has no add button, and their comment is in Activity
     );
 });
 
+test('an open album shows what another member adds', async ({ page, gallery, member }) => {
+    const owner = await gallery.addAccount('Olga');
+    const [first, second] = await gallery.seed(owner, [{}, {}]);
+    const { id } = await owner.api.albums.create({ title: 'Trip' });
+    await owner.api.albums.addAssets({ id, selection: { ids: [first] } });
+    await owner.api.albums.setMember({ id, userId: member.id, role: 'viewer' });
+    await page.goto(`/albums/${id}`);
+    await expect(tile(page, first)).toBeVisible();
+
+    await owner.api.albums.addAssets({ id, selection: { ids: [second] } });
+    await expect(tile(page, second)).toBeVisible();
+});
+
 test('a selection goes into a new space, and out again', async ({ page, gallery, member }) => {
     const [photo] = await gallery.seed(member, [{}]);
     await page.goto('/');

@@ -7,7 +7,8 @@ import { type ComponentType, type ReactElement, useDeferredValue, useEffect } fr
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { rootNavigation } from '@/services/navigation';
 import { queryClient } from '@/services/query-client';
-import { useColors, useIsDark, useIsWide } from '@/theme';
+import { headerFont, useColors, useIsDark, useIsWide } from '@/theme';
+import { headerBackIcon } from './back-icon';
 import { features, screens, tabs } from './features';
 import { linking } from './linking';
 import { TabBar } from './tab-bar';
@@ -71,8 +72,8 @@ function Screens(): ReactElement {
                 <Stack.Navigator
                     screenOptions={{
                         headerBackButtonDisplayMode: 'minimal',
-                        // The font of all other text. In a browser the header has a list of its own.
-                        headerTitleStyle: { fontFamily: 'System', fontWeight: '600' },
+                        headerBackIcon,
+                        headerTitleStyle: headerFont,
                         contentStyle,
                     }}
                 >

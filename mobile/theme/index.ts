@@ -17,3 +17,6 @@ export const motion = {
     bar: { damping: 20, stiffness: 200, mass: 0.5 },
     appear: { damping: 18, stiffness: 200, mass: 1 },
 };
+
+/** The font of all other text. In a browser the stack's header has a list of its own. */
+export const headerFont = { fontFamily: 'System', fontWeight: '600' } as const;

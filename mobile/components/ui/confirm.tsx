@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { Modal, Pressable, View } from 'react-native';
+import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { create } from 'zustand';
 import { Button } from './button';
 import { Text } from './text';
 
 interface Question {
     title: string;
+    /** What the question is about, where words cannot say it. */
+    picture?: ReactElement;
     /** The consequences, spelled out. */
     message: string;
     /** The verb on the red button. */
@@ -49,12 +51,15 @@ export function ConfirmDialog(): ReactElement | null {
                 <View
                     role="alertdialog"
                     aria-label={question.title}
-                    className="w-full max-w-sm gap-2 rounded-2xl border border-line bg-surface p-5"
+                    className="max-h-full w-full max-w-sm gap-2 rounded-2xl border border-line bg-surface p-5"
                 >
-                    <Text variant="heading">{question.title}</Text>
-                    <Text variant="detail" tone="soft">
-                        {question.message}
-                    </Text>
+                    <ScrollView contentContainerStyle={{ gap: 8 }} bounces={false}>
+                        {question.picture}
+                        <Text variant="heading">{question.title}</Text>
+                        <Text variant="detail" tone="soft">
+                            {question.message}
+                        </Text>
+                    </ScrollView>
                     <View className="mt-3 flex-row gap-2.5">
                         <Button
                             label="Cancel"

@@ -8,6 +8,9 @@ export function useToneColor(tone: Tone): string {
     return { ink, soft: inkSoft, action, danger, inverse: surface, white: '#FFFFFF' }[tone];
 }
 
+/** A browser would squeeze it beside long text. */
+const KEEPS_SIZE = { flexShrink: 0 };
+
 interface Props {
     /** Import each icon by itself, as `lucide-react-native/icons/cloud`. */
     icon: LucideIcon;
@@ -31,6 +34,7 @@ export function Icon({
             size={size}
             color={color}
             strokeWidth={strokeWidth}
+            style={KEEPS_SIZE}
             fill={isFilled ? color : 'none'}
         />
     );

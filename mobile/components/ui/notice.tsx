@@ -1,3 +1,4 @@
+import { ApiError } from '@gallery/api';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { LucideIcon } from 'lucide-react-native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -49,6 +50,10 @@ export function Loading(): ReactElement {
     );
 }
 
+/** Not allowed, or gone: asking again changes nothing. */
+const isSettled = (error: unknown): boolean =>
+    error instanceof ApiError && (error.code === 'forbidden' || error.code === 'not_found');
+
 interface FailureProps {
     error: unknown;
     onRetry(): void;
@@ -70,7 +75,11 @@ export function Failure({
             action={action}
         />
     ) : (
-        <Notice icon={TriangleAlert} message={messageOf(error)} action={action} />
+        <Notice
+            icon={TriangleAlert}
+            message={messageOf(error)}
+            action={isSettled(error) ? undefined : action}
+        />
     );
 }
 

@@ -71,7 +71,7 @@ export function Row({
                 <Pressable
                     role="button"
                     onPress={() => onPress()}
-                    className={`${layout} web:hover:bg-wash/10 active:bg-wash/20`}
+                    className={`${layout} web:-outline-offset-4 web:hover:bg-wash/10 active:bg-wash/20`}
                 >
                     {content}
                 </Pressable>

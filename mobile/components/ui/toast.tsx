@@ -20,7 +20,7 @@ export function showToast(message: string, action?: ToastAction): void {
         customToast: ({ width }) => (
             <View
                 role="status"
-                className="pointer-events-auto min-h-12 flex-row items-center rounded-lg border border-edge bg-surface pl-4"
+                className="pointer-events-auto min-h-12 flex-row items-center rounded-lg border border-edge bg-surface pl-4 web:shadow-lg"
                 style={{ width }}
             >
                 <Text variant="detail" className="flex-1 py-3 pr-4">
@@ -45,5 +45,6 @@ export function showToast(message: string, action?: ToastAction): void {
 export const showError = (error: unknown): void => showToast(messageOf(error));
 
 export function ToastLayer(): ReactElement {
-    return <Toasts preventScreenReaderFromHiding globalLimit={3} />;
+    // Below the top bar, whose back button must stay in reach.
+    return <Toasts preventScreenReaderFromHiding globalLimit={3} extraInsets={{ top: 48 }} />;
 }

@@ -9,15 +9,21 @@ import { api } from '@/services/api';
 import { formatNumber } from '@/utils/format';
 import { JOBS } from '../hooks/queries';
 
+/** In the order in which a photo passes through them. */
 const TITLES: Record<string, string> = {
-    thumbnail: 'Thumbnails',
     metadata: 'Dates and places',
+    thumbnail: 'Thumbnails',
     smartSearch: 'Smart search',
     faceDetect: 'Face detection',
     faceCluster: 'Face grouping',
     playback: 'Video copies',
     textReading: 'Text in pictures',
 };
+
+export function inOrderOfWork(queues: Queue[]): Queue[] {
+    const names = Object.keys(TITLES);
+    return [...queues].sort((one, other) => names.indexOf(one.name) - names.indexOf(other.name));
+}
 
 const COUNTS = { queued: 'Queued', active: 'Active', done: 'Done', failed: 'Failed' } as const;
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Loaded } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
-import { QueueCard } from '../components/queue-card';
+import { inOrderOfWork, QueueCard } from '../components/queue-card';
 import { useJobs } from '../hooks/queries';
 
 export function JobsScreen(): ReactElement {
@@ -9,7 +9,7 @@ export function JobsScreen(): ReactElement {
         <Page>
             <Loaded query={useJobs()}>
                 {({ queues, failures }) =>
-                    queues.map((queue) => (
+                    inOrderOfWork(queues).map((queue) => (
                         <QueueCard
                             key={queue.name}
                             queue={queue}

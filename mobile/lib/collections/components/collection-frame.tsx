@@ -12,6 +12,7 @@ import { type Choice, ChoiceSheet } from '@/components/ui/choices';
 import { confirm } from '@/components/ui/confirm';
 import { useAction } from '@/hooks/use-action';
 import { useUser } from '@/stores/session';
+import { headerFont } from '@/theme';
 import type { Titled } from '../types';
 import { callsOf } from '../utils/kinds';
 import { RenameSheet } from './name-sheets';
@@ -49,7 +50,8 @@ export function CollectionFrame({ collection, choices = [], children }: Props): 
             </View>
         );
         // The web's bar leaves room for only one button.
-        navigation.setOptions({ title, headerRight, headerTitleStyle: { marginRight: 44 } });
+        const headerTitleStyle = { ...headerFont, marginRight: 44 };
+        navigation.setOptions({ title, headerRight, headerTitleStyle });
         return () => navigation.setOptions({ headerRight: undefined });
     }, [navigation, kind, id, title, role]);
 

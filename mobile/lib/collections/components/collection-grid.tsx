@@ -27,7 +27,7 @@ export function CollectionGrid({
     collection: Titled;
     header?: ReactNode;
 }): ReactElement {
-    const { kind, id, role, count } = collection;
+    const { kind, id, role, count, coverAssetId } = collection;
     const navigation = useNavigation();
     const add = {
         label: 'Choose photos',
@@ -35,11 +35,12 @@ export function CollectionGrid({
     };
 
     // What other members add does not change the user's own library, which is all that sync follows.
-    const drawnCount = useRef(count);
+    const contents = `${count} ${coverAssetId}`;
+    const drawn = useRef(contents);
     useEffect(() => {
-        if (drawnCount.current !== count) announceChange(false);
-        drawnCount.current = count;
-    }, [count]);
+        if (drawn.current !== contents) announceChange(false);
+        drawn.current = contents;
+    }, [contents]);
     // The other way round: deleting a photo here changes the count.
     useEffect(() => useLibraryChange.subscribe(({ isAsked }) => isAsked && refreshSharing()), []);
 

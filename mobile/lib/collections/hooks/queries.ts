@@ -34,4 +34,6 @@ export const useCollection = ({ kind, id }: CollectionRef): UseQueryResult<Title
         queryKey: [...SHARING, kind, id],
         queryFn: () => KINDS[kind].get(id),
         ...useLiveness(),
+        // One small row, which tells the open grid when to load again.
+        refetchInterval: 4000,
     });

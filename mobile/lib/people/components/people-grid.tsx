@@ -34,8 +34,8 @@ function Cell({ person, onPress }: { person: Person } & Pick<Props, 'onPress'>):
             <Text
                 variant="label"
                 tone={person.name ? 'ink' : 'soft'}
-                numberOfLines={1}
-                className="mt-1.5 max-w-full"
+                numberOfLines={2}
+                className="mt-1.5 max-w-full text-center"
             >
                 {name}
             </Text>

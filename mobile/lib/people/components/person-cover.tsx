@@ -2,7 +2,7 @@ import { facePath, type Person } from '@gallery/api';
 import { Image } from 'expo-image';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { serverSource } from '@/services/api';
@@ -17,6 +17,8 @@ export function PersonCover({
     onRename(): void;
 }): ReactElement {
     const { name, coverFaceId, photoCount, isHidden } = person;
+    // A wider banner stretches the face further, and it must stay a wash of colour.
+    const blur = Math.round(useWindowDimensions().width / 12);
     return (
         <View className="pb-1">
             <View className="h-[110px] overflow-hidden bg-line">
@@ -25,8 +27,8 @@ export function PersonCover({
                     accessible={false}
                     alt=""
                     source={serverSource(facePath(coverFaceId))}
-                    blurRadius={30}
-                    style={{ position: 'absolute', inset: -60 }}
+                    blurRadius={blur}
+                    style={{ position: 'absolute', inset: -2 * blur }}
                 />
             </View>
             <View className="-mt-12 items-start px-4">

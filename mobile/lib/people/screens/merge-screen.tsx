@@ -22,6 +22,12 @@ export function MergeScreen({ route, navigation }: ScreenProps<'MergePerson'>): 
     async function choose(kept: Person, other: Person): Promise<void> {
         const name = kept.name || other.name;
         const isSure = await confirm({
+            picture: (
+                <View className="flex-row justify-center gap-3 pb-1">
+                    <FaceCircle faceId={kept.coverFaceId} size={88} />
+                    <FaceCircle faceId={other.coverFaceId} size={88} />
+                </View>
+            ),
             title: name ? `Merge as ${name}?` : 'Merge these two?',
             message: `${counted(other.photoCount, 'photo')} of ${other.name || 'the other person'} will join this person. This cannot be undone.`,
             action: 'Merge',

@@ -14,7 +14,7 @@ export function ServerRows({ onChangeAddress }: { onChangeAddress?(): void }): R
     return (
         <RowGroup
             title="Server"
-            footer={isEncrypted(server.url) ? undefined : 'This link is not encrypted.'}
+            footer={isEncrypted(server.url) ? undefined : 'The connection is not encrypted.'}
         >
             <Row
                 icon={Server}

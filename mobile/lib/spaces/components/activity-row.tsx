@@ -1,10 +1,8 @@
 import type { Activity } from '@gallery/api';
 import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
-import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Avatar } from '@/components/ui/avatar';
-import { IconButton } from '@/components/ui/button';
 import { confirm } from '@/components/ui/confirm';
 import { Text } from '@/components/ui/text';
 import { useAction } from '@/hooks/use-action';
@@ -54,18 +52,24 @@ export function ActivityRow({ spaceId, activity, isModerator, right }: Props): R
                     <Text variant="label">{userName}</Text> {deedOf(activity)}
                 </Text>
                 {text ? <Text selectable>{text}</Text> : null}
-                <Text variant="note" tone="soft">
-                    {agoOf(createdAt)}
-                </Text>
+                <View className="flex-row items-center gap-1">
+                    <Text variant="note" tone="soft">
+                        {agoOf(createdAt)}
+                    </Text>
+                    {type === 'comment' && (isOwn || isModerator) && (
+                        <Pressable
+                            role="button"
+                            aria-label="Delete comment"
+                            onPress={() => remove.mutate()}
+                            className="-my-3 min-h-11 justify-center px-3 active:opacity-60"
+                        >
+                            <Text variant="note" tone="action">
+                                Delete
+                            </Text>
+                        </Pressable>
+                    )}
+                </View>
             </View>
-            {type === 'comment' && (isOwn || isModerator) && (
-                <IconButton
-                    icon={Trash}
-                    tone="soft"
-                    label="Delete comment"
-                    onPress={remove.mutate}
-                />
-            )}
             {right}
         </View>
     );
