@@ -89,14 +89,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         );
     }
     return (
-        <Animated.View style={[{ position: 'absolute', left: 0, right: 0, bottom: 0 }, slide]}>
-            <View
-                role="tablist"
-                className="flex-row border-t border-line bg-surface"
-                style={{ height, paddingBottom: insets.bottom }}
-            >
-                {buttons}
-            </View>
-        </Animated.View>
+        // Unclipped, a bar that has slid away would give a browser something to scroll to.
+        <View pointerEvents="box-none" className="absolute inset-x-0 bottom-0 web:overflow-clip">
+            <Animated.View style={slide}>
+                <View
+                    role="tablist"
+                    className="flex-row border-t border-line bg-surface"
+                    style={{ height, paddingBottom: insets.bottom }}
+                >
+                    {buttons}
+                </View>
+            </Animated.View>
+        </View>
     );
 }

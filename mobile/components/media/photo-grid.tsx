@@ -169,7 +169,11 @@ export function PhotoGrid(props: PhotoGridProps): ReactElement {
 
     return (
         <GridContext value={grid}>
-            <View ref={container} collapsable={false} className="flex-1 overflow-hidden bg-surface">
+            <View
+                ref={container}
+                collapsable={false}
+                className="flex-1 overflow-hidden bg-surface web:overflow-clip"
+            >
                 <Measured onSize={grid.resize} className="flex-1">
                     <Surface hasKeyboard={isInFront} onRefresh={onRefresh}>
                         <BandList

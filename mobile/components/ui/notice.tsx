@@ -3,8 +3,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { LucideIcon } from 'lucide-react-native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { ActivityIndicator, View } from 'react-native';
+import Animated, { useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
 import { useColors } from '@/theme';
 import { isOffline, messageOf } from '@/utils/errors';
 import { Button } from './button';
@@ -42,10 +43,17 @@ export function Notice({ icon, message, detail, action, children }: NoticeProps)
     );
 }
 
+/** Most answers come sooner than this, and a spinner that shows for a moment is only a flicker. */
+const SPINNER_DELAY_MS = 250;
+
 export function Loading(): ReactElement {
+    const opacity = useSharedValue(0);
+    useEffect(() => opacity.set(withDelay(SPINNER_DELAY_MS, withTiming(1))), [opacity]);
     return (
         <View className="grow items-center justify-center p-10">
-            <ActivityIndicator aria-label="Loading" color={useColors().inkSoft} />
+            <Animated.View style={{ opacity }}>
+                <ActivityIndicator aria-label="Loading" color={useColors().inkSoft} />
+            </Animated.View>
         </View>
     );
 }

@@ -30,6 +30,9 @@ export interface Zooming {
 /** Fingers that spread by this much make one step. */
 const PINCH_STEP = 1.35;
 
+/** A month or a day that is tapped opens out from this size. */
+const ENTERING_SCALE = 0.8;
+
 export function createZooming(state: GridState, viewport: Viewport): Zooming {
     const { scene, sight } = state;
     const lens: Lens = {
@@ -41,15 +44,19 @@ export function createZooming(state: GridState, viewport: Viewport): Zooming {
 
     const focusLens = ({ x, y }: Point): void => lens.focal.set({ x, y: y + viewport.offset() });
 
+    function easeFrom(scale: number, point: Point): void {
+        focusLens(point);
+        lens.easing.set(scale);
+        lens.easing.set(withTiming(1, motion.quick));
+    }
+
     function zoomAbout(zoom: Zoom, anchor: Anchor, stretch = 1): void {
         const before = scene.getState();
         const { top, change } = arrange(state, { zoom, keptPhoto: anchor.photo }, anchor);
         const layout = change.layout ?? before.layout;
         const focus = before.focus === undefined ? undefined : layout.outline.cellOf(anchor.photo);
         viewport.jump(top, { ...change, focus });
-        focusLens(anchor);
-        lens.easing.set((stretch * before.layout.tileHeight) / layout.tileHeight);
-        lens.easing.set(withTiming(1, motion.quick));
+        easeFrom((stretch * before.layout.tileHeight) / layout.tileHeight, anchor);
     }
 
     function to(zoom: Zoom, point?: Point): void {
@@ -80,10 +87,12 @@ export function createZooming(state: GridState, viewport: Viewport): Zooming {
             const first = inner.outline.cellOf(layout.outline.runOf(cell).from);
             const section = inner.sections.find(({ firstCell }) => firstCell === first);
             const cover = inSight(state).from - sight.getState().top;
+            const pressed = anchorOfCell(state, cell);
             viewport.jump((section?.top ?? 0) - cover, {
                 ...change,
                 focus: focus === undefined ? undefined : first,
             });
+            easeFrom(ENTERING_SCALE, pressed);
         },
         pinch(scale, point) {
             const { zoom, list } = scene.getState();

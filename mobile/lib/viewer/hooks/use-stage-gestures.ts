@@ -1,13 +1,11 @@
 import { useLayoutEffect } from 'react';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
-import { Easing, useSharedValue, withDecay, withSpring, withTiming } from 'react-native-reanimated';
+import { useSharedValue, withDecay, withSpring, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { motion } from '@/theme';
 import { type Size, slack, zoomedAt } from '../utils/geometry';
 import type { Pose } from './use-pose';
 import type { Zooming } from './use-zoom';
-
-const TURN = { duration: 220, easing: Easing.out(Easing.quad) };
 
 /** A release counts as where the finger would be this many seconds later, so a flick is enough. */
 const THROW_SEC = 0.15;
@@ -103,7 +101,7 @@ function usePan({
                 dragY.set(withSpring(0, motion.bar));
             }
             heading.set(slot + direction);
-            paging.set(withTiming(slot + direction, TURN));
+            paging.set(withTiming(slot + direction, motion.flight));
             if (direction !== 0) scheduleOnRN(onStep, direction);
         });
 }

@@ -1,10 +1,9 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { Easing, withTiming } from 'react-native-reanimated';
+import { withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { motion } from '@/theme';
 import type { Opener } from '../open';
 import type { Pose } from './use-pose';
-
-const FLIGHT = { duration: 240, easing: Easing.out(Easing.cubic) };
 
 /** A grid that has to scroll first is not waited for any longer. */
 const MEASURE_MS = 200;
@@ -26,7 +25,7 @@ export function useTransition(
 
     const open = useEffectEvent(async () => {
         await measure();
-        if (!isClosing.current) pose.openness.set(withTiming(1, FLIGHT));
+        if (!isClosing.current) pose.openness.set(withTiming(1, motion.flight));
     });
     useEffect(() => void open(), []);
 
@@ -34,6 +33,6 @@ export function useTransition(
         if (isClosing.current) return;
         isClosing.current = true;
         await measure();
-        pose.openness.set(withTiming(0, FLIGHT, () => scheduleOnRN(leave)));
+        pose.openness.set(withTiming(0, motion.flight, () => scheduleOnRN(leave)));
     };
 }
