@@ -223,7 +223,10 @@ test.describe('with a mouse and keys', () => {
         await gallery.jobsDone();
         await page.goto('/');
         await page.getByTestId(`tile-${id}`).click();
-        await button(page, 'Pause').click();
+        await expect(button(page, 'Pause')).toBeAttached();
+        await expect(page.getByTestId('chrome')).toHaveCSS('opacity', '0');
+        await stage(page).press(' ');
+        await expect(page.getByTestId('chrome')).toHaveCSS('opacity', '1');
         const slider = page.getByRole('slider', { name: 'Position' });
         await slider.click();
         await expect(slider).toHaveAttribute('aria-valuenow', /29|30/);
@@ -275,6 +278,7 @@ test.describe('with a mouse and keys', () => {
         await selectTwo();
         await button(page, 'Change date').click();
         await page.getByLabel('Hours').fill('3');
+        await expect(page.getByText(/to Tue 5 March 2024, 15:00/)).toBeVisible();
         await button(page, 'Shift later').click();
         await expect(page.getByLabel(/at 15:00/)).toHaveCount(2);
 
@@ -285,7 +289,7 @@ test.describe('with a mouse and keys', () => {
         await expect(page.getByRole('toolbar', { name: 'Selection' })).toBeHidden();
 
         await selectTwo();
-        await button(page, 'Delete').click();
+        await page.keyboard.press('Delete');
         await expect(tiles).toHaveCount(1);
         await undoDeletion(page).click();
         await expect(tiles).toHaveCount(3);

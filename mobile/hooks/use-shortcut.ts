@@ -1,2 +1,2 @@
-/** A key that works while Timeline is in front. Phones have none. */
+/** A key that works while its screen is in front. Phones have none. */
 export function useShortcut(_key: string, _onPress: () => void): void {}

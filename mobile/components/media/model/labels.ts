@@ -1,4 +1,11 @@
-import { DAY_MS, dayStartMs, dayText, deviceWallClockMs, TileFlag } from '@gallery/api';
+import {
+    DAY_MS,
+    dayStartMs,
+    dayText,
+    deviceWallClockMs,
+    TileFlag,
+    wallClockText,
+} from '@gallery/api';
 import type { GridTile } from '../types';
 
 // Written out by hand: these run for every heading of every frame of a scrub, where date-fns's
@@ -41,6 +48,13 @@ export function periodName(period: string): string {
 export const longPeriodName = (period: string): string =>
     period.length > 7 ? `${weekday(period)} ${periodName(period)}` : periodName(period);
 
+/** `14:02` */
+export const timeOfDay = (wallClockMs: number): string => wallClockText(wallClockMs).slice(11, 16);
+
+/** `Tue 5 March 2024, 14:02` */
+export const momentName = (wallClockMs: number): string =>
+    `${longPeriodName(dayText(wallClockMs))}, ${timeOfDay(wallClockMs)}`;
+
 /** What a tile that stands for a month or a day says: `March`, or `Tue 5`. */
 export const shortPeriodName = (period: string): string =>
     period.length === 7 ? monthName(period) : `${weekday(period)} ${dayOfMonth(period)}`;
@@ -70,11 +84,10 @@ export function durationLabel(seconds: number): string {
 
 /** What a screen reader says: `Video, 0:12, 5 March 2024 at 14:02, Lisbon, favorite`. */
 export function spokenTile({ flags, takenAtMs, durationSec, city, label }: GridTile): string {
-    const clock = new Date(takenAtMs).toISOString();
     return [
         flags & TileFlag.video ? 'Video' : flags & TileFlag.live ? 'Live Photo' : 'Photo',
         flags & TileFlag.video && durationSec !== null && durationLabel(durationSec),
-        `${periodName(clock.slice(0, 10))} at ${clock.slice(11, 16)}`,
+        `${periodName(dayText(takenAtMs))} at ${timeOfDay(takenAtMs)}`,
         city,
         flags & TileFlag.favorite && 'favorite',
         label,

@@ -1,4 +1,3 @@
-import { TileFlag } from '@gallery/api';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
@@ -14,6 +13,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { HAS_PHONE_PHOTOS, isBackedUp } from '@/lib/sync';
 import { formatNumber } from '@/utils/format';
+import { has } from '../model/flags';
 import { durationLabel, shortPeriodName } from '../model/labels';
 import type { GridTile } from '../types';
 
@@ -41,8 +41,7 @@ const glyph = (icon: LucideIcon, isFilled = false): ReactElement => (
 );
 
 export function TileBadges({ tile, isSmall }: { tile: GridTile; isSmall: boolean }): ReactElement {
-    const is = (flag: keyof typeof TileFlag): boolean => (tile.flags & TileFlag[flag]) !== 0;
-    const showsBackup = HAS_PHONE_PHOTOS && !is('shared');
+    const showsBackup = HAS_PHONE_PHOTOS && !has(tile, 'shared');
     const { durationSec, label } = tile;
     return (
         <>
@@ -51,17 +50,17 @@ export function TileBadges({ tile, isSmall }: { tile: GridTile; isSmall: boolean
                     <Caption>{label}</Caption>
                 </View>
             ) : null}
-            {(is('favorite') || showsBackup) && (
+            {(has(tile, 'favorite') || showsBackup) && (
                 <View className={`${PILL} bottom-1 left-1`}>
                     {showsBackup && glyph(isBackedUp(tile) ? Cloud : Smartphone)}
-                    {is('favorite') && glyph(Heart, true)}
+                    {has(tile, 'favorite') && glyph(Heart, true)}
                 </View>
             )}
-            {(is('video') || is('live')) && (
+            {(has(tile, 'video') || has(tile, 'live')) && (
                 <View className={`${PILL} bottom-1 right-1`}>
-                    {is('live') && glyph(CircleDotDashed)}
-                    {is('video') && (!isSmall || durationSec === null) && glyph(Play, true)}
-                    {is('video') && durationSec !== null && (
+                    {has(tile, 'live') && glyph(CircleDotDashed)}
+                    {has(tile, 'video') && (!isSmall || durationSec === null) && glyph(Play, true)}
+                    {has(tile, 'video') && durationSec !== null && (
                         <Caption>{durationLabel(durationSec)}</Caption>
                     )}
                 </View>

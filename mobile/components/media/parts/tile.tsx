@@ -1,7 +1,7 @@
-import { TileFlag } from '@gallery/api';
 import { memo, type ReactElement } from 'react';
 import { counted } from '@/utils/format';
 import { useGrid } from '../control/grid';
+import { has } from '../model/flags';
 import { periodName, spokenTile } from '../model/labels';
 import { Thumbnail } from '../thumbnail';
 import { cssColor } from '../thumbnail-source';
@@ -28,7 +28,7 @@ interface Props {
 
 export const Tile = memo(function Tile(props: Props): ReactElement {
     const { cell, tile, left, top, width, height, period, count, isHurried } = props;
-    const isDrawable = tile && !(tile.flags & TileFlag.undrawable);
+    const isDrawable = tile && !has(tile, 'undrawable');
     const spoken = period
         ? `${periodName(period)}, ${counted(count, 'item')}`
         : tile && !isHurried
@@ -52,11 +52,7 @@ export const Tile = memo(function Tile(props: Props): ReactElement {
             }}
         >
             {isDrawable && !isHurried && (
-                <Thumbnail
-                    id={tile.id}
-                    path={tile.thumbnailPath}
-                    isVideo={(tile.flags & TileFlag.video) !== 0}
-                />
+                <Thumbnail id={tile.id} path={tile.thumbnailPath} isVideo={has(tile, 'video')} />
             )}
             {tile && !isDrawable && <Undrawable />}
             {period && <PeriodCaption period={period} count={count} />}

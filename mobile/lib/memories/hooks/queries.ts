@@ -1,8 +1,8 @@
 import { fromTileColumns, type Memory, type Tile } from '@gallery/api';
 import { keepPreviousData, type UseQueryResult, useQuery } from '@tanstack/react-query';
+import { has } from '@/components/media/model/flags';
 import { today } from '@/components/media/model/labels';
 import { useLibraryChange } from '@/lib/sync';
-import { has } from '@/lib/viewer/utils/tiles';
 import { api } from '@/services/api';
 
 /** Often enough to notice midnight. */

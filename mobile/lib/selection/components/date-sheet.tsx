@@ -2,7 +2,7 @@ import { deviceWallClockMs, type Selection, selectionsOf, wallClockText } from '
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
-import { longPeriodName } from '@/components/media/model/labels';
+import { longPeriodName, momentName } from '@/components/media/model/labels';
 import { Chip } from '@/components/ui/chip';
 import { confirm } from '@/components/ui/confirm';
 import { Field } from '@/components/ui/field';
@@ -81,7 +81,7 @@ function SetDate({ target }: { target: ActionTarget }): ReactElement {
     );
 }
 
-function ShiftDates({ target: { onServer, done } }: { target: ActionTarget }): ReactElement {
+function ShiftDates({ target: { tiles, onServer, done } }: { target: ActionTarget }): ReactElement {
     const [isLater, setIsLater] = useState(true);
     const form = useForm(shiftForm, { days: '', hours: '', minutes: '' }, async (seconds) => {
         const shiftSeconds = isLater ? seconds : -seconds;
@@ -94,6 +94,12 @@ function ShiftDates({ target: { onServer, done } }: { target: ActionTarget }): R
                 redate(selectionsOf(ids), { shiftSeconds: -shiftSeconds }).catch(showError),
         });
     });
+    const { data: seconds } = shiftForm.safeParse({
+        days: form.field('days').value,
+        hours: form.field('hours').value,
+        minutes: form.field('minutes').value,
+    });
+    const [first] = tiles;
     const number = { className: 'flex-1', inputMode: 'numeric', placeholder: '0' } as const;
     return (
         <FormBody form={form} action={isLater ? 'Shift later' : 'Shift earlier'}>
@@ -109,6 +115,12 @@ function ShiftDates({ target: { onServer, done } }: { target: ActionTarget }): R
                 <Field label="Hours" {...number} {...form.field('hours')} />
                 <Field label="Minutes" {...number} {...form.field('minutes')} />
             </View>
+            {first && (
+                <Text variant="note" tone="soft" aria-live="polite">
+                    {`For example, from ${momentName(first.takenAtMs)}\n`}
+                    {`to ${momentName(first.takenAtMs + (seconds ?? 0) * (isLater ? 1000 : -1000))}`}
+                </Text>
+            )}
         </FormBody>
     );
 }

@@ -8,10 +8,13 @@ import { IconButton } from '@/components/ui/button';
 import { ActionTile } from '@/components/ui/choices';
 import { Text } from '@/components/ui/text';
 import { useEscape } from '@/hooks/use-escape';
+import { useShortcut } from '@/hooks/use-shortcut';
 import { useBars } from '@/stores/bars';
 import { useColors, useIsWide } from '@/theme';
 import { formatNumber } from '@/utils/format';
 import { offeredActions, useActionRunner } from '../actions';
+import { deleteForGood, favorite, moveToTrash, unfavorite } from '../edit-actions';
+import { download } from '../file-actions';
 import type { AssetAction, Chosen } from '../types';
 import { describeChosen } from '../utils/chosen';
 import { MoreActions } from './more-actions';
@@ -43,6 +46,15 @@ export function SelectionBar({ filter = {}, actions, onClear, ...picked }: Props
 
     const chosen = describeChosen({ ...picked, filter });
     const offered = offeredActions(chosen, actions);
+    const runOffered =
+        (...wanted: AssetAction[]) =>
+        (): void => {
+            const action = offered.find((each) => wanted.includes(each));
+            if (action) run(action, chosen);
+        };
+    useShortcut('f', runOffered(favorite, unfavorite));
+    useShortcut('d', runOffered(download));
+    useShortcut('Delete', runOffered(moveToTrash, deleteForGood));
     const places = isWide ? 8 : Math.max(2, Math.floor((width - 24) / (TILE_ROOM * fontScale)));
     // Deleting keeps the last place, however many others there are.
     const last = offered.slice(-1).filter((action) => action.isDestructive);

@@ -4,6 +4,9 @@ import { Notice } from '@/components/ui/notice';
 import { pickPhotos } from '@/lib/import/picker';
 import type { TimelineView } from '../views';
 
+const IN_A_BROWSER =
+    'Backup is in the phone app. Here, drop photos or folders, or run “gallery import” for a large collection.';
+
 export function EmptyTimeline({ view }: { view: TimelineView }): ReactElement {
     const navigation = useNavigation();
     const backUp = { label: 'Turn on backup', onPress: () => navigation.navigate('BackupSetup') };
@@ -13,6 +16,7 @@ export function EmptyTimeline({ view }: { view: TimelineView }): ReactElement {
         <Notice
             icon={view.icon}
             message={view.empty}
+            detail={isWhole && add ? IN_A_BROWSER : undefined}
             action={isWhole ? (add ?? backUp) : undefined}
         />
     );

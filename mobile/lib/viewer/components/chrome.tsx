@@ -1,4 +1,4 @@
-import { dayText, wallClockText } from '@gallery/api';
+import { dayText } from '@gallery/api';
 import { LinearGradient } from 'expo-linear-gradient';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -11,7 +11,8 @@ import Info from 'lucide-react-native/icons/info';
 import { type ReactElement, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { longPeriodName } from '@/components/media/model/labels';
+import { has } from '@/components/media/model/flags';
+import { longPeriodName, timeOfDay } from '@/components/media/model/labels';
 import type { GridTile } from '@/components/media/types';
 import { IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
@@ -32,7 +33,6 @@ import { useIsOffline } from '@/stores/connection';
 import { useIsWide } from '@/theme';
 import type { Neighbours } from '../hooks/use-place';
 import { isPlayableLive, type Playback } from '../hooks/use-playback';
-import { has } from '../utils/tiles';
 import { VideoControls } from './video-controls';
 
 const WITH_BUTTONS = [
@@ -65,14 +65,13 @@ interface Props {
 
 function Title({ tile }: { tile: GridTile }): ReactElement {
     const state = useIsOffline() ? 'Offline' : !isBackedUp(tile) && 'Not backed up';
-    const time = wallClockText(tile.takenAtMs).slice(11, 16);
     return (
         <View pointerEvents="none" aria-live="polite" className="flex-1">
             <Text variant="label" tone="white" role="heading" numberOfLines={1}>
                 {longPeriodName(dayText(tile.takenAtMs))}
             </Text>
             <Text variant="note" tone="white" numberOfLines={1}>
-                {[time, tile.city, state].filter(Boolean).join(' · ')}
+                {[timeOfDay(tile.takenAtMs), tile.city, state].filter(Boolean).join(' · ')}
             </Text>
         </View>
     );

@@ -1,4 +1,4 @@
-import { type Asset, dayText, wallClockText } from '@gallery/api';
+import type { Asset } from '@gallery/api';
 import type { UseQueryResult } from '@tanstack/react-query';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Camera from 'lucide-react-native/icons/camera';
@@ -12,7 +12,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { longPeriodName } from '@/components/media/model/labels';
+import { has } from '@/components/media/model/flags';
+import { momentName } from '@/components/media/model/labels';
 import type { GridTile } from '@/components/media/types';
 import { Button, IconButton } from '@/components/ui/button';
 import { Loading } from '@/components/ui/notice';
@@ -29,7 +30,6 @@ import {
     placeName,
     zoneName,
 } from '../utils/facts';
-import { has } from '../utils/tiles';
 import { Description } from './description';
 
 export interface InfoProps {
@@ -78,7 +78,6 @@ function ServerFacts({ tile, details, onLeave }: InfoProps): ReactElement {
 export function Info(props: InfoProps): ReactElement {
     const { tile, details, onEditDate, onLeave } = props;
     const asset = details.data;
-    const time = wallClockText(tile.takenAtMs).slice(11, 16);
     const zone = asset?.timezone && asset.dateSource !== 'edit' && zoneName(asset.timezone);
     return (
         <View>
@@ -88,7 +87,7 @@ export function Info(props: InfoProps): ReactElement {
             {asset && <FacesFound asset={asset} onLeave={onLeave} />}
             <Row
                 icon={Calendar}
-                title={`${longPeriodName(dayText(tile.takenAtMs))}, ${time}`}
+                title={momentName(tile.takenAtMs)}
                 subtitle={
                     asset && [DATE_SOURCES[asset.dateSource], zone].filter(Boolean).join(' · ')
                 }

@@ -1,10 +1,10 @@
 import { Image, type ImageProps } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { has } from '@/components/media/model/flags';
 import type { GridTile } from '@/components/media/types';
 import { isPhoneTile, usePhonePicture } from '@/lib/sync';
 import { assetSource, serverSource } from '@/services/api';
-import { has } from '../utils/tiles';
 
 export type Detail = 'original' | 'detail';
 export type Layer = 'thumbnail' | 'preview';

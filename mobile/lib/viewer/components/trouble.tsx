@@ -4,12 +4,12 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
+import { has } from '@/components/media/model/flags';
 import type { GridTile } from '@/components/media/types';
 import { isPhoneTile } from '@/lib/sync';
 import { useIsOffline } from '@/stores/connection';
 import type { Pictures } from '../hooks/use-pictures';
 import type { Playback } from '../hooks/use-playback';
-import { has } from '../utils/tiles';
 import { StageNotice } from './stage-notice';
 
 interface Props {

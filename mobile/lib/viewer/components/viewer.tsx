@@ -4,6 +4,7 @@ import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { has } from '@/components/media/model/flags';
 import { spokenTile } from '@/components/media/model/labels';
 import { useEscape } from '@/hooks/use-escape';
 import { offeredActions, useActionRunner } from '@/lib/selection/actions';
@@ -20,6 +21,7 @@ import { chooseOne } from '@/lib/selection/utils/chosen';
 import type { ListFilter } from '@/lib/sync';
 import { motion, useIsWide } from '@/theme';
 import { useAsset } from '../hooks/use-asset';
+import { useChrome } from '../hooks/use-chrome';
 import { useDeskControls } from '../hooks/use-desk-controls';
 import { usePictures } from '../hooks/use-pictures';
 import type { Neighbours } from '../hooks/use-place';
@@ -30,7 +32,7 @@ import { useTransition } from '../hooks/use-transition';
 import { useZoom } from '../hooks/use-zoom';
 import type { Opener } from '../open';
 import { fitted } from '../utils/geometry';
-import { has, withEdits } from '../utils/tiles';
+import { withEdits } from '../utils/tiles';
 import { Chrome } from './chrome';
 import { InfoHolder, PANEL_WIDTH } from './info-holder';
 import { Pages } from './pages';
@@ -62,13 +64,11 @@ export function Viewer({
     // The photo sets off from its tile at once. What surrounds it is drawn on the way.
     const isFurnished = useDeferredValue(true, false);
     const tiles = { ...(isFurnished && listed), current: tile };
-    const [isChromeWanted, setIsChromeWanted] = useState(true);
     const [isInfoOpen, setIsInfoOpen] = useState(false);
     const isFocused = useIsFocused();
     const window = useWindowDimensions();
     const hasPanel = useIsWide() && isInfoOpen;
     const isAboveInfo = isInfoOpen && !hasPanel;
-    const isChromeShown = isChromeWanted && !isAboveInfo;
     const stage = { width: window.width - (hasPanel ? PANEL_WIDTH : 0), height: window.height };
     const picture = fitted(tile.ratio, stage);
 
@@ -77,6 +77,8 @@ export function Viewer({
     const zoom = useZoom(pose, tile.id, picture, stage, canZoom);
     const pictures = usePictures(tile, asset, picture, zoom.isZoomed);
     const playback = usePlayback(tile, startSec, isFocused);
+    const chrome = useChrome(playback.isPlaying && has(tile, 'video'));
+    const isChromeShown = chrome.isShown && !isAboveInfo;
     const close = useTransition(pose, tile.id, opener, onLeave);
 
     const chosen = chooseOne(tile, filter);
@@ -95,7 +97,7 @@ export function Viewer({
         size: stage,
         hasPrevious: tiles.previous !== undefined,
         hasNext: tiles.next !== undefined,
-        onTap: () => (isAboveInfo ? setIsInfoOpen(false) : setIsChromeWanted((is) => !is)),
+        onTap: () => (isAboveInfo ? setIsInfoOpen(false) : chrome.toggle()),
         onHold: isPlayableLive(tile) ? playback.toggle : undefined,
         onClose: close,
         onInfo: setIsInfoOpen,
@@ -145,7 +147,12 @@ export function Viewer({
     return (
         <View className="flex-1 flex-row">
             {isFocused && <StatusBar style="light" />}
-            <View className="flex-1 overflow-hidden">
+            <View
+                onPointerMove={({ nativeEvent }) =>
+                    nativeEvent.pointerType === 'mouse' && chrome.wake()
+                }
+                className="flex-1 overflow-hidden"
+            >
                 <Animated.View
                     style={[StyleSheet.absoluteFill, { backgroundColor: '#000000' }, backdrop]}
                 />
@@ -183,7 +190,10 @@ export function Viewer({
                     />
                     <Animated.View
                         pointerEvents={isChromeShown ? 'box-none' : 'none'}
-                        onFocus={() => setIsChromeWanted(true)}
+                        testID="chrome"
+                        onFocus={chrome.show}
+                        onTouchStart={chrome.wake}
+                        onTouchMove={chrome.wake}
                         style={[StyleSheet.absoluteFill, fading]}
                     >
                         {isFurnished && (

@@ -1,12 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
+import { isUnderDialog } from '@/components/media/parts/browser-mouse';
 import type { DeskControls } from './use-desk-controls';
-
-const isCovered = (): boolean =>
-    document.querySelector('[role=dialog], [role=alertdialog]') !== null;
 
 export function useDeskControls({ stage, isActive, keys, zoom }: DeskControls): void {
     const onKey = useEffectEvent((event: KeyboardEvent) => {
-        if (event.ctrlKey || event.metaKey || event.altKey || isCovered()) return;
+        if (event.ctrlKey || event.metaKey || event.altKey || isUnderDialog()) return;
         const target = event.target as Element;
         if (event.key === ' ' && target.closest('[role=button]')) return;
         const handle = keys[event.key.length === 1 ? event.key.toLowerCase() : event.key];

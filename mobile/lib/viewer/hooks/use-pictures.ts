@@ -1,12 +1,12 @@
 import type { Asset } from '@gallery/api';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { PixelRatio } from 'react-native';
+import { has } from '@/components/media/model/flags';
 import type { GridTile } from '@/components/media/types';
 import { isPhoneTile } from '@/lib/sync';
 import { useIsOffline } from '@/stores/connection';
 import type { Detail, Layer } from '../components/picture';
 import type { Size } from '../utils/geometry';
-import { has } from '../utils/tiles';
 
 /** Drawn larger than this many pixels, a preview looks soft. */
 const PREVIEW_REACH = 2000;

@@ -7,11 +7,11 @@ import {
 } from 'expo-video';
 import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { create } from 'zustand';
+import { has } from '@/components/media/model/flags';
 import type { GridTile } from '@/components/media/types';
 import { isPhoneTile, phoneUri } from '@/lib/sync';
 import { assetSource } from '@/services/api';
 import { play } from '../utils/play';
-import { has } from '../utils/tiles';
 
 /** Kept from one video to the next. */
 const useIsMuted = create(() => false);

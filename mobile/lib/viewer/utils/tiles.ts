@@ -26,6 +26,3 @@ export function withEdits<Shown extends Tile>(tile: Shown, asset?: Asset): Shown
     const flags = (tile.flags & ~TileFlag.favorite) | (asset.isFavorite ? TileFlag.favorite : 0);
     return { ...tile, flags, takenAtMs: wallClockMs(asset.takenAt) };
 }
-
-export const has = (tile: Tile, flag: keyof typeof TileFlag): boolean =>
-    (tile.flags & TileFlag[flag]) !== 0;
