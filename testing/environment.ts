@@ -21,7 +21,7 @@ export interface Sandbox {
     remove(): Promise<void>;
 }
 
-async function onPostgres(url: string, statement: string): Promise<void> {
+export async function onPostgres(url: string, statement: string): Promise<void> {
     const client = new pg.Client(url);
     await client.connect();
     await client.query(statement).finally(() => client.end());
