@@ -23,10 +23,13 @@ export function dayNumber(ms: number): number {
 
 export const dayTextToNumber = (day: string): number => Number(day.replaceAll('-', ''));
 
-export function dayNumberToText(day: number): string {
-    const digits = String(day).padStart(8, '0');
-    return `${digits.slice(0, 4)}-${digits.slice(4, 6)}-${digits.slice(6)}`;
-}
+const TWO_DIGITS = Array.from({ length: 100 }, (_, number) => String(number).padStart(2, '0'));
+
+const digitsAt = (day: number, unit: number): string =>
+    TWO_DIGITS[Math.floor(day / unit) % 100] ?? '';
+
+export const dayNumberToText = (day: number): string =>
+    `${digitsAt(day, 1e6)}${digitsAt(day, 1e4)}-${digitsAt(day, 100)}-${digitsAt(day, 1)}`;
 
 /** What this device's own clock showed at a moment. */
 export const deviceWallClockMs = (moment: Date): number =>

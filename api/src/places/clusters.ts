@@ -18,6 +18,9 @@ export interface Located {
     y: number;
 }
 
+/** Calls `visit` for each asset. It may pass one object again and again, so none is kept. */
+export type LocatedAssets = (visit: (asset: Located) => void) => void;
+
 /** `left` and `right` count on past 1 beyond the date line. */
 interface Cluster extends Bounds {
     left: number;
@@ -25,21 +28,33 @@ interface Cluster extends Bounds {
     count: number;
     sumX: number;
     sumY: number;
-    newest: Located;
+    newest: Pick<Located, 'id' | 'takenAt'>;
 }
 
-const alone = (asset: Located, x: number): Cluster => ({
-    west: asset.longitude,
-    east: asset.longitude,
-    south: asset.latitude,
-    north: asset.latitude,
-    left: x,
-    right: x,
-    count: 1,
-    sumX: x,
-    sumY: asset.y,
-    newest: asset,
+const emptyCluster = (): Cluster => ({
+    west: 0,
+    east: 0,
+    south: Infinity,
+    north: -Infinity,
+    left: Infinity,
+    right: -Infinity,
+    count: 0,
+    sumX: 0,
+    sumY: 0,
+    newest: { id: '', takenAt: -Infinity },
 });
+
+const single = Object.assign(emptyCluster(), { count: 1 });
+
+/** The cluster of one asset, until the next call: a new one for each would be most of the work. */
+function alone(asset: Located, x: number): Cluster {
+    single.west = single.east = asset.longitude;
+    single.south = single.north = asset.latitude;
+    single.left = single.right = single.sumX = x;
+    single.sumY = asset.y;
+    single.newest = asset;
+    return single;
+}
 
 function absorb(cluster: Cluster, other: Cluster): Cluster {
     // Two longitudes a hair apart can share one x.
@@ -59,7 +74,10 @@ function absorb(cluster: Cluster, other: Cluster): Cluster {
     cluster.count += other.count;
     cluster.sumX += other.sumX;
     cluster.sumY += other.sumY;
-    if (other.newest.takenAt > cluster.newest.takenAt) cluster.newest = other.newest;
+    const lead = other.newest.takenAt - cluster.newest.takenAt;
+    if (lead > 0 || (lead === 0 && other.newest.id > cluster.newest.id)) {
+        cluster.newest = { id: other.newest.id, takenAt: other.newest.takenAt };
+    }
     return cluster;
 }
 
@@ -75,20 +93,18 @@ function gridFor({ west, south, east, north }: Bounds, cellsAcross: number) {
     return { cellsAcross, cellOf, firstColumn, firstRow, columns, rows };
 }
 
-function clusterByCell(assets: Iterable<Located>, grid: ReturnType<typeof gridFor>): Cluster[] {
+function clusterByCell(forEachAsset: LocatedAssets, grid: ReturnType<typeof gridFor>): Cluster[] {
     const { cellsAcross, cellOf, firstColumn, firstRow, columns, rows } = grid;
-    const cells = new Map<number, Cluster>();
-    for (const asset of assets) {
+    const cells: (Cluster | undefined)[] = Array(Math.max(0, columns * rows));
+    forEachAsset((asset) => {
         const turns = cellOf(asset.x) < firstColumn ? 1 : 0;
         const column = cellOf(asset.x) + turns * cellsAcross - firstColumn;
         const row = cellOf(asset.y) - firstRow;
-        if (column >= columns || row < 0 || row >= rows) continue;
+        if (column >= columns || row < 0 || row >= rows) return;
         const key = row * columns + column;
-        const cell = cells.get(key);
-        if (cell) absorb(cell, alone(asset, asset.x + turns));
-        else cells.set(key, alone(asset, asset.x + turns));
-    }
-    return [...cells.values()];
+        cells[key] = absorb(cells[key] ?? emptyCluster(), alone(asset, asset.x + turns));
+    });
+    return cells.filter((cell) => cell !== undefined);
 }
 
 const intersect = (a: Cluster, b: Cluster): boolean =>
@@ -124,7 +140,7 @@ function joinNeighbours(cluster: Cluster, clusters: Set<Cluster>, markerSize: nu
 }
 
 /** No two markers' bounds meet, so the assets within a marker's bounds are exactly its own. */
-export function clusterMarkers(assets: Iterable<Located>, { bounds, zoom }: Viewport): MapMarker[] {
+export function clusterMarkers(assets: LocatedAssets, { bounds, zoom }: Viewport): MapMarker[] {
     let grid = gridFor(bounds, (WORLD_POINTS * 2 ** Math.ceil(zoom)) / MARKER_POINTS);
     while (grid.columns * grid.rows > MOST_CELLS) grid = gridFor(bounds, grid.cellsAcross / 2);
     const markerSize = MARKER_POINTS / (WORLD_POINTS * 2 ** zoom);
@@ -141,16 +157,13 @@ export function clusterMarkers(assets: Iterable<Located>, { bounds, zoom }: View
 }
 
 /** The bounds of all the assets, across the date line where that is much the shorter way. */
-export function extentOf(assets: Iterable<Located>): { count: number; bounds: Bounds | null } {
-    let plain: Cluster | undefined;
-    let pacific: Cluster | undefined;
-    for (const asset of assets) {
-        const here = alone(asset, asset.x);
-        const turned = alone(asset, asset.x < 0.5 ? asset.x + 1 : asset.x);
-        plain = plain ? absorb(plain, here) : here;
-        pacific = pacific ? absorb(pacific, turned) : turned;
-    }
-    if (!plain || !pacific) return { count: 0, bounds: null };
+export function extentOf(forEachAsset: LocatedAssets): { count: number; bounds: Bounds | null } {
+    const [plain, pacific] = [emptyCluster(), emptyCluster()];
+    forEachAsset((asset) => {
+        absorb(plain, alone(asset, asset.x));
+        absorb(pacific, alone(asset, asset.x < 0.5 ? asset.x + 1 : asset.x));
+    });
+    if (plain.count === 0) return { count: 0, bounds: null };
     const { count, west, south, east, north } =
         pacific.right - pacific.left < 0.8 * (plain.right - plain.left) ? pacific : plain;
     return { count, bounds: { west, south, east, north } };

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Readable } from 'node:stream';
+import { setImmediate as breathe } from 'node:timers/promises';
 import { notFound, type ParsedSelection, wallClockText } from '@gallery/api';
 import contentDisposition from 'content-disposition';
 import type { FastifyReply } from 'fastify';
@@ -7,14 +8,17 @@ import { ZipFile } from 'yazl';
 import { z } from 'zod';
 import { mayOpen } from '../access';
 import type { Context } from '../platform/context';
-import { anyOf, type Queries } from '../platform/database';
+import type { Queries } from '../platform/database';
 import type { App } from '../platform/http/app';
 import { unlessHead } from '../platform/http/send-stored';
 import type { Storage } from '../platform/storage';
-import { resolveSelection } from '../timeline/selection';
+import { isAllowedAmong, resolveSelection } from '../timeline/selection';
 import { distinctNames } from './file-names';
 
 const LIFETIME_MS = 3_600_000;
+
+/** Few enough that other requests barely wait while a large zip is listed. */
+const ENTRIES_PER_TURN = 200;
 
 export interface Original {
     storageKey: string;
@@ -25,7 +29,7 @@ export interface Original {
 
 /** Of the assets that the user may still open, with the video halves of their Live Photos. */
 function findOriginals(db: Queries, userId: string, ids: string[]): Promise<Original[]> {
-    const allowed = db.selectFrom('assets').where('id', 'in', anyOf(ids)).where(mayOpen(userId));
+    const allowed = db.selectFrom('assets').where(isAllowedAmong(ids, mayOpen(userId)));
     const columns = ['storageKey', 'originalFileName', 'byteSize', 'takenAt'] as const;
     return allowed
         .select(columns)
@@ -33,6 +37,7 @@ function findOriginals(db: Queries, userId: string, ids: string[]): Promise<Orig
             db.selectFrom('assets').select(columns).where('companionOf', 'in', allowed.select('id'))
         )
         .orderBy('takenAt')
+        .orderBy('storageKey')
         .execute();
 }
 
@@ -45,7 +50,7 @@ function zipOriginals(storage: Storage, originals: Original[]): Readable {
     const fail = (error: Error): void => void output.destroy(error);
     zip.on('error', fail);
     output.on('close', () => current?.destroy());
-    for (const { storageKey, originalFileName, byteSize, takenAt } of originals) {
+    function add({ storageKey, originalFileName, byteSize, takenAt }: Original): void {
         const options = {
             compress: false,
             size: byteSize,
@@ -59,7 +64,15 @@ function zipOriginals(storage: Storage, originals: Original[]): Readable {
             }, fail);
         });
     }
-    zip.end();
+    async function addAll(): Promise<void> {
+        for (const [at, original] of originals.entries()) {
+            if (at % ENTRIES_PER_TURN === 0) await breathe();
+            if (output.destroyed) return;
+            add(original);
+        }
+        zip.end();
+    }
+    addAll().catch(fail);
     return output;
 }
 

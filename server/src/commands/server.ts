@@ -29,9 +29,7 @@ const FEATURES = [
     assets,
     uploads,
     processing,
-    timeline,
     sync,
-    search,
     sentences,
     people,
     places,
@@ -82,7 +80,13 @@ export async function startServer(config: Config): Promise<RunningServer> {
 
     try {
         const setUpKey = await prepareFirstAdmin(context);
-        const features = [accounts(context, setUpKey), ...FEATURES.map((make) => make(context))];
+        const searching = search(context);
+        const features = [
+            accounts(context, setUpKey),
+            searching,
+            timeline(context, searching.openList),
+            ...FEATURES.map((make) => make(context)),
+        ];
         stops.push(() => Promise.all(features.map((feature) => feature.stop?.())));
         for (const kind of features.flatMap((feature) => feature.jobs ?? [])) {
             context.jobs.kinds.set(kind.name, kind);

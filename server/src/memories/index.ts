@@ -11,7 +11,7 @@ const YEAR = 10_000;
 async function listMemories(db: Queries, userId: string, today: number): Promise<Memory[]> {
     const cover = sql<string>`(select id from assets
         where ${isInOwnLibrary(userId)} and assets.day = "dayCounts".day
-        order by color is null, "isFavorite" desc, "isScreenshot", "takenAt" desc limit 1)`;
+        order by color is null, "isFavorite" desc, "isScreenshot", "takenAt" desc, id limit 1)`;
     const rows = await db
         .selectFrom('dayCounts')
         .select(['day', 'total as count', cover.as('coverId')])
@@ -33,7 +33,7 @@ export function memories({ db }: Context): Feature {
         routes: (app) =>
             implement(app, endpoints.memories, {
                 list: async ({ today }, { user }) => ({
-                    memories: await listMemories(db.read, user.id, dayTextToNumber(today)),
+                    memories: await listMemories(db.scan, user.id, dayTextToNumber(today)),
                 }),
             }),
     };

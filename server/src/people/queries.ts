@@ -3,13 +3,19 @@ import { sql } from 'kysely';
 import { isListed } from '../access';
 import type { Queries } from '../platform/database';
 
-const listedFace = sql`select faces.id from faces
-    join assets on assets.id = faces."assetId" where faces."personId" = people.id and ${isListed}`;
+/** So that a person in a great many photos costs no more. */
+const STAND_IN_PHOTOS = 20;
 
-/** While the chosen face's photo is in the trash, the clearest other face stands in. */
+const newestPhotos = sql`(select "assetId" from "personAssets" where "personId" = people.id
+    and "ownerId" = people."ownerId" order by day desc, "takenAt" desc, "assetId" desc
+    limit ${sql.lit(STAND_IN_PHOTOS)})`;
+
+/** While the chosen face's photo is in the trash, the clearest of the newest faces stands in. */
 const cover = sql<string>`coalesce(
-    (${listedFace} and faces.id = people."coverFaceId"),
-    (${listedFace} order by faces.clarity desc, faces.id limit 1))`;
+    (select faces.id from faces join assets on assets.id = "assetId"
+        where faces.id = people."coverFaceId" and "personId" = people.id and ${isListed}),
+    (select id from faces where "personId" = people.id and "assetId" in ${newestPhotos}
+        order by clarity desc, id limit 1))`;
 
 const peopleOf = (db: Queries, ownerId: string) =>
     db

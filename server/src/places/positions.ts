@@ -1,93 +1,183 @@
 import {
     dayTextToNumber,
     type Located,
+    type LocatedAssets,
     latitudeToY,
     longitudeToX,
     type MapFilter,
 } from '@gallery/api';
-import { sql } from 'kysely';
+import { type Expression, type SqlBool, sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { isInOwnLibrary, ownedBy } from '../access';
-import type { Database } from '../platform/database';
+import pLimit, { type LimitFunction } from 'p-limit';
+import { isInOwnLibrary } from '../access';
+import type { Database, Queries } from '../platform/database';
 import { libraryVersionOf } from '../timeline/queries';
+import { isAllowedAmong } from '../timeline/selection';
 
-const KEPT_MS = 10 * 60_000;
+/** Of 84 bytes each, over all owners. The owner who looked longest ago is forgotten first. */
+const MOST_POSITIONS = 2_000_000;
 
-interface Position extends Located {
-    day: number;
-    isFavorite: number;
+/** Few enough that other requests barely wait while they are unpacked. */
+const POSITIONS_PER_READ = 5000;
+const READS_AT_ONCE = 2;
+
+/** After so many changes, it is better to read all again than to go on patching. */
+const MOST_CHANGES = 10_000;
+
+const ID_LENGTH = 36;
+
+/** Where each of a position's numbers lies in its row. */
+const [LATITUDE, LONGITUDE, TAKEN_AT, DAY, IS_FAVORITE, Y, ROW] = [0, 1, 2, 3, 4, 5, 6];
+
+/** The day of a position that has been replaced, which no filter lets through. */
+const GONE = -1;
+
+/** Packed, since an object for each would take four times the memory. */
+interface Batch {
+    ids: string;
+    numbers: Float64Array;
 }
 
 interface Positions {
     version: number;
-    byId: Map<string, Position>;
+    changes: number;
+    batches: Batch[];
 }
 
-type Fields = [string, number, number, number, number, number];
+const idAt = ({ ids }: Batch, at: number): string =>
+    ids.slice((at / ROW) * ID_LENGTH, (at / ROW + 1) * ID_LENGTH);
 
-/** As one string, since making an object of each row would cost more than the query. */
-async function addPositions(
-    db: Database,
-    ownerId: string,
-    byId: Positions['byId'],
-    after?: number
-) {
-    const toArray = db.engine === 'sqlite' ? sql`json_array` : sql`json_build_array`;
-    const fields = sql`${toArray}(id, latitude, longitude, "takenAt", day, "isFavorite")`;
-    const { list } = await db.scan
-        .selectFrom('assets')
-        .select(sql<string | null>`string_agg(cast(${fields} as text), ',')`.as('list'))
-        .where(isInOwnLibrary(ownerId))
-        .where('latitude', 'is not', null)
-        .where('longitude', 'is not', null)
-        .$if(after !== undefined, (query) => query.where('version', '>', after as number))
-        .executeTakeFirstOrThrow();
-    const rows: Fields[] = JSON.parse(`[${list ?? ''}]`);
-    for (const [id, latitude, longitude, takenAt, day, isFavorite] of rows) {
-        const [x, y] = [longitudeToX(longitude), latitudeToY(latitude)];
-        byId.set(id, { id, latitude, longitude, x, y, takenAt, day, isFavorite });
+const isLocated = (ownerId: string): Expression<SqlBool> =>
+    sql`${isInOwnLibrary(ownerId)} and latitude is not null and longitude is not null`;
+
+async function readBatch(db: Queries, rows: Expression<unknown>): Promise<Batch> {
+    const { rows: packed } = await sql<{ ids: string | null; numbers: string | null }>`
+        select string_agg(id, '') as ids, string_agg(concat_ws(',', latitude, longitude,
+            "takenAt", day, "isFavorite", 0), ',') as numbers
+        from ${rows} as positions`.execute(db);
+    const numbers = new Float64Array(JSON.parse(`[${packed[0]?.numbers ?? ''}]`));
+    for (let at = 0; at < numbers.length; at += ROW) {
+        numbers[at + Y] = latitudeToY(numbers[at + LATITUDE] as number);
     }
+    return { ids: packed[0]?.ids ?? '', numbers };
+}
+
+const FIELDS = ['id', 'latitude', 'longitude', 'takenAt', 'day', 'isFavorite'] as const;
+
+/** In bands of latitude, by which their index is ordered. */
+async function readAll(db: Database, ownerId: string): Promise<Batch[]> {
+    const located = db.scan.selectFrom('assets').where(isLocated(ownerId));
+    const bands: Expression<unknown>[] = [];
+    for (let south = -Infinity; south !== Infinity; ) {
+        const rest = located.where('latitude', '>', south);
+        const edge = await rest
+            .select('latitude')
+            .orderBy('latitude')
+            .limit(1)
+            .offset(POSITIONS_PER_READ)
+            .executeTakeFirst();
+        south = edge?.latitude ?? Infinity;
+        bands.push(rest.select(FIELDS).where('latitude', '<=', south));
+    }
+    return pLimit(READS_AT_ONCE).map(bands, (band) => readBatch(db.scan, band));
+}
+
+async function changedSince(db: Queries, ownerId: string, version: number): Promise<string[]> {
+    const isChanged = sql<SqlBool>`"ownerId" = ${ownerId} and version > ${version}`;
+    const rows = await db
+        .selectFrom('assets')
+        .select('id')
+        .where(isChanged)
+        .unionAll(db.selectFrom('purgedAssets').select('id').where(isChanged))
+        .limit(MOST_CHANGES)
+        .execute();
+    return rows.map((row) => row.id);
 }
 
 async function catchUp(db: Database, ownerId: string, known?: Positions): Promise<Positions> {
     const version = await libraryVersionOf(db.read, ownerId);
     if (known?.version === version) return known;
-    const byId = known?.byId ?? new Map<string, Position>();
-    if (known) {
-        const changed = await db.scan
-            .selectFrom('assets')
-            .select('id')
-            .where(ownedBy(ownerId))
-            .where('version', '>', known.version)
-            .unionAll(
-                db.scan
-                    .selectFrom('purgedAssets')
-                    .select('id')
-                    .where('ownerId', '=', ownerId)
-                    .where('version', '>', known.version)
-            )
-            .execute();
-        for (const { id } of changed) byId.delete(id);
+    const changed = known ? await changedSince(db.scan, ownerId, known.version) : [];
+    const changes = (known?.changes ?? 0) + changed.length;
+    if (!known || changes >= MOST_CHANGES) {
+        return { version, changes: 0, batches: await readAll(db, ownerId) };
     }
-    await addPositions(db, ownerId, byId, known?.version);
-    return { version, byId };
+    const fresh = await readBatch(
+        db.scan,
+        db.scan
+            .selectFrom('assets')
+            .select(FIELDS)
+            .where(isAllowedAmong(changed, isLocated(ownerId)))
+    );
+    const replaced = new Set(changed);
+    for (const batch of known.batches) {
+        for (let at = 0; at < batch.numbers.length; at += ROW) {
+            if (replaced.has(idAt(batch, at))) batch.numbers[at + DAY] = GONE;
+        }
+    }
+    return { version, changes, batches: [...known.batches, fresh] };
+}
+
+/** One object stands for each asset in turn, and cuts out its id only when asked. */
+class Cursor implements Located {
+    at = 0;
+    takenAt = 0;
+    latitude = 0;
+    longitude = 0;
+    x = 0;
+    y = 0;
+
+    constructor(readonly batch: Batch) {}
+
+    get id(): string {
+        return idAt(this.batch, this.at);
+    }
+}
+
+function matching({ batches }: Positions, { onlyFavorites, from, to }: MapFilter): LocatedAssets {
+    const first = dayTextToNumber(from ?? '0000-01-01');
+    const last = dayTextToNumber(to ?? '9999-12-31');
+    return (visit) => {
+        for (const batch of batches) {
+            const [{ numbers }, cursor] = [batch, new Cursor(batch)];
+            for (let at = 0; at < numbers.length; at += ROW) {
+                const day = numbers[at + DAY] as number;
+                if (day < first || day > last) continue;
+                if (onlyFavorites && !numbers[at + IS_FAVORITE]) continue;
+                cursor.at = at;
+                cursor.takenAt = numbers[at + TAKEN_AT] as number;
+                cursor.latitude = numbers[at + LATITUDE] as number;
+                cursor.longitude = numbers[at + LONGITUDE] as number;
+                cursor.x = longitudeToX(cursor.longitude);
+                cursor.y = numbers[at + Y] as number;
+                visit(cursor);
+            }
+        }
+    };
 }
 
 /**
- * Gives an owner's located assets. They stay in memory while the map is in use, and follow the
- * library's changes, since reading them all for each viewport would take ten times as long.
+ * Gives an owner's located assets. They stay in memory from their first use, and follow the
+ * library's changes, since reading them all for each viewport would take fifty times as long.
  */
 export function followPositions(db: Database) {
-    const byOwner = new LRUCache<string, Promise<Positions>>({ ttl: KEPT_MS, ttlAutopurge: true });
-    return async (ownerId: string, { onlyFavorites, from, to }: MapFilter): Promise<Located[]> => {
-        // Calls take turns, and one that failed leaves the next to start afresh.
-        const earlier = Promise.resolve(byOwner.get(ownerId)).catch(() => undefined);
-        const current = earlier.then((known) => catchUp(db, ownerId, known));
-        byOwner.set(ownerId, current);
-        const first = dayTextToNumber(from ?? '0000-01-01');
-        const last = dayTextToNumber(to ?? '9999-12-31');
-        return [...(await current).byId.values()].filter(
-            ({ day, isFavorite }) => day >= first && day <= last && (isFavorite || !onlyFavorites)
-        );
+    const byOwner = new LRUCache<string, Positions>({
+        maxSize: MOST_POSITIONS,
+        // One owner's are kept however many they are.
+        sizeCalculation: ({ batches }) =>
+            Math.min(
+                MOST_POSITIONS,
+                batches.reduce((sum, { ids }) => sum + ids.length / ID_LENGTH, 1)
+            ),
+    });
+    const turns = new Map<string, LimitFunction>();
+    return (ownerId: string, filter: MapFilter): Promise<LocatedAssets> => {
+        const inTurn = turns.get(ownerId) ?? pLimit(1);
+        turns.set(ownerId, inTurn);
+        return inTurn(async () => {
+            const positions = await catchUp(db, ownerId, byOwner.get(ownerId));
+            byOwner.set(ownerId, positions);
+            return matching(positions, filter);
+        });
     };
 }

@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import {
     type AssetFilter,
     conflict,
@@ -14,8 +13,10 @@ import {
 } from '@gallery/api';
 import type { ReadyModel } from '../models/search-model';
 import { readSentence } from '../sentences/read';
-import { countDays, listTiles } from '../timeline/queries';
+import { countDays, type ListReader, storedList } from '../timeline/queries';
+import { FILTER_PATIENCE_MS, mirroredList } from './dated-lists';
 import { countOf, maskOf, withoutAll } from './mirror/mask';
+import { catchesUp } from './mirror/mirror';
 import { listOldest } from './oldest';
 import { pictureQueryOf } from './picture-query';
 import { type Ranking, rank, type Searcher } from './rank';
@@ -24,7 +25,7 @@ import { needleOf } from './tokens';
 import { findWords, type WordMatch, type WordSearch } from './word-matches';
 
 /** How long a search waits for the mirror, which after a start reads the whole library. */
-const PATIENCE_MS = { filters: 50, subject: 4000 };
+const SUBJECT_PATIENCE_MS = 4000;
 
 interface Search extends Searcher {
     userId: string;
@@ -35,9 +36,6 @@ interface Search extends Searcher {
 
 /** The model, if it is there or about to be. Filters alone never wait for it. */
 export type GetModel = () => Promise<ReadyModel | undefined>;
-
-const endsWithin = (ms: number, work: Promise<void>): Promise<boolean> =>
-    Promise.race([work.then(() => true), sleep(ms, false, { ref: false })]);
 
 async function maskFor({ mirror, userId, request }: Search, filter: AssetFilter) {
     const mask = await maskOf(mirror, userId, filter);
@@ -96,18 +94,16 @@ async function vectorsLike(
 
 async function listByDate(
     search: Search,
+    list: ListReader,
     total: number,
     count: (filter: AssetFilter) => Promise<number>
 ): Promise<SearchResult> {
     const {
-        db,
-        userId,
         reading,
         request: { offset, order = reading.order },
     } = search;
-    if (order === 'oldest' && total > 0) return listOldest(db, userId, reading);
-    const page = { filter: reading.filter, offset, limit: SEARCH_LIMIT };
-    const tiles = offset < total ? await listTiles(db, userId, page) : [];
+    if (order === 'oldest' && total > 0) return listOldest(list, reading);
+    const tiles = offset < total ? await list.tiles({ offset, limit: SEARCH_LIMIT }) : [];
     return {
         assets: tiles.map((tile) => ({ ...tile, why: 'filters' })),
         reading,
@@ -162,10 +158,11 @@ async function listByRank(search: Search, model?: ReadyModel): Promise<SearchRes
 /** The mirror counts more quickly, but the database answers while the mirror is being filled. */
 async function listFiltered(search: Search): Promise<SearchResult> {
     const { db, mirror, userId, reading } = search;
-    if (!(await endsWithin(PATIENCE_MS.filters, mirror.refresh(undefined)))) {
+    if (!(await catchesUp(mirror, undefined, FILTER_PATIENCE_MS))) {
         const count = async (filter: AssetFilter): Promise<number> =>
             (await countDays(db, userId, filter)).counts.reduce((sum, each) => sum + each, 0);
-        return listByDate(search, await count(reading.filter), count);
+        const list = storedList(db, userId, reading.filter);
+        return listByDate(search, list, await count(reading.filter), count);
     }
     const mask = await maskFor(search, reading.filter);
     const total = countOf(mask);
@@ -173,7 +170,8 @@ async function listFiltered(search: Search): Promise<SearchResult> {
         return { ...(await listByRank(search)), isWordsOnly: false };
     const others = await findAsTyped(search, ['description', 'album'], mask);
     const count = async (filter: AssetFilter) => countOf(await maskFor(search, filter));
-    return { ...(await listByDate(search, total, count)), hasMoreAsWords: others.length > 0 };
+    const list = await mirroredList(search, userId, reading.filter);
+    return { ...(await listByDate(search, list, total, count)), hasMoreAsWords: others.length > 0 };
 }
 
 export async function find(
@@ -189,7 +187,6 @@ export async function find(
     if (!like && reading.subject === '' && reading.without.length === 0)
         return listFiltered(search);
     const model = await getModel();
-    if (!(await endsWithin(PATIENCE_MS.subject, mirror.refresh(model?.name))))
-        throw conflict(GETTING_READY);
+    if (!(await catchesUp(mirror, model?.name, SUBJECT_PATIENCE_MS))) throw conflict(GETTING_READY);
     return listByRank(search, model);
 }

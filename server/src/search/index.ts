@@ -6,6 +6,8 @@ import { CLIP, modelsFor, SEARCH_MODELS, SMALL } from '../models/catalogue';
 import { runSearchModel } from '../models/search-model';
 import type { Context, Feature } from '../platform/context';
 import { implement } from '../platform/http/implement';
+import type { OpenList } from '../timeline/queries';
+import { openList } from './dated-lists';
 import { find } from './find';
 import { searchJobs } from './jobs';
 import { createMirror } from './mirror/mirror';
@@ -16,7 +18,7 @@ import { tileReader } from './tiles';
 /** How often the mirror catches up by itself, so that no search pays for a long import. */
 const FOLLOW_MS = 2000;
 
-export function search(context: Context): Feature {
+export function search(context: Context): Feature & { openList: OpenList } {
     const { config, db, jobs, log } = context;
     const setting = { name: 'GALLERY_SEARCH_MODEL', value: config.searchModel };
     const [first, ...others] = modelsFor(setting, SEARCH_MODELS, [CLIP, SMALL]);
@@ -63,6 +65,7 @@ export function search(context: Context): Feature {
 
     return {
         jobs: work?.kinds,
+        openList: (userId, filter) => openList(searcher, userId, filter),
         routes(app) {
             implement(app, endpoints.search, {
                 find: (request, { user }) => find(searcher, getModel, user.id, request),

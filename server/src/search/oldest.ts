@@ -1,20 +1,13 @@
 import { type Reading, SEARCH_LIMIT, type SearchResult } from '@gallery/api';
-import type { Database } from '../platform/database';
-import { countDays, listTiles } from '../timeline/queries';
+import type { ListReader } from '../timeline/queries';
 
 /** The far end of a dated list, oldest first. */
-export async function listOldest(
-    db: Database,
-    userId: string,
-    reading: Reading
-): Promise<SearchResult> {
-    const { filter } = reading;
-    const { days, counts } = await countDays(db, userId, filter);
+export async function listOldest(list: ListReader, reading: Reading): Promise<SearchResult> {
+    const { days, counts } = await list.days();
     let [first, held] = [days.length, 0];
     while (first > 0 && held < SEARCH_LIMIT) held += counts[--first] as number;
     const offset = Math.max(0, held - SEARCH_LIMIT);
-    const page = { filter, day: days[first], offset, limit: SEARCH_LIMIT };
-    const tiles = await listTiles(db, userId, page);
+    const tiles = await list.tiles({ day: days[first], offset, limit: SEARCH_LIMIT });
     return {
         assets: tiles.reverse().map((tile) => ({ ...tile, why: 'filters' })),
         reading,

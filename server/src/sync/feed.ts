@@ -8,9 +8,10 @@ import {
 } from '@gallery/api';
 import { sql } from 'kysely';
 import { isInOwnLibrary } from '../access';
-import { anyOf, type Database, type Queries } from '../platform/database';
+import type { Database, Queries } from '../platform/database';
 import { currentVersion } from '../platform/database/version';
 import { inDateOrder } from '../timeline/queries';
+import { isAllowedAmong } from '../timeline/selection';
 import { tileFields } from '../timeline/tiles';
 import { addMark, renewMark } from './marks';
 
@@ -20,12 +21,8 @@ type Page = Omit<Changes, 'cursor' | 'isRestored'> & { next: Place };
 /** Sorts after every id. */
 const LAST_ID = 'z';
 
-const listedTiles = (db: Queries, userId: string) =>
-    db
-        .selectFrom('assets')
-        .select(tileFields(userId))
-        .select('originalFileName as fileName')
-        .where(isInOwnLibrary(userId));
+const tilesFor = (db: Queries, userId: string) =>
+    db.selectFrom('assets').select(tileFields(userId)).select('originalFileName as fileName');
 
 const toColumns = (tiles: (Tile & { fileName: string })[]): Changes['tiles'] => ({
     ...toTileColumns(tiles),
@@ -35,7 +32,7 @@ const toColumns = (tiles: (Tile & { fileName: string })[]): Changes['tiles'] => 
 /** What changes while these pages are read has a later version, and follows them. */
 async function pageByDate(db: Queries, userId: string, place: Place, limit: number): Promise<Page> {
     const { version, oldest } = place;
-    let query = listedTiles(db, userId);
+    let query = tilesFor(db, userId).where(isInOwnLibrary(userId));
     if (oldest) {
         query = query.where(sql<boolean>`(day, "takenAt", id)
             < (${dayTextToNumber(oldest.day)}, ${oldest.takenAtMs}, ${oldest.id})`);
@@ -77,7 +74,9 @@ async function pageByVersion(
     const tiles =
         kept.length === 0
             ? []
-            : await listedTiles(db, userId).where('id', 'in', anyOf(kept)).execute();
+            : await tilesFor(db, userId)
+                  .where(isAllowedAmong(kept, isInOwnLibrary(userId)))
+                  .execute();
     const listed = new Set(tiles.map((tile) => tile.id));
     const { version, id } = rows.at(-1) ?? place;
     return {

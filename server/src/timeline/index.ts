@@ -1,14 +1,15 @@
 import { endpoints, toTileColumns } from '@gallery/api';
 import type { Context, Feature } from '../platform/context';
 import { implement } from '../platform/http/implement';
-import { countDays, libraryVersionOf, listTiles, locateAsset } from './queries';
+import { libraryVersionOf, locateAsset, type OpenList } from './queries';
 
-export function timeline({ db }: Context): Feature {
+export function timeline({ db }: Context, openList: OpenList): Feature {
     return {
         routes: (app) =>
             implement(app, endpoints.timeline, {
-                days: ({ filter }, { user }) => countDays(db, user.id, filter),
-                page: async (page, { user }) => toTileColumns(await listTiles(db, user.id, page)),
+                days: async ({ filter }, { user }) => (await openList(user.id, filter)).days(),
+                page: async ({ filter, ...stretch }, { user }) =>
+                    toTileColumns(await (await openList(user.id, filter)).tiles(stretch)),
                 locate: ({ id, filter }, { user }) => locateAsset(db.scan, user.id, filter, id),
                 version: async (_, { user }) => ({
                     version: await libraryVersionOf(db.read, user.id),

@@ -53,6 +53,11 @@ function ownList(userId: string, facts: AssetFilter): DatedList {
         const people = facts.people?.filter((group) => group !== lone);
         return { rows: narrowed(photos, { ...facts, people }) };
     }
+    if (facts.bounds) {
+        // The sum keeps the planner off the index by date, which lacks the positions.
+        const within = matchesFilter(userId, facts);
+        return { rows: sql`select id, day + 0 as day, "takenAt" from assets where ${within}` };
+    }
     const rows = assetRows(matchesFilter(userId, facts));
     const count = OWN_COUNTS[JSON.stringify(withoutBlanks(facts))];
     if (!count) return { rows };
@@ -75,6 +80,10 @@ export function datedList(userId: string, filter: AssetFilter): DatedList {
     const [within, alsoWithin] = [albumId, spaceId].filter((id) => id !== undefined);
     if (within && !alsoWithin && (scope ?? 'all') === 'all')
         return collectionList(userId, within, facts);
+    if (within && !alsoWithin && scope === 'own') {
+        const own = sql<SqlBool>`${isEntryFor(userId, within)} and "ownerId" = ${userId}`;
+        return { rows: narrowed(entryRows(own), facts) };
+    }
     if (within || scope === 'trash') return { rows: assetRows(matchesFilter(userId, filter)) };
     const own = ownList(userId, facts);
     if (scope !== 'all') return own;

@@ -18,6 +18,9 @@ export const inDateOrder = <Row>(query: SelectQueryBuilder<Tables, 'assets', Row
         .orderBy('assets.takenAt', 'desc')
         .orderBy('assets.id', 'desc');
 
+/** A day and its count travel as one number, which stays exact up to this many assets in a day. */
+const COUNT_RANGE = 2 ** 26;
+
 export async function countDays(
     db: Database,
     userId: string,
@@ -28,24 +31,27 @@ export async function countDays(
         list.readyCounts ??
         sql`select day, count(*) as count from (${list.rows}) as list group by day`;
     // As one string, since making an object of each of thousands of rows costs more than the query.
-    const { rows } = await sql<{ pairs: string | null }>`
-        select string_agg(cast(day as text) || ',' || cast(count as text), ',' order by day desc)
-        as pairs from (${perDay}) as per_day`.execute(list.readyCounts ? db.read : db.scan);
-    const pairs: number[] = JSON.parse(`[${rows[0]?.pairs ?? ''}]`);
-    return {
-        days: pairs.filter((_, at) => at % 2 === 0).map(dayNumberToText),
-        counts: pairs.filter((_, at) => at % 2 === 1),
-    };
+    const { rows } = await sql<{ packed: string | null }>`
+        select string_agg(cast(cast(day as bigint) * ${sql.lit(COUNT_RANGE)} + count as text), ',')
+        as packed from (${perDay}) as per_day`.execute(list.readyCounts ? db.read : db.scan);
+    const packed = new Float64Array(JSON.parse(`[${rows[0]?.packed ?? ''}]`)).sort().reverse();
+    const found: DayCounts = { days: [], counts: [] };
+    for (const both of packed) {
+        const day = Math.floor(both / COUNT_RANGE);
+        found.days.push(dayNumberToText(day));
+        found.counts.push(both - day * COUNT_RANGE);
+    }
+    return found;
 }
 
 /** From `offset` within `day`, and on into earlier days. */
-interface Stretch {
+export interface Stretch {
     day?: string;
     offset: number;
     limit: number;
 }
 
-const lastDay = ({ day }: Stretch): number => dayTextToNumber(day ?? '9999-12-31');
+export const lastDay = ({ day }: Stretch): number => dayTextToNumber(day ?? '9999-12-31');
 
 /** The stretch is cut out first, so that only its own assets are read from the table. */
 export const assetsOfStretch = (db: Queries, rows: DatedList['rows'], stretch: Stretch) =>
@@ -77,6 +83,18 @@ export function listTiles(
         .where('assets.day', '<=', lastDay(page));
     return inDateOrder(query).limit(page.limit).offset(page.offset).execute();
 }
+
+export interface ListReader {
+    days(): Promise<DayCounts>;
+    tiles(stretch: Stretch): Promise<Tile[]>;
+}
+
+export type OpenList = (userId: string, filter: AssetFilter) => Promise<ListReader>;
+
+export const storedList = (db: Database, userId: string, filter: AssetFilter): ListReader => ({
+    days: () => countDays(db, userId, filter),
+    tiles: (stretch) => listTiles(db, userId, { ...stretch, filter }),
+});
 
 export async function locateAsset(
     db: Queries,

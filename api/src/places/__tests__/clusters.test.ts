@@ -32,7 +32,7 @@ test('each asset in view lies in exactly one marker, whose bounds hold just its 
         fc.property(places, view, zooms, (positions, edges, zoom) => {
             const assets = positions.map(([north, east], index) => located(north, east, index));
             const bounds = { ...edges, south: -90 };
-            const markers = clusterMarkers(assets, { bounds, zoom });
+            const markers = clusterMarkers((visit) => assets.forEach(visit), { bounds, zoom });
             const within = markers.map((each) => assets.filter((one) => holds(each.bounds, one)));
             expect(within.map((list) => list.length)).toEqual(markers.map(({ count }) => count));
             const shown = within.flat().filter((asset) => holds(bounds, asset));
@@ -49,7 +49,9 @@ test('a town on the corner of four cells gets one marker, with its newest photo'
         [-0.01, 0.01].map((east, column) => located(north, east, row * 2 + column))
     );
     const bounds = { west: -10, south: -10, east: 10, north: 10 };
-    expect(clusterMarkers(assets, { bounds, zoom: 5 })).toMatchObject([{ count: 4, coverId: '3' }]);
+    expect(clusterMarkers((visit) => assets.forEach(visit), { bounds, zoom: 5 })).toMatchObject([
+        { count: 4, coverId: '3' },
+    ]);
 });
 
 test('the whole world at street zoom still gives a bounded answer', () => {
@@ -57,7 +59,7 @@ test('the whole world at street zoom still gives a bounded answer', () => {
         located(((index * 7) % 160) - 80, xToLongitude(index * 0.618034), index)
     );
     const bounds = { west: -180, south: -90, east: 180, north: 90 };
-    const markers = clusterMarkers(assets, { bounds, zoom: 20 });
+    const markers = clusterMarkers((visit) => assets.forEach(visit), { bounds, zoom: 20 });
     expect(markers.length).toBeLessThanOrEqual(1200);
     expect(markers.reduce((sum, { count }) => sum + count, 0)).toBe(20_000);
 });

@@ -1,7 +1,7 @@
 import { Socket } from 'node:net';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
-import type { Database } from './database';
+import type { Database, Queries } from './database';
 import { groupCommits } from './group-commit';
 import type { Tables } from './tables';
 
@@ -29,7 +29,7 @@ function watchedSocket(settings: pg.ClientConfig, patienceMs: number): Socket {
     });
 }
 
-export function openPostgres(connectionString: string, patienceMs = 10_000): Database {
+function openPool(connectionString: string, patienceMs: number): Queries {
     const types = new pg.TypeOverrides();
     types.setTypeParser(pg.types.builtins.INT8, Number);
     types.setTypeParser(pg.types.builtins.NUMERIC, Number);
@@ -37,6 +37,8 @@ export function openPostgres(connectionString: string, patienceMs = 10_000): Dat
     const pool = new pg.Pool({
         ...settings,
         types,
+        // Compiling a query takes far longer than any of these queries gains by it.
+        onConnect: (client) => client.query('set jit = off'),
         // Finds the connections that a failover or a firewall dropped without a word.
         keepAlive: true,
         keepAliveInitialDelayMillis: patienceMs,
@@ -45,8 +47,13 @@ export function openPostgres(connectionString: string, patienceMs = 10_000): Dat
     // A lost connection fails the query that uses it, and the pool makes a new one.
     pool.on('error', () => {});
     pool.on('connect', (client) => client.on('error', () => {}));
+    return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+}
 
-    const queries = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+export function openPostgres(connectionString: string, patienceMs = 10_000): Database {
+    // Apart, so that scans never take the connections that quick reads and writes need.
+    const queries = openPool(connectionString, patienceMs);
+    const scan = openPool(connectionString, patienceMs);
     // A machine that freezes in its turn must not keep all the others from writing.
     const { write, drained } = groupCommits(queries, (tx) =>
         sql`select pg_advisory_xact_lock(${sql.lit(WRITER_LOCK)}),
@@ -57,11 +64,11 @@ export function openPostgres(connectionString: string, patienceMs = 10_000): Dat
     return {
         engine: 'postgres',
         read: queries,
-        scan: queries,
+        scan,
         write,
         async close() {
             await drained();
-            await queries.destroy();
+            await Promise.all([queries.destroy(), scan.destroy()]);
         },
     };
 }

@@ -7,8 +7,24 @@ export interface SqliteOptions {
     isWriter: boolean;
 }
 
+/** Rows as arrays, which the driver makes, and a thread hands over, in half the time of objects. */
+export interface RawResult {
+    columns: string[];
+    rows: unknown[][];
+    numAffectedRows?: bigint;
+}
+
+export function withNamedColumns({ columns, rows, ...rest }: RawResult): QueryResult<unknown> {
+    function named(values: unknown[]): object {
+        const row: Record<string, unknown> = {};
+        for (let at = 0; at < columns.length; at++) row[columns[at] as string] = values[at];
+        return row;
+    }
+    return { ...rest, rows: rows.map(named) };
+}
+
 export interface SqliteConnection {
-    run(sql: string, parameters: readonly unknown[]): QueryResult<unknown>;
+    run(sql: string, parameters: readonly unknown[]): RawResult;
     close(): void;
 }
 
@@ -28,10 +44,14 @@ export function connectSqlite({ path, isWriter }: SqliteOptions): SqliteConnecti
     });
     return {
         run(sql, parameters) {
-            if (sql === 'rollback' && !database.inTransaction) return { rows: [] };
+            if (sql === 'rollback' && !database.inTransaction) return { columns: [], rows: [] };
             const statement = statements.memo(sql);
-            if (statement.reader) return { rows: statement.all(parameters) };
-            return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+            if (!statement.reader) {
+                const numAffectedRows = BigInt(statement.run(parameters).changes);
+                return { columns: [], rows: [], numAffectedRows };
+            }
+            const rows = statement.raw().all(parameters) as unknown[][];
+            return { columns: statement.columns().map(({ name }) => name), rows };
         },
         close: () => database.close(),
     };

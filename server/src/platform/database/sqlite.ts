@@ -14,11 +14,20 @@ import pLimit from 'p-limit';
 import { workerPath } from '../package';
 import type { Database, Queries } from './database';
 import { groupCommits } from './group-commit';
-import { connectSqlite, type SqliteOptions } from './sqlite-connection';
+import {
+    connectSqlite,
+    type RawResult,
+    type SqliteOptions,
+    withNamedColumns,
+} from './sqlite-connection';
 import type { Tables } from './tables';
 
+/** So that one slow scan does not hold up the next, and many do not take every core. */
+const SCANS_AT_ONCE = 3;
+const RETIRE_MS = 30_000;
+
 interface Channel {
-    run(query: CompiledQuery): Promise<QueryResult<unknown>>;
+    run(query: CompiledQuery): Promise<RawResult>;
     close(): Promise<void>;
 }
 
@@ -30,7 +39,14 @@ function onThisThread(options: SqliteOptions): Channel {
     };
 }
 
-function startThread(options: SqliteOptions) {
+interface Thread {
+    ask(query: Pick<CompiledQuery, 'sql' | 'parameters'>): Promise<Answer>;
+    close(): Promise<void>;
+}
+
+type Answer = { result: RawResult; failure?: { message: string; code?: string } };
+
+function startThread(options: SqliteOptions): Thread {
     const worker = new Worker(workerPath('sqlite'), { workerData: options, execArgv: [] });
     const life = new AbortController();
     worker.on('error', (error) => life.abort(error));
@@ -38,7 +54,7 @@ function startThread(options: SqliteOptions) {
         life.abort(new Error("The database's thread ended"))
     );
     return {
-        async ask(query: Pick<CompiledQuery, 'sql' | 'parameters'>) {
+        async ask(query) {
             worker.postMessage(query);
             const [answer] = await once(worker, 'message', { signal: life.signal }).catch(() =>
                 Promise.reject(life.signal.reason)
@@ -52,22 +68,35 @@ function startThread(options: SqliteOptions) {
     };
 }
 
-function onOwnThread(options: SqliteOptions): Channel {
-    const inTurn = pLimit(1);
-    let thread: ReturnType<typeof startThread> | undefined;
+/** Starts a further thread only while all are busy. Those end again when they have been idle. */
+function onOwnThreads(options: SqliteOptions, most: number): Channel {
+    const inTurn = pLimit(most);
+    const idle: Thread[] = [];
+    const closeAllBut = (kept: number): Promise<unknown> =>
+        Promise.all(idle.splice(kept).map((thread) => thread.close()));
+    const retiring = setInterval(closeAllBut, RETIRE_MS, 1).unref();
+    const running = new Set<Promise<unknown>>();
+
+    async function run({ sql, parameters }: CompiledQuery): Promise<RawResult> {
+        const thread = idle.shift() ?? startThread(options);
+        // A thread that died fails one query, and with it the transaction that it held.
+        const { result, failure } = await thread.ask({ sql, parameters });
+        idle.unshift(thread);
+        if (failure) throw Object.assign(new Error(failure.message), failure);
+        return result;
+    }
+
     return {
-        run: ({ sql, parameters }) =>
-            inTurn(async () => {
-                thread ??= startThread(options);
-                // A thread that died fails one query, and with it the transaction that it held.
-                const { result, failure } = await thread.ask({ sql, parameters }).catch((error) => {
-                    thread = undefined;
-                    throw error;
-                });
-                if (failure) throw Object.assign(new Error(failure.message), failure);
-                return result;
-            }),
-        close: () => inTurn(async () => thread?.close()),
+        run(query) {
+            const result = inTurn(run, query).finally(() => running.delete(result));
+            running.add(result);
+            return result;
+        },
+        async close() {
+            clearInterval(retiring);
+            await Promise.allSettled(running);
+            await closeAllBut(0);
+        },
     };
 }
 
@@ -76,7 +105,7 @@ function driverOver(open: () => Channel): Driver {
     let channel: Channel;
     const connection: DatabaseConnection = {
         executeQuery: <Row>(query: CompiledQuery) =>
-            channel.run(query) as Promise<QueryResult<Row>>,
+            channel.run(query).then(withNamedColumns) as Promise<QueryResult<Row>>,
         streamQuery() {
             throw new Error('Read large results in pages');
         },
@@ -109,9 +138,9 @@ const queriesOver = (open: () => Channel): Queries =>
     });
 
 export function openSqlite(path: string): Database {
-    const writer = queriesOver(() => onOwnThread({ path, isWriter: true }));
+    const writer = queriesOver(() => onOwnThreads({ path, isWriter: true }, 1));
     const read = queriesOver(() => onThisThread({ path, isWriter: false }));
-    const scan = queriesOver(() => onOwnThread({ path, isWriter: false }));
+    const scan = queriesOver(() => onOwnThreads({ path, isWriter: false }, SCANS_AT_ONCE));
     const { write, drained } = groupCommits(writer);
     return {
         engine: 'sqlite',

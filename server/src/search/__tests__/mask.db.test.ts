@@ -5,8 +5,11 @@ import { seedPerson } from '../../../../testing/people';
 import { seedAssets } from '../../../../testing/seed';
 import { serverForTests } from '../../../../testing/server';
 import { matchesFilter } from '../../timeline/filter';
+import { storedList } from '../../timeline/queries';
+import { mirroredList } from '../dated-lists';
 import { maskOf } from '../mirror/mask';
 import { createMirror } from '../mirror/mirror';
+import { tileReader } from '../tiles';
 
 const server = serverForTests();
 
@@ -29,7 +32,9 @@ const seed = fc
     .tuple(
         place,
         fc.record({
-            takenAt: day.map((each) => `${each}T23:59:59`),
+            takenAt: fc
+                .tuple(day, fc.constantFrom('00:00:00', '09:30:00', '23:59:59'))
+                .map((parts) => parts.join('T')),
             type: fc.constantFrom('image' as const, 'video' as const),
             isFavorite: fc.boolean(),
             isScreenshot: fc.boolean(),
@@ -39,7 +44,7 @@ const seed = fc
     )
     .map(([where, rest]) => ({ ...where, ...rest }));
 
-test("the mirror's filter lets through just what the database's does, as the library changes", async () => {
+test("the mirror's filter and dated lists give just what the database's do, as the library changes", async () => {
     const { context } = server;
     const [anna, ben] = [await server.addAccount(), await server.addAccount('Ben')];
     const own = await seedAssets(context, anna.id, fc.sample(seed, { numRuns: 1200, seed: 1 }));
@@ -65,6 +70,7 @@ test("the mirror's filter lets through just what the database's does, as the lib
     );
     await mirror.refresh(undefined);
 
+    const searcher = { db: context.db, mirror, readTiles: tileReader(context.db.read) };
     const kind = fc.constantFrom(...assetKind.options);
     const parts = Object.entries({
         people: few(few(person)),
@@ -81,7 +87,12 @@ test("the mirror's filter lets through just what the database's does, as the lib
     );
     const property = fc.asyncProperty(
         fc.array(fc.oneof(...parts), { maxLength: 3 }),
-        async (chosen) => {
+        fc.record({
+            day: fc.option(day, { nil: undefined }),
+            offset: fc.nat(200),
+            limit: fc.integer({ min: 1, max: 200 }),
+        }),
+        async (chosen, stretch) => {
             const filter: AssetFilter = Object.assign({ scope: 'all' }, ...chosen);
             const rows = await context.db.read
                 .selectFrom('assets')
@@ -92,6 +103,10 @@ test("the mirror's filter lets through just what the database's does, as the lib
             expect(mirror.shelf.ids.values.filter((_, slot) => mask[slot]).sort()).toEqual(
                 rows.map((row) => row.id).sort()
             );
+            const mirrored = await mirroredList(searcher, anna.id, filter);
+            const stored = storedList(context.db, anna.id, filter);
+            expect(await mirrored.days()).toEqual(await stored.days());
+            expect(await mirrored.tiles(stretch)).toEqual(await stored.tiles(stretch));
         }
     );
     await fc.assert(property, { seed: 3, numRuns: 120 });

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { type RawBuilder, sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
@@ -91,3 +92,11 @@ export function createMirror(db: Database, signal?: AbortSignal): Mirror {
             }),
     };
 }
+
+/** Refreshes the mirror, and tells whether that ended within `ms`. It goes on if not. */
+export const catchesUp = (
+    mirror: Mirror,
+    model: string | undefined,
+    ms: number
+): Promise<boolean> =>
+    Promise.race([mirror.refresh(model).then(() => true), sleep(ms, false, { ref: false })]);

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@gallery/api';
 import type { AssetRow } from '../../platform/database/tables/assets';
 import { Column, Numbering } from '../column';
 import { Vectors } from '../vectors';
@@ -7,6 +8,7 @@ export const MIRRORED = [
     'status',
     'deletedAt',
     'day',
+    'takenAt',
     'type',
     'isFavorite',
     'isScreenshot',
@@ -43,6 +45,8 @@ export class Shelf {
     /** 0 for an asset that is not listed. */
     readonly traitsOfSlot = new Column();
     readonly dayOfSlot = new Column();
+    /** Milliseconds since that day began. */
+    readonly timeOfSlot = new Column();
     readonly vectors = new Vectors();
     readonly words = {
         description: new WordIndex(),
@@ -78,6 +82,7 @@ export class Shelf {
         const key = `${ownerId}${type}${isFavorite}${isScreenshot}${isLive}${isLocated}${city}\0${region}\0${country}`;
         this.traitsOfSlot.set(slot, isListed ? this.traits.add(key, traits) : 0);
         this.dayOfSlot.set(slot, this.days.add(asset.day, asset.day));
+        this.timeOfSlot.set(slot, asset.takenAt - Math.floor(asset.takenAt / DAY_MS) * DAY_MS);
         this.words.description.set(slot, asset.description);
         this.words.fileName.set(slot, asset.originalFileName);
         this.words.camera.set(slot, cameraOf(asset));

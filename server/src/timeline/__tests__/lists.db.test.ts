@@ -43,6 +43,8 @@ test('after any changes, the lists that triggers keep equal the plain query', as
     });
     const filters: AssetFilter[] = [
         { spaceId: id },
+        { spaceId: id, scope: 'own' },
+        { scope: 'trash' },
         { scope: 'all' },
         { people: [[mia]] },
         { people: [[tom]] },

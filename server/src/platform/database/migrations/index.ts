@@ -6,6 +6,8 @@ import { people } from './005-people';
 import { sharing } from './006-sharing';
 import { sync } from './007-sync';
 import { sentences } from './008-sentences';
+import { lists } from './009-lists';
+import { bulkChanges } from './010-bulk-changes';
 import type { Migration } from './migration';
 
 export const migrations: Migration[] = [
@@ -17,4 +19,6 @@ export const migrations: Migration[] = [
     sharing,
     sync,
     sentences,
+    lists,
+    bulkChanges,
 ];
