@@ -32,11 +32,15 @@ export const isLinkEntry = (link: {
     sql`"collectionAssets"."collectionId" = ${link.collectionId} and ${isListedEntry}
         and "collectionAssets"."ownerId" = ${link.ownerId}`;
 
+/** Those of the user's albums and spaces that have another member. */
+export const sharedCollectionsOf = (userId: string): RawBuilder<string> =>
+    sql`(select "collectionId" from "collectionMembers"
+        where "userId" <> ${userId} and "collectionId" in ${collectionsOf(userId)})`;
+
 /** Other people's assets that the user is shown. An asset may have several such entries. */
 export const isSharedEntry = (userId: string): Condition =>
     sql`${isListedEntry} and "collectionAssets"."ownerId" <> ${userId}
-        and "collectionAssets"."collectionId" in (select "collectionId" from "collectionMembers"
-            where "userId" <> ${userId} and "collectionId" in ${collectionsOf(userId)})`;
+        and "collectionAssets"."collectionId" in ${sharedCollectionsOf(userId)}`;
 
 export const sharedAssetIds = (userId: string): RawBuilder<string> =>
     sql`(select "assetId" from "collectionAssets" where ${isSharedEntry(userId)})`;

@@ -69,7 +69,7 @@ export async function getCollection(db: Queries, visit: Visit): Promise<Titled> 
 
 export async function insertCollection(
     tx: Transaction,
-    details: Omit<Tables['collections'], 'id' | 'createdAt'>
+    details: Omit<Tables['collections'], 'id' | 'createdAt' | 'revision'>
 ): Promise<string> {
     const id = randomUUID();
     await tx

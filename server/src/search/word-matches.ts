@@ -1,6 +1,5 @@
 import { type MatchReason, SEARCH_LIMIT } from '@gallery/api';
-import { sql } from 'kysely';
-import { collectionsOf, isEntryFor } from '../access';
+import { collectionsOf } from '../access';
 import { anyOf, type Queries } from '../platform/database';
 import type { Mirror } from './mirror/mirror';
 import { cameraOf, type Shelf } from './mirror/shelf';
@@ -67,8 +66,7 @@ async function inAlbums(mirror: Mirror, search: WordSearch): Promise<WordMatch[]
     const matches: WordMatch[] = [];
     for (const { id, title } of albums.filter((album) => holds(album.title, needle))) {
         if (matches.length > SEARCH_LIMIT) break;
-        const entries = sql`(select "assetId" from "collectionAssets" where ${isEntryFor(userId, id)})`;
-        const slots = await mirror.slotsIn(`album ${userId} ${id}`, entries);
+        const [slots = []] = await mirror.contentsOf('collections', anyOf([id]));
         const mask = await search.mask();
         for (const slot of bestOf(mirror.shelf, slots, mask, search.preferred, SEARCH_LIMIT + 1)) {
             matches.push({ slot, why: 'album', snippet: title });

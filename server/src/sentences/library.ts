@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { collectionsOf, isSharedEntry, sharedAssetIds } from '../access';
 import type { Database, Queries } from '../platform/database';
 import { currentVersion } from '../platform/database/version';
@@ -22,6 +23,8 @@ export interface Library extends LibraryFacts {
 interface Shared extends Pick<LibraryFacts, 'people' | 'cities'> {
     size: number;
     days: DayCount[];
+    /** A large share is not read again before this, or following an import would take a whole core. */
+    restsUntil: number;
 }
 
 interface Remembered {
@@ -38,6 +41,7 @@ interface Remembered {
 
 /** A search waits for this many shared assets to be read again. More are read behind its back. */
 const QUICK_SHARED_SIZE = 5000;
+const REST_FACTOR = 10;
 
 const known = (part: 'city' | 'region' | 'country') =>
     sql<string>`coalesce(${sql.ref(part)}, '')`.as(part);
@@ -48,6 +52,9 @@ const ownCities = (db: Queries, userId: string): Promise<PlaceCount[]> =>
         .select(['city', 'region', 'country', 'total'])
         .where('ownerId', '=', userId)
         .where('total', '>', 0)
+        .orderBy('country')
+        .orderBy('region')
+        .orderBy('city')
         .execute();
 
 const sharedCities = (db: Queries, userId: string): Promise<PlaceCount[]> =>
@@ -62,6 +69,9 @@ const sharedCities = (db: Queries, userId: string): Promise<PlaceCount[]> =>
         .where('id', 'in', sharedAssetIds(userId))
         .where(sql<boolean>`coalesce(city, country) is not null`)
         .groupBy(['country', 'region', 'city'])
+        .orderBy('country')
+        .orderBy('region')
+        .orderBy('city')
         .execute();
 
 const namedPeople = (db: Queries) =>
@@ -72,12 +82,26 @@ const namedPeople = (db: Queries) =>
         .select(['people.id', 'name']);
 
 const ownPeople = (db: Queries, userId: string): Promise<NamedPerson[]> =>
-    namedPeople(db).select('photoCount as total').where('ownerId', '=', userId).execute();
+    namedPeople(db)
+        .select('photoCount as total')
+        .where('ownerId', '=', userId)
+        .orderBy('id')
+        .execute();
+
+const sharedPeople = (db: Queries, userId: string): Promise<NamedPerson[]> =>
+    namedPeople(db)
+        .innerJoin('faces', 'faces.personId', 'people.id')
+        .select(sql<number>`count(distinct "assetId")`.as('total'))
+        .where('faces.assetId', 'in', sharedAssetIds(userId))
+        .groupBy(['people.id', 'name'])
+        .orderBy('people.id')
+        .execute();
 
 export const totalOf = (rows: { total: number }[]): number =>
     rows.reduce((sum, { total }) => sum + total, 0);
 
 async function readShared(db: Queries, userId: string): Promise<Shared> {
+    const start = performance.now();
     const days = await db
         .selectFrom('collectionAssets')
         .select(['day', sql<number>`count(distinct "assetId")`.as('total')])
@@ -85,19 +109,13 @@ async function readShared(db: Queries, userId: string): Promise<Shared> {
         .groupBy('day')
         .execute();
     const size = totalOf(days);
-    if (size === 0) return { size, days, people: [], cities: [] };
-    const people = await namedPeople(db)
-        .innerJoin('faces', 'faces.personId', 'people.id')
-        .select(sql<number>`count(distinct "assetId")`.as('total'))
-        .where('faces.assetId', 'in', sharedAssetIds(userId))
-        .groupBy(['people.id', 'name'])
-        .execute();
-    return {
-        size,
-        days,
-        people,
-        cities: await sharedCities(db, userId),
-    };
+    if (size === 0) return { size, days, people: [], cities: [], restsUntil: 0 };
+    const [people, cities] = await Promise.all([
+        sharedPeople(db, userId),
+        sharedCities(db, userId),
+    ]);
+    const restsUntil = start + REST_FACTOR * (performance.now() - start);
+    return { size, days, people, cities, restsUntil };
 }
 
 async function membershipsOf(db: Queries, userId: string): Promise<string> {
@@ -107,6 +125,7 @@ async function membershipsOf(db: Queries, userId: string): Promise<string> {
     return JSON.stringify(rows);
 }
 
+const turns = new LRUCache<string, LimitFunction>({ max: 1000 });
 const memories = new WeakMap<Database, LRUCache<string, Remembered>>();
 
 function memoryOf(db: Database): LRUCache<string, Remembered> {
@@ -161,15 +180,22 @@ async function reread(db: Database, userId: string, version: number, old?: Remem
         isRereading: keepsShared && memoryOf(db).get(userId)?.isRereading,
     };
     memoryOf(db).set(userId, fresh);
-    if (fresh.sharedVersion !== version && !fresh.isRereading) void rereadShared(db, userId, fresh);
-    return fresh.library;
+    return fresh;
 }
 
 /** Follows the database, so that a rename, an upload or a lost share shows in the next search. */
-export async function libraryOf(db: Database, userId: string): Promise<Library> {
-    const version = await currentVersion(db.read);
-    const old = memoryOf(db).get(userId);
-    return old?.version === version ? old.library : reread(db, userId, version, old);
+export function libraryOf(db: Database, userId: string): Promise<Library> {
+    // In turn, since each key that is typed sends several calls, which would all read the same.
+    const inTurn = turns.get(userId) ?? pLimit(1);
+    turns.set(userId, inTurn);
+    return inTurn(async () => {
+        const version = await currentVersion(db.read);
+        const old = memoryOf(db).get(userId);
+        const now = old?.version === version ? old : await reread(db, userId, version, old);
+        const isDue = now.sharedVersion !== version && performance.now() > now.shared.restsUntil;
+        if (isDue && !now.isRereading) void rereadShared(db, userId, now);
+        return now.library;
+    });
 }
 
 /** A day comes twice when it holds both own and shared assets. */

@@ -34,7 +34,10 @@ const files = Object.entries<Expected>(
 );
 
 /** The answers are ExifTool's. It has its own names for a transport stream and for the brand `heix`. */
-const REGISTERED_TYPES: Record<string, string> = { 'video/m2ts': 'video/mp2t', 'image/heif': 'image/heic' };
+const REGISTERED_TYPES: Record<string, string> = {
+    'video/m2ts': 'video/mp2t',
+    'image/heif': 'image/heic',
+};
 
 function expectFacts(asset: Asset, expected: Expected): void {
     const near = (value: number | null | undefined) => value && expect.closeTo(value, 4);
@@ -55,7 +58,7 @@ function expectFacts(asset: Asset, expected: Expected): void {
     if (expected.takenUtc) {
         const moment = Date.parse(expected.takenUtc);
         const zone = asset.timezone?.replace(/^[+-]/, 'UTC$&') ?? 'UTC';
- const { offset } = DateTime.fromMillis(moment, { zone });
+        const { offset } = DateTime.fromMillis(moment, { zone });
         expect(wallClockMs(asset.takenAt) - offset * 60_000).toBe(moment);
     }
 }

@@ -5,8 +5,7 @@ import {
     dayTextToNumber,
     type Place,
 } from '@gallery/api';
-import { sql } from 'kysely';
-import { sharedAssetIds } from '../../access';
+import { sharedCollectionsOf } from '../../access';
 import { anyOf } from '../../platform/database';
 import type { Mirror } from './mirror';
 import type { Shelf, Traits } from './shelf';
@@ -66,20 +65,32 @@ function maskWhere(shelf: Shelf, traitsFit: Uint8Array, dayFits: Uint8Array): Ui
     return mask;
 }
 
-function keepOnly(mask: Uint8Array, slots: number[]): void {
-    const kept = slots.filter((slot) => mask[slot]);
+function keepOnly(mask: Uint8Array, anyOfThese: Int32Array[]): void {
+    const kept = anyOfThese.map((slots) => slots.filter((slot) => mask[slot]));
     mask.fill(0);
-    for (const slot of kept) mask[slot] = 1;
+    for (const slots of kept) for (const slot of slots) mask[slot] = 1;
+}
+
+function admit(
+    shelf: Shelf,
+    mask: Uint8Array,
+    slots: Int32Array,
+    traitsFit: Uint8Array,
+    dayFits: Uint8Array
+): void {
+    const traits = shelf.traitsOfSlot.values;
+    const days = shelf.dayOfSlot.values;
+    for (let at = 0; at < slots.length; at++) {
+        const slot = slots[at] as number;
+        if (traitsFit[traits[slot] as number] && dayFits[days[slot] as number]) mask[slot] = 1;
+    }
 }
 
 async function makeMask(mirror: Mirror, userId: string, filter: ChipFilter): Promise<Uint8Array> {
-    const showing = (people: string[]): Promise<number[]> =>
-        mirror.slotsIn(
-            `people ${people}`,
-            sql`(select "assetId" from faces where "personId" in ${anyOf(people)})`
-        );
+    const showing = (people: string[]): Promise<Int32Array[]> =>
+        mirror.contentsOf('people', anyOf(people));
     const [shared, unwanted, ...groups] = await Promise.all([
-        mirror.slotsIn(`shared ${userId}`, sharedAssetIds(userId)),
+        mirror.contentsOf('collections', sharedCollectionsOf(userId)),
         filter.withoutPeople?.length ? showing(filter.withoutPeople) : [],
         ...(filter.people ?? []).map(showing),
     ]);
@@ -89,20 +100,15 @@ async function makeMask(mirror: Mirror, userId: string, filter: ChipFilter): Pro
     const dayFits = shelf.days.passing(
         (day) => (!filter.dates?.length || isDuring(day)) && !isLeftOut(day)
     );
-    const passing = (isOwn: boolean): Uint8Array =>
-        shelf.traits.passing(
-            (traits) => (traits.ownerId === userId) === isOwn && fits(traits, filter)
-        );
-    const [ownFits, sharedFits] = [passing(true), passing(false)];
+    const anyonesFit = shelf.traits.passing((traits) => fits(traits, filter));
+    const ownFit = anyonesFit.map((isFit, number) =>
+        Number(isFit && shelf.traits.values[number]?.ownerId === userId)
+    );
 
-    const mask = maskWhere(shelf, ownFits, dayFits);
-    for (const slot of shared) {
-        mask[slot] = Number(
-            sharedFits[shelf.traitsOfSlot.get(slot)] && dayFits[shelf.dayOfSlot.get(slot)]
-        );
-    }
-    for (const slots of groups) keepOnly(mask, slots);
-    for (const slot of unwanted) mask[slot] = 0;
+    const mask = maskWhere(shelf, ownFit, dayFits);
+    for (const slots of shared) admit(shelf, mask, slots, anyonesFit, dayFits);
+    for (const group of groups) keepOnly(mask, group);
+    for (const slots of unwanted) for (const slot of slots) mask[slot] = 0;
     return mask;
 }
 

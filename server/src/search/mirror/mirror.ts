@@ -1,9 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import type { Database, Queries } from '../../platform/database';
 import { currentVersion } from '../../platform/database/version';
+import { type ContentsOf, followContents } from './contents';
 import { type Following, followAssets, followVectors } from './follow';
 import { Shelf } from './shelf';
 
@@ -30,8 +31,7 @@ export interface Mirror {
         key: string,
         read: (db: Queries) => Promise<Result>
     ): Promise<Result>;
-    /** The slots of a subquery's `assetId` column. */
-    slotsIn(key: string, subquery: RawBuilder<unknown>): Promise<number[]>;
+    contentsOf: ContentsOf;
 }
 
 export function createMirror(db: Database, signal?: AbortSignal): Mirror {
@@ -81,15 +81,7 @@ export function createMirror(db: Database, signal?: AbortSignal): Mirror {
         refresh: (model) => inTurn(catchUp, model),
         hasVectors: () => seen.vectors >= 0,
         remember,
-        slotsIn: (key, subquery) =>
-            remember(key, async (queries) => {
-                // As one string, since an object for each row would cost more than the query.
-                const { rows } = await sql<{ ids: string | null }>`
-                    select string_agg("assetId", ',') as ids from ${subquery} as chosen`.execute(
-                    queries
-                );
-                return rows[0]?.ids?.split(',').map((id) => shelf.ids.find(id)) ?? [];
-            }),
+        contentsOf: followContents(db, shelf),
     };
 }
 

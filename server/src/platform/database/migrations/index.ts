@@ -8,6 +8,7 @@ import { sync } from './007-sync';
 import { sentences } from './008-sentences';
 import { lists } from './009-lists';
 import { bulkChanges } from './010-bulk-changes';
+import { revisions } from './011-revisions';
 import type { Migration } from './migration';
 
 export const migrations: Migration[] = [
@@ -21,4 +22,5 @@ export const migrations: Migration[] = [
     sentences,
     lists,
     bulkChanges,
+    revisions,
 ];

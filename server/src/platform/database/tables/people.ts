@@ -10,6 +10,8 @@ export interface PeopleTables {
         isHidden: Generated<Flag>;
         /** Their listed photos, kept by triggers. A person at zero is not shown. */
         photoCount: Generated<number>;
+        /** Moves whenever those photos change. */
+        revision: Generated<number>;
     };
     faces: {
         id: string;

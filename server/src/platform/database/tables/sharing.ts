@@ -1,4 +1,5 @@
 import type { Activity, Role } from '@gallery/api';
+import type { Generated } from 'kysely';
 import type { Flag } from '../portable';
 
 export interface SharingTables {
@@ -9,6 +10,8 @@ export interface SharingTables {
         title: string;
         createdById: string | null;
         createdAt: number;
+        /** Moves whenever an asset enters or leaves. */
+        revision: Generated<number>;
     };
     collectionMembers: { collectionId: string; userId: string; role: Role; joinedAt: number };
     /** Triggers keep `isListed` and the date equal to the asset's, so that lists need no sort. */
