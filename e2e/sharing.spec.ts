@@ -169,3 +169,13 @@ test('the trash restores one photo and deletes the rest for good', async ({
     expect((await member.api.timeline.page()).id).toEqual([ids[0]]);
     await expect(member.api.assets.get({ id: ids[1] })).rejects.toMatchObject({ status: 404 });
 });
+
+test('without the server, a screen still shows its way back', async ({ page, member: _ }) => {
+    await page.goto('/library');
+    await expect(page.getByRole('button', { name: /^Albums/ })).toBeVisible();
+    await page.context().setOffline(true);
+    await press(page, /^Albums/);
+    await expect(page.getByText('Offline', { exact: true })).toBeVisible();
+    const arrow = page.getByLabel(/back$/).locator('img');
+    await expect(arrow).toHaveAttribute('src', /^data:/);
+});

@@ -54,13 +54,13 @@ export function QueueCard({ queue, failures }: Props): ReactElement {
                 </Text>
             )}
             {queue.isOn && (
-                <View className="flex-row">
+                <View className="flex-row flex-wrap gap-y-1">
                     {(Object.keys(COUNTS) as (keyof typeof COUNTS)[]).map((state) => (
                         <View
                             key={state}
                             accessible
                             aria-label={`${COUNTS[state]}: ${queue[state]}`}
-                            className="flex-1"
+                            className="min-w-[25%] pr-3"
                         >
                             <Text tone={state === 'failed' && queue.failed > 0 ? 'danger' : 'ink'}>
                                 {formatNumber(queue[state])}
@@ -83,7 +83,7 @@ export function QueueCard({ queue, failures }: Props): ReactElement {
                 </Text>
             ))}
             {queue.isOn && (
-                <View className="flex-row gap-2.5">
+                <View className="flex-row flex-wrap gap-x-2.5">
                     <Button
                         size="small"
                         kind="tinted"

@@ -63,8 +63,8 @@ export function UserRow({
         <>
             <Row
                 left={<Avatar name={name} />}
-                title={user.isAdmin ? `${name} · Admin` : name}
-                subtitle={`${user.email}\n${remove.isPending ? 'Deleting…' : usage(user)}`}
+                title={name}
+                subtitle={`${user.email}\n${user.isAdmin ? 'Admin · ' : ''}${remove.isPending ? 'Deleting…' : usage(user)}`}
                 hasChevron
                 onPress={() => setSheet('menu')}
             />

@@ -62,7 +62,7 @@ test('an admin adds a user, sets their quota and deletes them, but not the last 
     await confirmWith('Delete');
     await waitFor(() => expect(screen.queryByText('Cleo')).not.toBeOnTheScreen());
 
-    await press(/Root · Admin/);
+    await press(/Admin · /);
     await screen.findByText('Reset password');
     expect(screen.queryByText('Delete user')).toBeNull();
 });

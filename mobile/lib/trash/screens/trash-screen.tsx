@@ -37,8 +37,8 @@ export function TrashScreen(): ReactElement {
         placeholderData: (last) => last,
     });
     const header = hasItems && (
-        <View className="flex-row items-center gap-3 px-4 pt-2">
-            <Text variant="detail" tone="soft" className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-3 px-4 pt-2">
+            <Text variant="detail" tone="soft" className="min-w-52 flex-1">
                 {RULE} Open or select them to restore.
             </Text>
             <Button

@@ -16,7 +16,9 @@ export function summary(report: ImportReport, processing: number): string {
     return [
         ...listed('Passed over:', [...foreign, ...wereDeleted]),
         ...listed('Could not be taken:', failed),
-        `Added ${counted(added, 'file', 'files')}.`,
+        report.totalFiles === 0
+            ? 'Found no photos or videos.'
+            : `Added ${counted(added, 'file', 'files')}.`,
         held > 0 && `${counted(held, 'was', 'were')} already in your library.`,
         albums > 0 && `Filled ${counted(albums, 'album', 'albums')}.`,
         trashed > 0 && `Left out ${counted(trashed, 'file', 'files')} from Google's trash.`,
