@@ -121,3 +121,19 @@ test('a large file arrives through a proxy that limits its size', async ({
         proxy.close();
     }
 });
+
+test('an upload that lost the server goes on at Retry', async ({ page, member: _ }) => {
+    const strip = page.getByRole('region', { name: 'Upload' });
+    await page.goto('/');
+    const choosing = page.waitForEvent('filechooser');
+    await page.getByRole('button', { name: 'Add photos' }).first().tap();
+    await page.route('**/api/**', (route) => route.abort());
+    const buffer = await makeJpeg();
+    await (await choosing).setFiles({ name: 'a.jpg', mimeType: 'image/jpeg', buffer });
+    // It waits ten seconds for the server first.
+    await expect(strip).toContainText('Server not reachable', { timeout: 60_000 });
+
+    await page.unrouteAll();
+    await strip.getByRole('button', { name: 'Retry' }).tap();
+    await expect(strip).toContainText('Added 1 item');
+});

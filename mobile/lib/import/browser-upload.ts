@@ -93,12 +93,14 @@ async function upload(find: Find, restoreDeleted: boolean): Promise<void> {
 
     clearInterval(timer);
     ending.abort();
+    const asked = waiting;
     waiting = [];
     // Signing out has put it away.
     if (!useUpload.getState().report) return;
+    const retry = report.stoppedBy ? () => asked.map((each) => upload(...each)) : undefined;
     if (signal.aborted) report.stoppedBy = 'You stopped it';
     const bringBack = () => upload(async () => [...report.deleted, ...sidecars.flat()], true);
-    useUpload.setState({ report, bringBack }, true);
+    useUpload.setState({ report, bringBack, retry }, true);
 }
 
 /** Choosing a file by itself is deliberate, so it comes back even if it was deleted. */

@@ -1,9 +1,11 @@
+import { unreachable } from '@gallery/api';
 import { showError } from '@/components/ui/toast';
 
 /** Most visits add nothing, so the importer and its parsers are fetched on first use. */
 export const withUploader = (
     use: (uploader: typeof import('./browser-upload')) => Promise<void>
-): void => void import('./browser-upload').then(use).catch(showError);
+): void =>
+    void import('./browser-upload').then(use, () => Promise.reject(unreachable())).catch(showError);
 
 // Naming HEIC keeps Safari from converting it, and systems do not know every RAW ending as an image.
 const ACCEPTED =

@@ -8,6 +8,8 @@ export interface Upload {
     cancel?(): void;
     /** Sends the photos that were passed over because the user had deleted them. */
     bringBack?(): void;
+    /** Present when it stopped by itself, as when the server went away. */
+    retry?(): void;
 }
 
 export const useUpload = create<Upload>(() => ({}));

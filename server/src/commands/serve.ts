@@ -16,15 +16,18 @@ function hostsOf({ host }: Config): string[] {
     return ['127.0.0.1', ...outward];
 }
 
+function whereKept({ dataDir, databaseUrl, s3 }: Config): string {
+    if (!databaseUrl && !s3) return `Your library is in ${dataDir}`;
+    const photos = s3 ? `the bucket ${s3.bucket}` : dataDir;
+    return `Your photos are in ${photos}, and the database in ${databaseUrl ? 'PostgreSQL' : dataDir}`;
+}
+
 function greeting(config: Config, { port, setUpKey }: RunningServer): string {
     if (port === undefined) return `Gallery ${VERSION} is running jobs.`;
     const urls = hostsOf(config).map(
         (host) => `${config.https ? 'https' : 'http'}://${host}:${port}`
     );
-    const lines = [
-        `Gallery ${VERSION} is running at ${urls.join(' and ')}`,
-        `Your library is in ${config.dataDir}`,
-    ];
+    const lines = [`Gallery ${VERSION} is running at ${urls.join(' and ')}`, whereKept(config)];
     if (isLoopback(config.host)) {
         lines.push('Only this computer can reach it. For phones, start it with --host 0.0.0.0');
     }

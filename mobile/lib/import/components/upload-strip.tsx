@@ -91,7 +91,7 @@ function useStatus(): { status?: Status; putAway(): void } {
 
 /** The upload from this browser, then the server's work on it or on an import from elsewhere. */
 export function UploadStrip(): ReactElement | null {
-    const { report, cancel, bringBack } = useUpload();
+    const { report, cancel, bringBack, retry } = useUpload();
     const { status, putAway } = useStatus();
     const [isListOpen, setIsListOpen] = useState(false);
     const { areAway, isTabBarCovered } = useBars();
@@ -107,6 +107,9 @@ export function UploadStrip(): ReactElement | null {
     }, [isAllWell]);
     if (!status || isTabBarCovered || !isOnTabs) return null;
 
+    const action = retry
+        ? { label: 'Retry', onPress: retry }
+        : hasMissed && { label: 'See why', onPress: () => setIsListOpen(true) };
     const detail = [status.timeLeft, ...(report ? asides(report) : [])].filter(Boolean).join(' · ');
     return (
         <View
@@ -138,15 +141,7 @@ export function UploadStrip(): ReactElement | null {
                         </Text>
                     ) : null}
                 </View>
-                {hasMissed && (
-                    <Button
-                        label="See why"
-                        kind="tinted"
-                        size="small"
-                        className="-mr-2"
-                        onPress={() => setIsListOpen(true)}
-                    />
-                )}
+                {action && <Button {...action} kind="tinted" size="small" className="-mr-2" />}
                 <IconButton
                     icon={X}
                     label={cancel ? 'Stop uploading' : 'Dismiss'}
