@@ -30,8 +30,8 @@ export interface CutOff {
     floor: number;
     /** Scales all these limits for a description, of which few photos show every part. */
     leniency: number;
-    /** "Without" drops the photos that score over this for what follows it. */
-    unwanted: number;
+    /** Over this, a photo shows a thing at all: the people of "without people", the snow of "dog in snow". */
+    presence: number;
 }
 
 export interface SearchModel extends Model {
@@ -48,7 +48,7 @@ const CUT_OFF: CutOff = {
     shareOfBest: 0.7,
     floor: 2.7,
     leniency: 0.8,
-    unwanted: 1.2,
+    presence: 1.2,
 };
 
 type FileRow = [path: string, bytes: number, sha256: string, hubPath?: string];

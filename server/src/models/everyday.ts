@@ -22,7 +22,7 @@ export interface Everyday {
     see(picture: Float32Array): Seen;
 }
 
-export function everydayOf(wordVectors: Float32Array): Everyday {
+function everydayOf(wordVectors: Float32Array): Everyday {
     const words = eachVector(wordVectors);
     const centre = weightedSum(words.map((word) => [1 / words.length, word]));
     const contrastOf = (text: Float32Array): Float32Array =>

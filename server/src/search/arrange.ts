@@ -2,8 +2,8 @@ import { type MatchReason, SEARCH_LIMIT, type SearchHit } from '@gallery/api';
 
 export interface Match extends Pick<SearchHit, 'why' | 'snippet'> {
     slot: number;
-    /** To the query's vector. Unset for an asset that is not indexed. */
-    cosine?: number;
+    /** How well its picture fits. Unset for an asset that is not indexed. */
+    score?: number;
     /** Of the frame that matched. */
     second?: number;
 }
@@ -26,7 +26,7 @@ export function arrange(
 ): { kept: Match[]; isLimited: boolean } {
     const order = areWordsFirst ? WORDS_FIRST : USUAL;
     const sorted = matches.toSorted(
-        (a, b) => order.indexOf(a.why) - order.indexOf(b.why) || (b.cosine ?? -2) - (a.cosine ?? -2)
+        (a, b) => order.indexOf(a.why) - order.indexOf(b.why) || (b.score ?? -2) - (a.score ?? -2)
     );
     const strongest = new Map<number, Match>();
     for (const match of sorted) if (!strongest.has(match.slot)) strongest.set(match.slot, match);

@@ -1,6 +1,6 @@
 import type { Reading } from '@gallery/api';
 import type { CutOff } from '../models/catalogue';
-import { isDescription } from '../models/phrasing';
+import { isDescription, partsOf } from '../models/phrasing';
 import type { ReadyModel } from '../models/search-model';
 import { dot, type Term, toUnitLength, weightedSum } from '../models/vectors';
 import { leastToMatch, standardiser } from './cut-off';
@@ -11,19 +11,25 @@ import type { Likeness, Vectors } from './vectors';
 const AVERSION = 0.3;
 const MOST_UNWANTED = 5;
 
+/** How much the part that a picture shows least counts in its rank. 0.5 and 1 score alike. */
+const WEAKEST_PART = 0.5;
+
 /** What the pictures should show. Its vectors are rotated, as those of frames are. */
 export interface PictureQuery {
     /** Results are ranked by their cosine to this. */
     vector: Float32Array;
     /** Unset when no words name a subject, and then there is no cut-off. */
     contrast?: Float32Array;
+    /** Models let a good dog make up for no snow, so each part of "dog in snow" is asked too. */
+    parts: Float32Array[];
     unwanted: Float32Array[];
     isDescription: boolean;
     rule: CutOff;
 }
 
 export interface Verdict {
-    cosine: number;
+    /** The cosine, with a share of that of the weakest part. */
+    score: number;
     /** Of the frame that is nearest. */
     second: number;
     isMatch: boolean;
@@ -36,9 +42,10 @@ export async function pictureQueryOf(
     { subject, without }: Pick<Reading, 'subject' | 'without'>,
     like?: Float32Array[]
 ): Promise<PictureQuery> {
-    const [wanted, ...others] = await Promise.all([
+    const [wanted, others, parts] = await Promise.all([
         subject === '' ? undefined : model.embedText(subject),
-        ...without.slice(0, MOST_UNWANTED).map(model.embedText),
+        Promise.all(without.slice(0, MOST_UNWANTED).map(model.embedText)),
+        Promise.all(like ? [] : partsOf(subject).map(model.embedText)),
     ]);
     const contrast = wanted && rotated(wanted.contrast);
     // "Kitchen without food" must not lose every kitchen for what the two words share.
@@ -60,6 +67,7 @@ export async function pictureQueryOf(
     return {
         vector: toUnitLength(weightedSum(terms)),
         contrast,
+        parts: parts.map((part) => rotated(part.contrast)),
         unwanted,
         isDescription: isDescription(subject),
         rule: model.cutOff,
@@ -68,24 +76,33 @@ export async function pictureQueryOf(
 
 /** Judges each slot by its nearest frame. One with no frames has no verdict. */
 export async function judge(
-    { vector, contrast, unwanted, rule, isDescription }: PictureQuery,
+    { vector, contrast, parts, unwanted, rule, isDescription }: PictureQuery,
     vectors: Vectors,
     slots: number[],
     searched: number
 ): Promise<(Verdict | undefined)[]> {
-    const frames = await vectors.compare(slots, [vector, contrast ?? vector, ...unwanted]);
+    const texts = [vector, contrast ?? vector, ...parts, ...unwanted];
+    const frames = await vectors.compare(slots, texts);
     const standardise = standardiser(frames.filter((frame) => frame !== undefined));
-    const zOf = ({ cosines, mean, deviation }: Likeness, text: number): number =>
-        standardise({ excess: (cosines[text] as number) - mean, deviation });
-    const zs = frames.map((frame) => (frame && contrast ? zOf(frame, 1) : -Infinity));
+    const cosineOf = ({ cosines }: Likeness, text: Float32Array): number =>
+        cosines[texts.indexOf(text)] as number;
+    const zOf = (frame: Likeness, text: Float32Array): number =>
+        standardise({ excess: cosineOf(frame, text) - frame.mean, deviation: frame.deviation });
+    const shows = (frame: Likeness, text: Float32Array): boolean =>
+        zOf(frame, text) > rule.presence;
+    const weakestPart = (frame: Likeness): number =>
+        parts.length > 0 ? Math.min(...parts.map((part) => cosineOf(frame, part))) : 0;
+    const zs = frames.map((frame) => (frame && contrast ? zOf(frame, contrast) : -Infinity));
     const least = leastToMatch(zs, rule, { searched, isDescription });
     return frames.map(
         (frame, at) =>
             frame && {
-                cosine: frame.cosines[0] as number,
+                score: cosineOf(frame, vector) + WEAKEST_PART * weakestPart(frame),
                 second: frame.second,
-                isMatch: !contrast || (zs[at] as number) >= least,
-                isUnwanted: unwanted.some((_, text) => zOf(frame, 2 + text) > rule.unwanted),
+                isMatch:
+                    !contrast ||
+                    ((zs[at] as number) >= least && parts.every((part) => shows(frame, part))),
+                isUnwanted: unwanted.some((text) => shows(frame, text)),
             }
     );
 }

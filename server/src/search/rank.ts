@@ -72,14 +72,14 @@ async function gather(searcher: Searcher, ranking: Ranking, mask: Uint8Array): P
     const shunned = reading.without.map((subject) => needleOf(subject));
 
     function matchOf({ slot, why, snippet }: Match): Match {
-        const { cosine, second, isMatch, isUnwanted } = verdicts.get(slot) ?? {};
+        const { score, second, isMatch, isUnwanted } = verdicts.get(slot) ?? {};
         const isShunned =
             isUnwanted ||
             peopled.has(slot) ||
             shunned.some((needle) => holds(snippet ?? '', needle));
         if (isShunned || (why === 'picture' && !isMatch))
-            return { slot, why: 'closest', cosine, second };
-        return { slot, why, snippet, cosine, second: isMatch ? second : undefined };
+            return { slot, why: 'closest', score, second };
+        return { slot, why, snippet, score, second: isMatch ? second : undefined };
     }
     return [...words.map(matchOf), ...near.slots.map((slot) => matchOf({ slot, why: 'picture' }))];
 }

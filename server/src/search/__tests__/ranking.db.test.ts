@@ -88,6 +88,13 @@ test('ranks by cosine, ends honestly, and shows the closest on request', async (
     expect((await found(anna, { like: other })).map(([id]) => id)).toEqual([faint, second, first]);
 });
 
+test('a subject of two parts needs both', async () => {
+    const anna = await server.addAccount();
+    const [, both] = await seedSeen(anna, [[red], [blend(red, 0.8, green)], [green]]);
+    expect(await found(anna, { text: 'red on green' })).toEqual([[both, 'picture']]);
+    expect(await found(anna, { text: 'red with blue' })).toEqual([]);
+});
+
 test('filters before the limit, and drops what the sentence does not want', async () => {
     const anna = await server.addAccount();
     const crowd = Array.from({ length: 300 }, (): [Float32Array] => [red]);
