@@ -7,12 +7,17 @@ import { DIMENSIONS, toUnitLength } from '../../models/vectors';
 export const COLOURS = ['red', 'green', 'blue'];
 
 /** A model that knows three colours, so that a test can say exactly what must be found. */
-export async function writeColourModel(modelsDir: string, name: string, seed: number) {
+export async function writeColourModel(
+    modelsDir: string,
+    name: string,
+    seed: number,
+    colours = COLOURS
+) {
     const random = seeded(seed);
     const direction = () =>
         toUnitLength(Float32Array.from({ length: DIMENSIONS }, () => gauss(random)));
     const words = new Map(
-        [...COLOURS, ...(await readEverydayWords())].map((word) => [word, direction()])
+        [...colours, ...(await readEverydayWords())].map((word) => [word, direction()])
     );
     const channels = [...words.values()].slice(0, 3);
     await writeStandInModel(join(modelsDir, name), words, channels);
