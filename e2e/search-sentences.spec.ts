@@ -52,6 +52,14 @@ test('a sentence becomes chips, which can be dropped, changed and made words aga
     await button('Search for “nice” as plain words').click();
     await expect(tile(cake)).toContainText('Description');
 
+    await box.fill('tram with no cars');
+    await button('Remove Without cars').click();
+    await expect(box).toHaveValue('tram');
+
+    await box.fill('oldest photos');
+    await expect(says('4 items')).toBeVisible();
+    await expect(tiles.first()).toHaveAttribute('data-testid', `tile-${tram}`);
+
     await box.fill('tram in Tokyo');
     await expect(says('No matches')).toBeVisible();
     await button('Drop “Tokyo”').click();

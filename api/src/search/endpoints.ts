@@ -7,6 +7,9 @@ import { reading, searchOrder, sentence } from '../sentences/endpoints';
 /** The most results of a ranked search, and the size of a dated list's page. */
 export const SEARCH_LIMIT = 200;
 
+/** The message of the 409 while a server reads its index, after which a search is asked again. */
+export const GETTING_READY = 'Search is getting ready.';
+
 export const searchRequest = sentence.extend({
     /** Lifts the relevance cut-off. */
     closest: z.boolean().default(false),

@@ -10,20 +10,22 @@ export const MAX_CHIPS = 20;
 
 const anyOf = <Item extends z.ZodType>(item: Item) => z.array(item).min(1).max(100);
 
+/** Some words of a sentence. */
+const source = z.object({
+    /** The words that name a filter. Send them in `plain` to have them read as ordinary words. */
+    words: z.string(),
+    /** The part of the text to cut in order to drop it, with its "in" or "without". */
+    start: z.int(),
+    end: z.int(),
+});
+export type Source = z.infer<typeof source>;
+
 const chipFields = {
     /** What it says, such as `Lisbon` or `Summer 2024`. The app adds the "Not". */
     label: userText(500),
     negated: z.boolean().default(false),
     /** Where a sentence said it. A chip that was set by hand has none. */
-    source: z
-        .object({
-            /** The words that name it. Send them in `plain` to have them read as ordinary words. */
-            words: z.string(),
-            /** The part of the text to cut in order to drop it, with its "in" or "without". */
-            start: z.int(),
-            end: z.int(),
-        })
-        .optional(),
+    source: source.optional(),
 };
 
 /** One filter of a search. */
@@ -58,6 +60,8 @@ export const reading = z.object({
     subject: z.string(),
     /** What it should not show: `people` of "beach without people". */
     without: z.array(z.string()),
+    /** The same as it was said: "no cars or buses" is one, with the label `cars or buses`. */
+    exclusions: z.array(z.object({ label: z.string(), source })),
     /** What stood in quotes. */
     phrases: z.array(z.string()),
     /** Where it asks for one: "the latest photos", "first photo of Anna". */

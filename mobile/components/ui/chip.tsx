@@ -18,7 +18,7 @@ interface Props {
 export function Chip({ label, icon, isSet, onPress, onRemove }: Props): ReactElement {
     const tone = isSet ? 'inverse' : 'ink';
     return (
-        <View className="min-h-11 flex-row">
+        <View className="min-h-11 max-w-full flex-row">
             <View
                 className={classes(
                     'absolute inset-x-0 inset-y-1.5 rounded-full',

@@ -4,6 +4,7 @@ import {
     dayText,
     deviceWallClockMs,
     filterOfChips,
+    GETTING_READY,
     newestFirst,
     notFound,
     type Reading,
@@ -20,7 +21,6 @@ import { catchesUp } from './mirror/mirror';
 import { listOldest } from './oldest';
 import { pictureQueryOf } from './picture-query';
 import { type Ranking, rank, type Searcher } from './rank';
-import { GETTING_READY } from './status';
 import { needleOf } from './tokens';
 import { findWords, type WordMatch, type WordSearch } from './word-matches';
 

@@ -1,9 +1,7 @@
-import type { SearchStatus } from '@gallery/api';
+import { GETTING_READY, type SearchStatus } from '@gallery/api';
 import type { SearchModelRunner } from '../models/search-model';
 import type { Database } from '../platform/database';
 import type { Searcher } from './rank';
-
-export const GETTING_READY = 'Search is getting ready.';
 
 const OFF: SearchStatus = {
     state: 'off',

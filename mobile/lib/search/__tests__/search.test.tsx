@@ -1,4 +1,4 @@
-import { timedOut, unreachable } from '@gallery/api';
+import { conflict, GETTING_READY, timedOut, unreachable } from '@gallery/api';
 import { addFakeAsset } from '@gallery/api/fake';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addUser, fake, openApp, press, type } from '@/__tests__/support/app';
@@ -57,4 +57,13 @@ test('a slow server offers a retry, and an absent one is named', async () => {
     fake.failures.set('*', unreachable());
     await type(BOX, 'dog');
     await screen.findByText('Search needs the server');
+});
+
+test('a search that a starting server puts off is asked again by itself', async () => {
+    await openSearch();
+    fake.failures.set('search.find', conflict(GETTING_READY));
+    await type(BOX, 'tram');
+    await screen.findByText('Search is getting ready');
+    fake.failures.clear();
+    await screen.findByText('1 match');
 });

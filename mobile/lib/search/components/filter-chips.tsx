@@ -1,4 +1,4 @@
-import type { ChipType, Chip as Filter } from '@gallery/api';
+import type { ChipType, Chip as Filter, Source } from '@gallery/api';
 import Ban from 'lucide-react-native/icons/ban';
 import Quote from 'lucide-react-native/icons/quote';
 import { type ReactElement, useState } from 'react';
@@ -8,7 +8,15 @@ import { Chip } from '@/components/ui/chip';
 import { openViewer } from '@/lib/viewer/open';
 import type { Answer } from '../hooks/use-answer';
 import { chipIcon, chipLabel, FILTERS } from '../utils/labels';
-import { chipKey, type Query, withoutChip, withoutLike, withoutPlain } from '../utils/query';
+import {
+    carriedOver,
+    chipKey,
+    type Query,
+    withoutChip,
+    withoutLike,
+    withoutPlain,
+    withoutWords,
+} from '../utils/query';
 import { type Editing, FilterSheet } from './sheets/filter-sheet';
 import { Strip } from './strip';
 
@@ -19,14 +27,14 @@ interface Props {
     onEditText(): void;
 }
 
-/** What was understood and what was set by hand, then the filters that can be added. */
+/** What was understood or set by hand wraps, to stay in sight. The filters to add scroll beside it. */
 export function FilterChips({ draft, answer, onAsk, onEditText }: Props): ReactElement {
     const [editing, setEditing] = useState<Editing>();
     const [isOpen, setIsOpen] = useState(false);
     const reading = answer?.result.reading;
     const chips = [...(reading?.chips.filter(({ source }) => source) ?? []), ...draft.chips];
-    const queryOf = (chip?: Filter): Query =>
-        chip?.source && answer ? { ...draft, text: answer.query.text } : draft;
+    const current = (source?: Source) =>
+        source && carriedOver(source, answer?.query.text ?? '', draft.text);
     const { like } = draft;
     const addable = (Object.keys(FILTERS) as ChipType[]).filter(
         (type) => type !== 'date' || !chips.some((chip) => chip.type === 'date' && !chip.negated)
@@ -34,13 +42,16 @@ export function FilterChips({ draft, answer, onAsk, onEditText }: Props): ReactE
 
     function edit(type: ChipType, chip?: Filter): void {
         Keyboard.dismiss();
-        setEditing({ type, chip, query: queryOf(chip) });
+        setEditing({ type, chip: chip && { ...chip, source: current(chip.source) }, query: draft });
         setIsOpen(true);
     }
     return (
         <>
-            {/* A new key scrolls it back to its start, where a new chip stands. */}
-            <Strip key={chips.length} label="Filters">
+            <View
+                role="group"
+                aria-label="Filters"
+                className="flex-row flex-wrap items-center gap-x-2 pl-4"
+            >
                 {like && (
                     <>
                         <View className="h-8 w-8 overflow-hidden rounded-md bg-line">
@@ -61,16 +72,19 @@ export function FilterChips({ draft, answer, onAsk, onEditText }: Props): ReactE
                         label={chipLabel(chip)}
                         icon={chipIcon(chip)}
                         onPress={() => edit(chip.type, chip)}
-                        onRemove={() => onAsk(withoutChip(queryOf(chip), chip))}
+                        onRemove={() =>
+                            onAsk(withoutChip(draft, { ...chip, source: current(chip.source) }))
+                        }
                     />
                 ))}
-                {reading?.without.map((words) => (
+                {reading?.exclusions.map(({ label, source }) => (
                     <Chip
-                        key={words}
+                        key={source.start}
                         isSet
                         icon={Ban}
-                        label={`Without ${words}`}
+                        label={`Without ${label}`}
                         onPress={onEditText}
+                        onRemove={() => onAsk(withoutWords(draft, current(source)))}
                     />
                 ))}
                 {draft.plain.map((words) => {
@@ -85,15 +99,19 @@ export function FilterChips({ draft, answer, onAsk, onEditText }: Props): ReactE
                         />
                     );
                 })}
-                {addable.map((type) => (
-                    <Chip
-                        key={type}
-                        label={FILTERS[type].name}
-                        icon={FILTERS[type].icon}
-                        onPress={() => edit(type)}
-                    />
-                ))}
-            </Strip>
+                <View className="min-w-20 flex-1">
+                    <Strip label="Add a filter" inset={0}>
+                        {addable.map((type) => (
+                            <Chip
+                                key={type}
+                                label={FILTERS[type].name}
+                                icon={FILTERS[type].icon}
+                                onPress={() => edit(type)}
+                            />
+                        ))}
+                    </Strip>
+                </View>
+            </View>
             {editing && (
                 <FilterSheet
                     {...editing}

@@ -6,8 +6,8 @@ import { IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { useColors, useIsWide } from '@/theme';
 
-/** A longer text is set smaller on a phone, so that a whole sentence stays in sight. */
-const FITS_LARGE = 26;
+/** On a phone a longer text is set smaller, and then takes the icon's place, to stay in sight. */
+const [FITS_LARGE, FITS_SMALL] = [26, 32];
 
 /** A quicker answer than this needs no spinner, which would only blink. */
 const SLOW_MS = 700;
@@ -43,10 +43,11 @@ export function SearchBox({
 }: Props): ReactElement {
     const { ink, inkSoft } = useColors();
     const isWide = useIsWide();
+    const length = isWide ? 0 : text.length;
     const isSlow = useIsSlow(isWaiting, text);
     return (
         <View className="min-h-[52px] flex-row items-center gap-2.5 border-b border-line pl-4 pr-1">
-            <View className="w-6 items-center">
+            <View className={length > FITS_SMALL && !isSlow ? 'hidden' : 'w-6 items-center'}>
                 {isSlow ? (
                     <ActivityIndicator aria-label="Searching" color={inkSoft} />
                 ) : (
@@ -73,8 +74,8 @@ export function SearchBox({
                     minHeight: 44,
                     padding: 0,
                     color: ink,
-                    fontSize: isWide || text.length <= FITS_LARGE ? 20 : 16,
-                    fontWeight: 'bold',
+                    fontSize: length <= FITS_LARGE ? 20 : 16,
+                    fontWeight: length <= FITS_SMALL ? 'bold' : '500',
                 }}
             />
             {onClear && <IconButton icon={X} label="Clear search" tone="soft" onPress={onClear} />}

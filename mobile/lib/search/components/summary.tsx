@@ -94,7 +94,8 @@ interface SummaryProps extends Omit<Props, 'answer'> {
 /** The count, the hints and the order share one row, so the photos stay still as they come and go. */
 export function Summary({ answer, suggestions, onFinish, onAsk }: SummaryProps): ReactElement {
     const { total = 0, reading } = answer?.result ?? {};
-    const words = [...new Set(reading?.chips.flatMap(({ source }) => source?.words ?? []))];
+    const guesses = reading ? [...reading.chips, ...reading.exclusions] : [];
+    const words = [...new Set(guesses.flatMap(({ source }) => source?.words ?? []))];
     const isBrief = !useIsWide() && suggestions.length + words.length > 0;
     return (
         <View className="min-h-11 flex-row items-center pr-1">

@@ -1,4 +1,4 @@
-import type { SearchResult, SearchStatus } from '@gallery/api';
+import { GETTING_READY, type SearchResult, type SearchStatus } from '@gallery/api';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -8,6 +8,8 @@ import { api } from '@/services/api';
 import { queryClient } from '@/services/query-client';
 import { isBlank, type Query } from '../utils/query';
 import type { Question } from './use-question';
+
+const RETRY_MS = 500;
 
 /** A result with its own question, since its chips point into that text. */
 export interface Answer {
@@ -19,11 +21,13 @@ interface Answering {
     /** The last answer stays until the next is there. */
     answer?: Answer;
     isWaiting: boolean;
+    /** The server has just started, and is asked again until it answers. */
+    isGettingReady: boolean;
     error: Error | null;
 }
 
 export function useAnswer({ draft, asked, isTyping }: Question, status?: SearchStatus): Answering {
-    const { data, error, refetch } = useQuery({
+    const { data, error, failureReason, refetch } = useQuery({
         queryKey: ['search', 'results', asked],
         queryFn: async ({ signal }): Promise<Answer> => ({
             query: asked,
@@ -31,6 +35,8 @@ export function useAnswer({ draft, asked, isTyping }: Question, status?: SearchS
         }),
         enabled: useIsFocused() && !isBlank(asked),
         gcTime: 0,
+        retry: (_, { message }) => message === GETTING_READY,
+        retryDelay: RETRY_MS,
     });
 
     const [shown, setShown] = useState<Answer>();
@@ -56,6 +62,7 @@ export function useAnswer({ draft, asked, isTyping }: Question, status?: SearchS
     return {
         answer,
         isWaiting: !isBlank(draft) && !error && (answer !== data || !data || draft !== asked),
+        isGettingReady: failureReason?.message === GETTING_READY,
         error: isBlank(draft) ? null : error,
     };
 }

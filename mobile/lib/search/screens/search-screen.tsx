@@ -1,10 +1,11 @@
 import { unreachable } from '@gallery/api';
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { Keyboard, type TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Failure } from '@/components/ui/notice';
+import { Failure, Notice } from '@/components/ui/notice';
 import { useEscape } from '@/hooks/use-escape';
 import { queryClient } from '@/services/query-client';
 import { useTabBarInset } from '@/stores/bars';
@@ -28,7 +29,7 @@ export function SearchScreen({ route }: TabProps<'Search'>): ReactElement {
     const question = useQuestion(route.params);
     const { draft, asked, ask } = question;
     const status = useSearchStatus();
-    const { answer, isWaiting, error } = useAnswer(question, status);
+    const { answer, isWaiting, isGettingReady, error } = useAnswer(question, status);
     const suggestions = useSuggestions(question.isTyped ? asked.text : '');
     const failure = useIsOffline() ? unreachable() : error;
     const recents = useRecents();
@@ -96,6 +97,12 @@ export function SearchScreen({ route }: TabProps<'Search'>): ReactElement {
                 </View>
             ) : isBlank(draft) ? (
                 <Start status={status} onAsk={ask} />
+            ) : isGettingReady ? (
+                <Notice
+                    icon={Hourglass}
+                    message="Search is getting ready"
+                    detail="Your server has just started. The results come by themselves."
+                />
             ) : (
                 <>
                     <Summary

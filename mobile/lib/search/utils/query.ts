@@ -1,4 +1,4 @@
-import { type Chip, MAX_CHIPS, type SearchRequest, withoutSource } from '@gallery/api';
+import { type Chip, MAX_CHIPS, type SearchRequest, type Source, withoutSource } from '@gallery/api';
 
 /** All that the user has asked for. */
 export type Query = Omit<SearchRequest, 'today' | 'offset'>;
@@ -26,15 +26,26 @@ const meaningOf = ({ label, negated, type }: Chip): string => `${type} ${label} 
 /** Tells apart the chips of one reading. */
 export const chipKey = (chip: Chip): string => `${meaningOf(chip)} ${chip.source?.start}`;
 
+/** Where the words that an earlier answer points at stand in the text as it is now, if they still do. */
+export function carriedOver(source: Source, earlier: string, text: string): Source | undefined {
+    if (earlier === text) return source;
+    const said = earlier.slice(source.start, source.end);
+    const start = text.indexOf(said);
+    return start < 0 ? undefined : { ...source, start, end: start + said.length };
+}
+
+export function withoutWords(query: Query, source?: Source): Query {
+    if (!source) return query;
+    const rest = `${query.text.slice(0, source.start)} ${query.text.slice(source.end)}`;
+    return withText(query, rest.replace(/\s+/g, ' ').replace(/^[\s,]+|[\s,]+$| (?=,)/g, ''));
+}
+
 /** A chip that the sentence said takes its words with it. */
 export function withoutChip(query: Query, chip: Chip): Query {
-    if (!chip.source) {
-        return changed(query, {
-            chips: query.chips.filter((each) => meaningOf(each) !== meaningOf(chip)),
-        });
-    }
-    const rest = `${query.text.slice(0, chip.source.start)} ${query.text.slice(chip.source.end)}`;
-    return withText(query, rest.replace(/\s+/g, ' ').replace(/^[\s,]+|[\s,]+$| (?=,)/g, ''));
+    if (chip.source) return withoutWords(query, chip.source);
+    return changed(query, {
+        chips: query.chips.filter((each) => meaningOf(each) !== meaningOf(chip)),
+    });
 }
 
 export function withChip(query: Query, chip: Chip, replaced?: Chip): Query {

@@ -46,11 +46,31 @@ test('words can be forced plain, and chips set by hand', () => {
     expect(read('a "stop sign" and "exit"').phrases).toEqual(['stop sign', 'exit']);
 });
 
+test('what is not wanted can be cut out, or made words again', () => {
+    const text = 'street with no cars or buses at night';
+    const [{ label, source }] = read(text).exclusions;
+    expect(label).toBe('cars or buses');
+    expect(text.slice(source.start, source.end)).toBe('with no cars or buses');
+    expect(summary(read(text, { plain: [source.words] }))).toBe(text);
+});
+
+test('abroad is every country but the one with the most photos', () => {
+    const cities = [
+        ['Lisbon', 'Lisbon', 'Portugal'],
+        ['Nice', 'Provence', 'France'],
+        ['Paris', 'Île-de-France', 'France'],
+    ];
+    const placesIn = (some) => read('abroad', {}, vocabularyWith([], some)).filter.places;
+    expect(placesIn(cities)).toEqual([{ country: 'Portugal' }]);
+    expect(placesIn(cities.slice(1))).not.toContainEqual({ country: 'France' });
+});
+
 test('the library decides what is a name, and when summer is', () => {
     const southern = vocabularyWith([], [['Sydney', 'New South Wales', 'Australia']]);
     expect(summary(read('last summer', {}, southern))).toBe('2025-12-01..2026-02-28');
     expect(summary(read('Anna in May', {}, southern))).toBe('05-01..05-31; Anna');
     expect(summary(read('baby in bath', {}, southern))).toBe('baby in bath');
+    expect(summary(read('baby photos', {}, vocabularyWith(['Baby Leo'])))).toBe('baby');
     // With no located photo at all, only the picture can tell where it was taken.
     expect(summary(read('tower in Paris', {}, vocabularyWith([], [])))).toBe('tower in Paris');
 });

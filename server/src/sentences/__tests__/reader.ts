@@ -3,7 +3,7 @@ import { parseSentence } from '../grammar/parse';
 import { vocabularyOf } from '../grammar/vocabulary';
 
 /** A Wednesday. */
-export const TODAY = '2026-10-14';
+const TODAY = '2026-10-14';
 
 export const NAMES = [
     ...['Anna Smith', 'Ben', 'Cleo', 'May', 'Will', 'Rose', 'Mark', 'Daisy', 'José García'],

@@ -144,6 +144,8 @@ beach 1975 => 1975-01-01..1975-12-31; beach
 
 export const PLACES = rows(`
 beach overseas => #Abroad; beach
+sao paolo => #São Paulo
+new yrok at night => #New York; night
 lisbn tram => #Lisbon; tram
 china trip => #China
 florence duomo => #Florence; duomo
@@ -236,6 +238,9 @@ export const MIXED = rows(`
 videos or screenshots => :video/screenshot
 screenshots and videos of Ben => :screenshot/video; @Ben
 favorites, live photos or videos => :favorite/live/video
+no pics of mark => !@Mark
+recent receipts => ^newest; receipts
+the garden over the years => garden
 hide screenshots => !:screenshot
 vidoes of ben => :video; @Ben
 photos without location => !:located
@@ -310,6 +315,7 @@ new car
 gps watch
 wedding location
 cow hide
+not sure what this is
 cake that says happy birthday Anna 2019
 i am skiing
 turkey sandwich

@@ -20,7 +20,7 @@ export const hasMinus = ({ gap }: Token, at: number): boolean =>
 
 /** Negations of two words. */
 const EXCEPT =
-    /^(?:other than|rather than|instead of|leave out|leaving out|no more|(?:dont|doesnt|not) (?:show|want|feature)|apart from|away from|outside of|(?:all|(?:any|every)(?:where|one|body|thing)) (?:but|except)|no (?:photos|pictures))$/;
+    /^(?:other than|rather than|instead of|leave out|leaving out|no more|(?:dont|doesnt|not) (?:show|want|feature)|apart from|away from|outside of|(?:all|(?:any|every)(?:where|one|body|thing)) (?:but|except)|no (?:photos?|pictures?|pics?|images|shots))$/;
 
 /** Negations of only one type of filter: "cow hide 2019" has none. */
 const OWN_NEGATORS: Partial<Record<ChipType, Set<string>>> = {

@@ -54,6 +54,8 @@ export function requestFiller(tokens: Token[]): Set<Token> {
     const filler = new Set(tokens.slice(0, request.split(' ').length - 1));
     for (let at = 0; at < tokens.length; at++) {
         const three = tokens.slice(at, at + 3);
+        if (/^(?:over|through) the years$/.test(keysOf(three)))
+            for (const token of three) filler.add(token);
         const isLive = /^(?:live|motion)$/.test(tokens[at - 1]?.key ?? '');
         if (ANY_MEDIA.test(keysOf(three)) && !isLive) for (const token of three) filler.add(token);
         const [word, noun] = three as [Token, Token?];

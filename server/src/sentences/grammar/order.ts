@@ -8,7 +8,7 @@ const OLDEST = /old|earliest|chronological|^(?:very )?first/;
 const SORTING =
     /^(?:(?:(?:sort|sorted|order|ordered) )?by (?:date|oldest|newest)(?: first)?|(?:oldest|earliest|newest|latest|most recent) first|in chronological order|chronologically)(?= |$)/;
 
-/** These need a photo right after them: "first video", but not "first birthday video". */
+/** Most of these need a photo right after them: "first video", but not "first birthday video". */
 const RANK =
     /^(?:(?:very )?(?:first|last)|most recent|oldest|earliest|latest|newest|recent|older|old|new)(?: few| \d\d?)?(?= |$)/;
 const ONLY_OF_TIME = /^(?:most recent|recent|latest|earliest|newest)/;
@@ -27,10 +27,11 @@ export function takeOrder(
         const [said] = sorting ? [sorting] : (RANK.exec(phrase) ?? []);
         if (!said) continue;
         const keys = said.split(' ');
-        const ahead = tokens.slice(at + keys.length);
-        const isOfTime = ONLY_OF_TIME.test(said);
-        const standsAlone = (isOfTime || said === 'oldest') && (!ahead[0] || used.has(ahead[0]));
-        if (!sorting && !standsAlone && !ahead.slice(0, isOfTime ? 3 : 1).some(isMedia)) continue;
+        const next = tokens[at + keys.length];
+        const standsAlone = said === 'oldest' && (!next || used.has(next));
+        const isOrder =
+            sorting || ONLY_OF_TIME.test(said) || standsAlone || (next && isMedia(next));
+        if (!isOrder) continue;
         for (const each of tokens.slice(at, at + keys.length)) used.add(each);
         return OLDEST.test(said) ? 'oldest' : 'date';
     }

@@ -30,7 +30,7 @@ export function parseSentence(
         chip.type === 'kind' ? tokens.slice(from, to) : []
     );
     const order = takeOrder(tokens, used, kinds);
-    const without = takeUnwanted(text, tokens, used);
+    const unwanted = takeUnwanted(text, tokens, used);
     for (const token of photoFiller(tokens, (each) => used.has(each))) used.add(token);
     const rest = subjectOf(text, tokens, used);
     const isLoose = said.chips.length > 0 && tokens.every(({ quoted }) => quoted === undefined);
@@ -50,7 +50,7 @@ export function parseSentence(
     ];
     return {
         subject: saysNothing ? '' : subject,
-        without,
+        ...unwanted,
         phrases,
         order,
         chips,

@@ -1,3 +1,4 @@
+import type { Reading } from '@gallery/api';
 import { hasMinus } from './chips';
 import { DETERMINERS, GLUE, NEGATORS, PREPOSITIONS, words } from './english';
 import { followsPause, keysOf, type Token } from './tokens';
@@ -41,38 +42,72 @@ function negatesAt(tokens: Token[], at: number): boolean {
         return false;
     if (/^do(?:es)?nt$/.test(token.key) && !/^(?:have|show|include|contain)$/.test(next.key))
         return false;
+    if (next.key === 'sure') return false;
     const isOnSign = tokens.slice(at + 1, at + 5).some(({ key }) => /^signs?$/.test(key));
     const isNotice = isOnSign || PROHIBITIONS.has(next.key) || /^\d/.test(next.key);
     return token.key !== 'no' || !isNotice;
 }
 
+/** The tokens from `from` up to `to`, which name things that are not wanted. */
+interface Refusal {
+    from: number;
+    to: number;
+    things: string[];
+}
+
+function refusalAt(
+    text: string,
+    tokens: Token[],
+    start: number,
+    used: Set<Token>
+): Refusal | undefined {
+    const token = tokens[start] as Token;
+    const keyAt = (at: number): string => tokens[at]?.key ?? '';
+    if (token.key === 'nobody' && keyAt(start + 1) !== 'else')
+        return { from: start, to: start + 1, things: ['people'] };
+    const isMinus = hasMinus(token, start) && !/^\d/.test(token.key);
+    if (!isMinus && !negatesAt(tokens, start)) return undefined;
+    const isSkipped = (at: number): boolean =>
+        !used.has(tokens[at] as Token) && (GLUE.has(keyAt(at)) || CARRYING.has(keyAt(at)));
+    const things: string[] = [];
+    let to = start;
+    for (let at = isMinus ? start : start + 1; ; at++) {
+        while (isSkipped(at)) at++;
+        const thing = thingAt(tokens, at, used).slice(0, isMinus ? 1 : undefined);
+        if (thing.length === 0) break;
+        things.push(ANYONE.test(keysOf(thing)) ? 'people' : spelling(text, thing));
+        at += thing.length;
+        to = at;
+        // In "no hat and a red coat", the coat is wanted.
+        if (isMinus || !/^(?:or|nor|and)$/.test(keyAt(at)) || DETERMINERS.has(keyAt(at + 1))) break;
+    }
+    const from = CARRYING.has(keyAt(start - 1)) && !isMinus ? start - 1 : start;
+    return things.length > 0 ? { from, to, things } : undefined;
+}
+
 /** What the picture should not show. Adds the tokens that say so to `used`. */
-export function takeUnwanted(text: string, tokens: Token[], used: Set<Token>): string[] {
-    const unwanted: string[] = [];
-    const isSkipped = (token?: Token) =>
-        token && !used.has(token) && (GLUE.has(token.key) || CARRYING.has(token.key));
-    tokens.forEach((token, start) => {
-        if (used.has(token)) return;
-        if (token.key === 'nobody' && tokens[start + 1]?.key !== 'else') {
-            used.add(token);
-            unwanted.push('people');
-        }
-        const isMinus = hasMinus(token, start) && !/^\d/.test(token.key);
-        if (!isMinus && !negatesAt(tokens, start)) return;
-        const first = CARRYING.has(tokens[start - 1]?.key ?? '') ? start - 1 : start;
-        for (let at = isMinus ? start : start + 1; ; at++) {
-            while (isSkipped(tokens[at])) at++;
-            const thing = thingAt(tokens, at, used).slice(0, isMinus ? 1 : undefined);
-            if (thing.length === 0) return;
-            unwanted.push(ANYONE.test(keysOf(thing)) ? 'people' : spelling(text, thing));
-            at += thing.length;
-            for (const each of tokens.slice(first, at)) used.add(each);
-            const isList = /^(?:or|nor|and)$/.test(tokens[at]?.key ?? '');
-            // In "no hat and a red coat", the coat is wanted.
-            if (isMinus || !isList || DETERMINERS.has(tokens[at + 1]?.key ?? '')) return;
-        }
+export function takeUnwanted(
+    text: string,
+    tokens: Token[],
+    used: Set<Token>
+): Pick<Reading, 'without' | 'exclusions'> {
+    const refusals: Refusal[] = [];
+    tokens.forEach((token, at) => {
+        const refusal = !used.has(token) && refusalAt(text, tokens, at, used);
+        if (!refusal) return;
+        refusals.push(refusal);
+        for (const each of tokens.slice(refusal.from, refusal.to)) used.add(each);
     });
-    return [...new Set(unwanted)];
+    const exclusions = refusals.map(({ from, to, things }) => {
+        const [first, end] = [tokens[from] as Token, (tokens[to - 1] as Token).end];
+        const words = text.slice(first.start, end);
+        // "Street with no cars" leaves no "with" behind.
+        const before = tokens[from - 1];
+        const lead = before && /^(?:with|but|and)$/.test(before.key) ? before : first;
+        const start = lead.start - Number(lead === first && hasMinus(first, from));
+        return { label: things.join(' or '), source: { words, start, end } };
+    });
+    return { without: [...new Set(refusals.flatMap(({ things }) => things))], exclusions };
 }
 
 /** The stretches of tokens that nothing has used. */

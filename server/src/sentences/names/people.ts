@@ -28,7 +28,12 @@ const FAMILY_WORDS = [
     'grandpa grandad granddad grandfather',
 ].map((names) => names.split(' '));
 
-const TITLES = words('aunt auntie uncle cousin grandma grandpa granny baby little dr mr mrs ms');
+/** These alone name nobody: "baby photos" are not all of Baby Leo. */
+const BARE_TITLES = words('baby little big dr mr mrs ms');
+const TITLES = new Set([
+    ...BARE_TITLES,
+    ...words('aunt auntie uncle cousin grandma grandpa granny'),
+]);
 
 /** In the dictionary, but hardly ever meant as words by someone who knows a person of that name. */
 const NAMES_FIRST = new Set([
@@ -59,7 +64,7 @@ export function indexPeople(people: NamedPerson[], ownName: string): PeopleIndex
     for (const { id, name } of people) {
         for (const said of namesOf(name)) {
             const key = nameKey(said);
-            if (!key || (GLUE.has(key) && said !== name)) continue;
+            if (!key || ((GLUE.has(key) || BARE_TITLES.has(key)) && said !== name)) continue;
             const isWord = isEverydayWord(key) ? !NAMES_FIRST.has(key) : key.length < 3;
             const entry = index.get(key) ?? { label: name, ids: new Set(), isWord };
             if (nameKey(entry.label) !== nameKey(name)) entry.label = said;

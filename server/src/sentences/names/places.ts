@@ -1,7 +1,7 @@
 import type { Chip, Place } from '@gallery/api';
 import { GLUE, isEverydayWord } from '../grammar/english';
 import type { Doubt, Meaning } from '../grammar/meaning';
-import { nameKey, type Token } from '../grammar/tokens';
+import { keysOf, nameKey, type Token } from '../grammar/tokens';
 import { FAMOUS, OTHER_NAMES, STATE_CODES, WORLD_PARTS } from './atlas';
 import { misspelt, nameAt } from './spelling';
 
@@ -180,8 +180,11 @@ export function misspeltPlaceAt(
     tokens: Token[],
     from: number
 ): Meaning | undefined {
-    const entry = misspelt(byName, tokens[from]?.key ?? '', SHORTEST_MISSPELLING);
+    const slipUpTo = (to: number) =>
+        misspelt(byName, keysOf(tokens.slice(from, to)), SHORTEST_MISSPELLING);
+    const pair = from + 1 < tokens.length ? slipUpTo(from + 2) : undefined;
+    const entry = pair ?? slipUpTo(from + 1);
     if (!entry || entry.isAbsent || entry.isWord) return undefined;
     const doubt = entry.label.length > SHORTEST_MISSPELLING ? undefined : 'word';
-    return { from, to: from + 1, chip: placeChip(entry), doubt };
+    return { from, to: from + (pair ? 2 : 1), chip: placeChip(entry), doubt };
 }

@@ -36,7 +36,8 @@ export function misspelt<Entry>(
     key: string,
     shortest: number
 ): Entry | undefined {
-    if (key.length < shortest || !/^\p{L}+$/u.test(key) || isKnownWord(key)) return undefined;
+    if (key.length < shortest || !/^[\p{L} ]+$/u.test(key) || key.split(' ').every(isKnownWord))
+        return undefined;
     for (const [name, entry] of index) {
         if (name[0] === key[0] && name.length >= shortest && isSlipFor(key, name)) return entry;
     }

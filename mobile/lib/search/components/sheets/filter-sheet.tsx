@@ -54,7 +54,7 @@ function KindChoices({ chip, onChoose }: ChoicesProps): ReactElement[] {
     return assetKind.options.map((kind) => (
         <ChoiceRow
             key={kind}
-            label={kindChip(kind).label}
+            label={chipLabel({ ...kindChip(kind), negated: chip?.negated ?? false })}
             icon={KIND_ICONS[kind]}
             isChosen={chip?.type === 'kind' && chip.kinds.includes(kind)}
             onPress={() => onChoose(kindChip(kind))}
