@@ -22,6 +22,7 @@ export * from './search/endpoints';
 export * from './sentences/endpoints';
 export * from './spaces/endpoints';
 export * from './sync/endpoints';
+export * from './timeline/covers';
 export * from './timeline/endpoints';
 export type { UploadBody } from './uploads/body';
 export * from './uploads/tus';

@@ -3,6 +3,7 @@ import { assetFilter } from '../assets/filter';
 import { tileColumns } from '../assets/tile';
 import { endpoint } from '../endpoint';
 import { day, id } from '../fields';
+import { MOST_COVERS } from './covers';
 
 const filter = assetFilter.default({});
 
@@ -22,6 +23,14 @@ export const timelineEndpoints = {
             day: day.optional(),
             offset: z.int().min(0).default(0),
             limit: z.int().min(1).max(2000).default(500),
+        }),
+        output: tileColumns,
+    }),
+    covers: endpoint('POST /api/timeline/covers', {
+        summary: 'Get single tiles by their places within days. A place that is empty gives none',
+        input: z.object({
+            filter,
+            positions: z.array(z.object({ day, offset: z.int().min(0) })).max(MOST_COVERS),
         }),
         output: tileColumns,
     }),

@@ -8,6 +8,7 @@ import {
     selectionsOf,
     type Tile,
     TileFlag,
+    tilesAt,
 } from '@gallery/api';
 import type { DeviceDatabase } from '../../stores/db/database';
 import { PHONE_TILE_PREFIX, PhoneFlag } from '../../stores/db/flags';
@@ -58,6 +59,14 @@ export function indexSource(db: DeviceDatabase, filter: ListFilter): TileSource 
         ...(filter.withoutKinds ?? []).map((kind) => `not (${KINDS[kind]})`),
     ].join(' and ');
     const dayEndMs = (day: string): number => dayStartMs(day) + DAY_MS;
+    const page: TileSource['page'] = ({ day = '9999-12-31', offset = 0, limit }) =>
+        db.sql<Tile>(
+            `select id, takenAtMs, ${SHOWN_FLAGS} as flags, color, ratio, durationSec, city
+                from tiles where takenAtMs < ? and ${matches} ${NEWEST_FIRST} limit ? offset ?`,
+            dayEndMs(day),
+            limit,
+            offset
+        );
 
     return {
         async days() {
@@ -68,14 +77,8 @@ export function indexSource(db: DeviceDatabase, filter: ListFilter): TileSource 
             return { days: rows.map((row) => row.day), counts: rows.map((row) => row.count) };
         },
 
-        page: ({ day = '9999-12-31', offset = 0, limit }) =>
-            db.sql<Tile>(
-                `select id, takenAtMs, ${SHOWN_FLAGS} as flags, color, ratio, durationSec, city
-                from tiles where takenAtMs < ? and ${matches} ${NEWEST_FIRST} limit ? offset ?`,
-                dayEndMs(day),
-                limit,
-                offset
-            ),
+        page,
+        covers: (positions) => tilesAt(positions, page),
 
         async locate(id) {
             // A phone tile that has since been backed up is found as the server's tile.

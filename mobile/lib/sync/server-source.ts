@@ -10,6 +10,8 @@ export function serverSource(api: Client, { notBackedUp, ...asked }: ListFilter)
         days: (options) => api.timeline.days({ filter }, options),
         page: async (from, options) =>
             fromTileColumns(await api.timeline.page({ ...from, filter }, options)),
+        covers: async (positions) =>
+            fromTileColumns(await api.timeline.covers({ positions, filter })),
         locate: (id, options) => api.timeline.locate({ id, filter }, options),
         resolve: async (selection) => ({ onServer: [{ ...selection, filter }], phoneIds: [] }),
     };

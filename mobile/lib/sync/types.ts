@@ -21,6 +21,8 @@ export interface TileSource {
     days(options?: CallOptions): Promise<DayCounts>;
     /** From `offset` within `day` and on into earlier days. `limit` is 2,000 at most. */
     page(from: Partial<Position> & { limit: number }, options?: CallOptions): Promise<Tile[]>;
+    /** The tile at each of up to `MOST_COVERS` places that hold one. */
+    covers(positions: Position[]): Promise<Tile[]>;
     /** Fails with the API's `not_found` when the list does not hold the tile. */
     locate(id: string, options?: CallOptions): Promise<Position>;
     /** Spans count the tiles of this source, so every selection passes here before the API. */

@@ -1,4 +1,4 @@
-import { endpoints, toTileColumns } from '@gallery/api';
+import { endpoints, tilesAt, toTileColumns } from '@gallery/api';
 import type { Context, Feature } from '../platform/context';
 import { implement } from '../platform/http/implement';
 import { libraryVersionOf, locateAsset, type OpenList } from './queries';
@@ -10,6 +10,10 @@ export function timeline({ db }: Context, openList: OpenList): Feature {
                 days: async ({ filter }, { user }) => (await openList(user.id, filter)).days(),
                 page: async ({ filter, ...stretch }, { user }) =>
                     toTileColumns(await (await openList(user.id, filter)).tiles(stretch)),
+                async covers({ filter, positions }, { user }) {
+                    const list = await openList(user.id, filter);
+                    return toTileColumns(await tilesAt(positions, list.tiles));
+                },
                 locate: ({ id, filter }, { user }) => locateAsset(db.scan, user.id, filter, id),
                 version: async (_, { user }) => ({
                     version: await libraryVersionOf(db.read, user.id),

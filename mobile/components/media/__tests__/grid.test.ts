@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { createGrid, type Grid } from '../control/grid';
 import { commandFor } from '../control/keys';
+import { batchesToDraw } from '../control/loading';
 import { choose, isChosen, NO_CHOICE, pickedFrom } from '../model/choice';
 import { photosOf } from '../model/day-index';
-import { cellAt, rectOf } from '../model/layout';
+import { cellAt, cellsBetween, rectOf } from '../model/layout';
 import { ZOOMS } from '../model/measures';
 import { range } from '../model/numbers';
 import { coverOf } from '../model/outline';
@@ -129,6 +130,20 @@ describe('zooming', () => {
             return zoom;
         });
         expect(new Set(zooms).size).toBe(ZOOMS.length);
+    });
+
+    it('loads the covers of a screen of days in a few calls', async () => {
+        const days = range(10, 29).flatMap((day) => [`2012-03-${day}`, `2012-04-${day}`]);
+        const list = listOf(tilesOf(Object.fromEntries(days.map((day) => [day, 50]))));
+        const grid = createGrid({ frame: PHONE, zoom: 'months', isPicker: false, open() {} });
+        grid.changing.show(list);
+        await Promise.all(batchesToDraw(grid.scene.getState(), 0, PHONE.height).map(list.load));
+        const { layout } = grid.scene.getState();
+        const { from, to } = cellsBetween(layout, 0, PHONE.height);
+        const covers = range(from, to).map((cell) => coverOf(layout.outline, cell));
+        expect(covers.length).toBeGreaterThan(15);
+        expect(covers.map(list.at)).toEqual(covers.map((photo) => list.all[photo]));
+        expect(list.source.covers.mock.calls.length).toBeLessThanOrEqual(2);
     });
 
     it('goes into a month and then a day by a tap', async () => {

@@ -4,7 +4,7 @@ import { cellsBetween } from '../model/layout';
 import { range } from '../model/numbers';
 import { pagesOf, rankedList, type TileList } from '../model/tile-list';
 import { type Anchor, anchorOfCell, arrange, firstCellInSight, isAtBeginning } from './arranging';
-import { runsToDraw } from './loading';
+import { batchesToDraw } from './loading';
 import { type GridState, inSight, type Scene } from './state';
 import type { Viewport } from './viewport';
 
@@ -55,14 +55,14 @@ export function createChanging(state: GridState, viewport: Viewport): Changing {
         const { top, change } = arrange(state, changeTo(list), anchor);
         const next = { ...scene.getState(), ...change };
         const { height } = next.frame;
-        const runs = runsToDraw(next, top - height / 2, top + 2 * height);
-        await Promise.all(runs.map((run) => list.load(run)));
+        const batches = batchesToDraw(next, top - height / 2, top + 2 * height);
+        await Promise.all(batches.map((batch) => list.load(batch)));
     }
 
     async function prepare(list: TileList): Promise<void> {
         const { list: shown, layout, choice } = scene.getState();
         const guess = anchorIn(list);
-        const chosenPages = runsToCarry(choice, shown, list).flatMap(pagesOf);
+        const chosenPages = runsToCarry(choice, shown, list).flatMap((run) => pagesOf(run));
         await Promise.all([loadAround(list, guess), ...chosenPages.map(list.load)]);
         if (!guess || layout.outline.level !== 'days') return;
         // So much may have been added to this very day that the photos in sight are pages away.

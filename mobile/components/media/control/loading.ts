@@ -1,8 +1,8 @@
-import type { Run } from '../model/day-index';
+import { MOST_COVERS } from '@gallery/api';
 import { cellsBetween } from '../model/layout';
 import { range } from '../model/numbers';
 import { coverOf } from '../model/outline';
-import { pagesOf } from '../model/tile-list';
+import { type Batch, batchKey, pagesOf } from '../model/tile-list';
 import type { GridState, Scene } from './state';
 
 /** A browser has six connections to a host, and the pictures need some of them. */
@@ -15,19 +15,16 @@ export const PATIENCE_MS = 60;
 export const pause = (ms: number): Promise<void> =>
     new Promise((resolve) => setTimeout(resolve, ms));
 
-/** The cover of a day with this few photos comes in a page, which brings its neighbours' too. */
-const FEW_PHOTOS = 40;
-
-/** What must be loaded to draw a stretch of the page. */
-export function runsToDraw({ layout, keptPhoto }: Scene, from: number, to: number): Run[] {
+/** What must be loaded to draw a stretch of the page. Like pages, covers come in fixed groups. */
+export function batchesToDraw({ layout, keptPhoto }: Scene, from: number, to: number): Batch[] {
+    const { outline } = layout;
     const cells = cellsBetween(layout, from, to);
-    if (layout.outline.level === 'days') return pagesOf(cells);
-    return range(cells.from, cells.to).flatMap((cell) => {
-        const photo = coverOf(layout.outline, cell, keptPhoto);
-        const cover = { from: photo, to: photo + 1 };
-        const whole = layout.outline.runOf(cell);
-        return whole.to - whole.from <= FEW_PHOTOS ? pagesOf(cover) : [cover];
-    });
+    if (outline.level === 'days') return pagesOf(cells);
+    return pagesOf(cells, MOST_COVERS).map((group) => ({
+        covers: range(group.from, Math.min(group.to, outline.cells)).map((cell) =>
+            coverOf(outline, cell, keptPhoto)
+        ),
+    }));
 }
 
 export interface Loading {
@@ -49,17 +46,17 @@ export function createLoading({ scene, sight }: GridState): Loading {
         }, RETRY_MS);
     }
 
-    async function start(run: Run): Promise<void> {
+    async function start(batch: Batch): Promise<void> {
         const { list } = scene.getState();
-        const key = `${run.from}-${run.to}`;
-        if (list.has(run) || underWay.has(key) || underWay.size >= MOST_AT_ONCE) return;
+        const key = batchKey(batch);
+        if (list.has(batch) || underWay.has(key) || underWay.size >= MOST_AT_ONCE) return;
         underWay.add(key);
-        await list.load(run).catch(() => isFollowing && retryLater());
+        await list.load(batch).catch(() => isFollowing && retryLater());
         underWay.delete(key);
         const now = scene.getState();
         const isShown =
             !now.drawn ||
-            runsToDraw(now, now.drawn.from, now.drawn.to).some(({ from }) => from === run.from);
+            batchesToDraw(now, now.drawn.from, now.drawn.to).some((each) => batchKey(each) === key);
         if (isShown) scene.setState({ loads: now.loads + 1 });
         else loadNear();
     }
@@ -70,9 +67,10 @@ export function createLoading({ scene, sight }: GridState): Loading {
         const { top } = sight.getState();
         const { height } = now.frame;
         const reach = now.layout.outline.level === 'days' ? 3 * height : height / 2;
-        for (const run of runsToDraw(now, top, top + height)) void start(run);
+        for (const batch of batchesToDraw(now, top, top + height)) void start(batch);
         if (now.drawn) return;
-        for (const run of runsToDraw(now, top - reach, top + height + reach)) void start(run);
+        for (const batch of batchesToDraw(now, top - reach, top + height + reach))
+            void start(batch);
     }
 
     return {
@@ -91,8 +89,8 @@ export function createLoading({ scene, sight }: GridState): Loading {
         },
         ahead(top) {
             const now = scene.getState();
-            const runs = runsToDraw(now, top, top + now.frame.height);
-            return Promise.race([Promise.all(runs.map(start)), pause(PATIENCE_MS)]);
+            const batches = batchesToDraw(now, top, top + now.frame.height);
+            return Promise.race([Promise.all(batches.map(start)), pause(PATIENCE_MS)]);
         },
     };
 }

@@ -4,6 +4,12 @@ import type { GridTile } from '../types';
 import { type DayIndex, indexDays, photosOf, positionOf, type Run } from './day-index';
 import { range } from './numbers';
 
+/** What one call loads: a run of photos, or the covers of some days. */
+export type Batch = Run | { covers: number[] };
+
+export const batchKey = (batch: Batch): string =>
+    'covers' in batch ? batch.covers.join() : `${batch.from}-${batch.to}`;
+
 /** A list as it was at one moment. A change in the library makes a new one. */
 export interface TileList {
     index: DayIndex;
@@ -14,8 +20,8 @@ export interface TileList {
     find(id: string): number | undefined;
     /** Asks the source if it is not loaded, and fails if the list lacks it. */
     locate(id: string): Promise<number>;
-    has(run: Run): boolean;
-    load(run: Run): Promise<void>;
+    has(batch: Batch): boolean;
+    load(batch: Batch): Promise<void>;
 }
 
 /** Three screens of a phone, or one of a desktop with small tiles. */
@@ -25,10 +31,10 @@ export const PAGE = 120;
 const MOST_TILES = 6000;
 
 /** The pages that hold a run. Their edges are fixed, so that scrolling asks for each only once. */
-export const pagesOf = ({ from, to }: Run): Run[] =>
-    range(Math.floor(from / PAGE), Math.ceil(to / PAGE)).map((page) => ({
-        from: page * PAGE,
-        to: (page + 1) * PAGE,
+export const pagesOf = ({ from, to }: Run, size = PAGE): Run[] =>
+    range(Math.floor(from / size), Math.ceil(to / size)).map((page) => ({
+        from: page * size,
+        to: (page + 1) * size,
     }));
 
 /** `firstPage` may be asked for together with the counts, which saves a round trip. */
@@ -45,14 +51,24 @@ export function datedList(
         return undefined;
     }
 
+    function keep(photo: number, tile: GridTile | undefined): void {
+        tiles.delete(photo);
+        tiles.set(photo, tile);
+    }
+
+    async function fetchBatch(batch: Batch): Promise<void> {
+        await ('covers' in batch ? fetchCovers(batch.covers) : fetchRun(batch));
+        for (const photo of tiles.keys()) {
+            if (tiles.size <= MOST_TILES) break;
+            tiles.delete(photo);
+        }
+    }
+
     async function fetchRun({ from, to }: Run): Promise<void> {
         const position = positionOf(index, from);
         const early = from === 0 && to === PAGE ? await firstPage : undefined;
         const page = early ?? (await source.page({ ...position, limit: to - from }));
-        for (const photo of range(from, to)) {
-            tiles.delete(photo);
-            tiles.set(photo, undefined);
-        }
+        for (const photo of range(from, to)) keep(photo, undefined);
         // The library may have changed since it was counted. No tile goes under another day's heading.
         let { day, offset } = position;
         let ofDay = photosOf(index, day);
@@ -65,14 +81,20 @@ export function datedList(
             const photo = ofDay.from + offset++;
             if (photo < Math.min(ofDay.to, to)) tiles.set(photo, tile);
         }
-        for (const photo of tiles.keys()) {
-            if (tiles.size <= MOST_TILES) break;
-            tiles.delete(photo);
+    }
+
+    async function fetchCovers(photos: number[]): Promise<void> {
+        const wanted = photos.filter((photo) => !tiles.has(photo));
+        const found = await source.covers(wanted.map((photo) => positionOf(index, photo)));
+        const byDay = new Map(found.map((tile) => [dayText(tile.takenAtMs), tile]));
+        for (const photo of photos) {
+            keep(photo, tiles.get(photo) ?? byDay.get(positionOf(index, photo).day));
         }
     }
 
-    function has({ from, to }: Run): boolean {
-        for (let photo = from; photo < Math.min(to, index.total); photo++) {
+    function has(batch: Batch): boolean {
+        if ('covers' in batch) return batch.covers.every((photo) => tiles.has(photo));
+        for (let photo = batch.from; photo < Math.min(batch.to, index.total); photo++) {
             if (!tiles.has(photo)) return false;
         }
         return true;
@@ -90,10 +112,11 @@ export function datedList(
             return Math.min(photosOf(index, day).from + offset, index.total - 1);
         },
         has,
-        async load(run) {
-            if (has(run)) return;
-            const key = `${run.from}-${run.to}`;
-            const started = loading.get(key) ?? fetchRun(run).finally(() => loading.delete(key));
+        async load(batch) {
+            if (has(batch)) return;
+            const key = batchKey(batch);
+            const started =
+                loading.get(key) ?? fetchBatch(batch).finally(() => loading.delete(key));
             loading.set(key, started);
             await started;
         },

@@ -24,6 +24,7 @@ const ALL = { selection: { ids: ['{photo}', '{trashed}', '{unshared}'] } };
 const SHARED = { selection: { ids: ['{photo}'] } };
 const MINE = { selection: { ids: ['{mine}'] } };
 const ACCOUNT = { email: '{email}', name: 'New', password: 'open sesame' };
+const PHOTO_DAY = Array.from({ length: 24 }, (_, offset) => ({ day: '2024-03-05', offset }));
 const WORLD = { zoom: 0, bounds: { west: -180, south: -85, east: 180, north: 85 } };
 
 const collectionRows = (kind: 'album' | 'space'): Row[] => [
@@ -81,6 +82,12 @@ export const ROWS: Row[] = [
     ['GET /api/timeline/assets', USERS, { filter: { scope: 'all' } }, MEMBERS],
     ['GET /api/timeline/assets', USERS, { filter: { scope: 'trash' } }],
     ['GET /api/timeline/assets', USERS, { filter: { people: [['{person}']] } }, OWNER],
+    [
+        'POST /api/timeline/covers',
+        USERS,
+        { filter: { albumId: '{album}' }, positions: PHOTO_DAY },
+        MEMBERS,
+    ],
     ['GET /api/timeline/position/{photo}', MEMBERS, { filter: { scope: 'all' } }],
     ['GET /api/timeline/version', USERS],
     ['POST /api/sync/changes', USERS, {}, OWNER],

@@ -36,6 +36,13 @@ describeContract('timeline', (backend) => {
             day: '2024-03-05',
             offset: 1,
         });
+        const positions = [
+            { day: '2023-01-01', offset: 0 },
+            { day: '2024-03-06', offset: 1 },
+            { day: '2024-03-05', offset: 1 },
+            { day: '2022-01-01', offset: 0 },
+        ];
+        expect((await anna.api.timeline.covers({ positions })).id).toEqual([older, morning]);
     });
 
     test('counts and pages agree on every kind of filter', async () => {
