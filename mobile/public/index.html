@@ -22,6 +22,8 @@
             body {
                 overflow: hidden;
                 overscroll-behavior: none;
+                /* That of React Native's text, for the grid's plain elements. */
+                font-family: -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif;
                 background: rgb(var(--surface));
             }
             #root {
@@ -32,6 +34,12 @@
             [style*="overflow: hidden"]:has([role="dialog"]) {
                 /* biome-ignore lint/complexity/noImportantStyles: the host's style is inline */
                 overflow: clip !important;
+            }
+            /* On a screen that another covers, rows would measure 0, and a list would draw them all. */
+            [aria-hidden="true"][style*="display: none"] {
+                /* biome-ignore lint/complexity/noImportantStyles: the navigator's style is inline */
+                display: flex !important;
+                visibility: hidden;
             }
             input:focus,
             textarea:focus {

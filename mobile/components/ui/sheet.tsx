@@ -118,7 +118,7 @@ export function Sheet({
                 borderBottomLeftRadius: 0,
                 borderBottomRightRadius: 0,
             }}
-            handleIndicatorStyle={{ backgroundColor: colors.edge }}
+            handleIndicatorStyle={{ width: 36, backgroundColor: colors.edge }}
         >
             {heights ? (
                 content

@@ -63,7 +63,8 @@ export function createViewport({ scene, sight }: GridState): Viewport {
     function drawnAt(top: number, change?: Partial<Scene>): Partial<Scene> {
         const { layout, frame, drawn } = { ...scene.getState(), ...change };
         const from = clamp(top, 0, lastTop(extentOf({ layout, frame })));
-        const isLeap = drawn || Math.abs(from - sight.getState().top) > frame.height;
+        const isLeap =
+            drawn || change?.zoom || Math.abs(from - sight.getState().top) > frame.height;
         return { ...change, drawn: isLeap ? { from, to: from + frame.height } : undefined };
     }
 

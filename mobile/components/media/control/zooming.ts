@@ -55,7 +55,9 @@ export function createZooming(state: GridState, viewport: Viewport): Zooming {
         const { top, change } = arrange(state, { zoom, keptPhoto: anchor.photo }, anchor);
         const layout = change.layout ?? before.layout;
         const focus = before.focus === undefined ? undefined : layout.outline.cellOf(anchor.photo);
-        viewport.jump(top, { ...change, focus });
+        // Going in, the tiles start small, so that more than the viewport's own are in sight.
+        const isGoingIn = layout.tileHeight > before.layout.tileHeight;
+        viewport[isGoingIn ? 'jump' : 'leap'](top, { ...change, focus });
         easeFrom((stretch * before.layout.tileHeight) / layout.tileHeight, anchor);
     }
 
@@ -64,7 +66,7 @@ export function createZooming(state: GridState, viewport: Viewport): Zooming {
         if (zoom === now) return;
         const { top } = sight.getState();
         if (list.index.total === 0 || (!point && focus === undefined && top <= 0)) {
-            viewport.jump(0, arrange(state, { zoom }).change);
+            viewport.leap(0, arrange(state, { zoom }).change);
         } else if (!point && focus !== undefined) {
             zoomAbout(zoom, anchorOfCell(state, focus));
         } else {

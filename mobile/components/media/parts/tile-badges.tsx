@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import CircleDotDashed from 'lucide-react-native/icons/circle-dot-dashed';
@@ -12,9 +11,8 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { HAS_PHONE_PHOTOS, isBackedUp } from '@/lib/sync';
-import { formatNumber } from '@/utils/format';
 import { has } from '../model/flags';
-import { durationLabel, shortPeriodName } from '../model/labels';
+import { durationLabel } from '../model/labels';
 import type { GridTile } from '../types';
 
 const PILL = 'absolute flex-row items-center gap-1 rounded-full bg-black/60 px-1.5 py-0.5';
@@ -69,22 +67,6 @@ export function TileBadges({ tile, isSmall }: { tile: GridTile; isSmall: boolean
     );
 }
 
-export function PeriodCaption({ period, count }: { period: string; count: number }): ReactElement {
-    return (
-        <LinearGradient
-            colors={['#00000000', '#000000B3']}
-            style={{ position: 'absolute', left: 0, right: 0, bottom: 0 }}
-        >
-            <View className="px-2 pb-1.5 pt-5">
-                <Text variant="label" tone="white" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-                    {shortPeriodName(period)}
-                </Text>
-                <Caption>{formatNumber(count)}</Caption>
-            </View>
-        </LinearGradient>
-    );
-}
-
 export function Undrawable(): ReactElement {
     return (
         <View className="absolute inset-0 items-center justify-center">
@@ -108,16 +90,6 @@ export function Tick({
             className={`h-6 w-6 items-center justify-center rounded-full border-2 ${ring} ${fill}`}
         >
             {isOn && <Icon icon={Check} size={14} strokeWidth={3.5} tone="white" />}
-        </View>
-    );
-}
-
-export function ChoiceVeil({ isChosen }: { isChosen: boolean }): ReactElement {
-    return (
-        <View
-            className={`pointer-events-none absolute inset-0 items-end p-2 ${isChosen ? 'bg-white/30' : ''}`}
-        >
-            <Tick isOn={isChosen} isOverPhoto />
         </View>
     );
 }

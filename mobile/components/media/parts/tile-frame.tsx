@@ -1,10 +1,20 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
-import { ChoiceVeil, FocusRing } from './tile-badges';
+import { Pressable, View } from 'react-native';
+import { FocusRing, Tick } from './tile-badges';
 import type { TileFrameProps } from './tile-frame-props';
 
 const ACTIONS = [{ name: 'longpress', label: 'Select' }];
 const FRAME = 'absolute overflow-hidden bg-line active:opacity-80';
+
+function ChoiceVeil({ isChosen }: { isChosen: boolean }): ReactElement {
+    return (
+        <View
+            className={`pointer-events-none absolute inset-0 items-end p-2 ${isChosen ? 'bg-white/30' : ''}`}
+        >
+            <Tick isOn={isChosen} isOverPhoto />
+        </View>
+    );
+}
 
 export function TileFrame(props: TileFrameProps): ReactElement {
     const { grid, cell, isPhoto, isChosen } = props;

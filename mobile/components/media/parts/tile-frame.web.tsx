@@ -1,5 +1,5 @@
 import { type MouseEvent, type ReactElement, useEffect, useRef, useState } from 'react';
-import { ChoiceVeil, FocusRing } from './tile-badges';
+import { FocusRing } from './tile-badges';
 import type { TileFrameProps } from './tile-frame-props';
 
 const FRAME =
@@ -8,7 +8,26 @@ const FRAME =
 /** The corner in which a mouse finds the tick. */
 const CORNER = 44;
 
-/** A plain element, since a Pressable for each of a hundred tiles would not fit in a frame. */
+const TICK = 'absolute right-2 top-2 h-6 w-6 rounded-full border-2 border-white fill-none p-[3px]';
+
+function ChoiceVeil({ isChosen }: { isChosen: boolean }): ReactElement {
+    return (
+        <div className={`pointer-events-none absolute inset-0 ${isChosen ? 'bg-white/30' : ''}`}>
+            <svg
+                aria-hidden="true"
+                viewBox="0 0 24 24"
+                strokeWidth={3.5}
+                strokeLinecap="round"
+                strokeLinejoin="round"
+                className={`${TICK} ${isChosen ? 'bg-action-fill stroke-white' : 'bg-black/20'}`}
+            >
+                <path d="M20 6 9 17l-5-5" />
+            </svg>
+        </div>
+    );
+}
+
+/** Plain elements, since a Pressable for each of a hundred tiles would not fit in a frame. */
 export function TileFrame(props: TileFrameProps): ReactElement {
     const { grid, cell, isPhoto, isChosen, isFocused } = props;
     const element = useRef<HTMLButtonElement>(null);

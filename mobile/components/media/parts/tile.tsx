@@ -1,12 +1,13 @@
 import { memo, type ReactElement } from 'react';
-import { counted } from '@/utils/format';
+import { counted, formatNumber } from '@/utils/format';
 import { useGrid } from '../control/grid';
 import { has } from '../model/flags';
-import { periodName, spokenTile } from '../model/labels';
+import { periodName, shortPeriodName, spokenTile } from '../model/labels';
 import { Thumbnail } from '../thumbnail';
 import { cssColor } from '../thumbnail-source';
 import type { GridTile } from '../types';
-import { PeriodCaption, TileBadges, Undrawable } from './tile-badges';
+import { PeriodCaption } from './period-caption';
+import { TileBadges, Undrawable } from './tile-badges';
 import { TileFrame } from './tile-frame';
 
 interface Props {
@@ -55,7 +56,7 @@ export const Tile = memo(function Tile(props: Props): ReactElement {
                 <Thumbnail id={tile.id} path={tile.thumbnailPath} isVideo={has(tile, 'video')} />
             )}
             {tile && !isDrawable && <Undrawable />}
-            {period && <PeriodCaption period={period} count={count} />}
+            {period && <PeriodCaption name={shortPeriodName(period)} count={formatNumber(count)} />}
             {!period && tile && !isHurried && <TileBadges tile={tile} isSmall={width < 100} />}
         </TileFrame>
     );

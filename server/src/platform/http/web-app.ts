@@ -21,6 +21,12 @@ const PAGE_HEADERS = {
 
 const hasHashInName = (path: string): boolean => /[.-][0-9a-f]{32}[.@]/.test(path);
 
+function cachingOf(path: string): string {
+    if (hasHashInName(path)) return 'max-age=31536000, immutable';
+    // A browser looks for the icon at each change of the address, which scrolling makes.
+    return path.endsWith('favicon.ico') ? 'max-age=86400' : 'no-cache';
+}
+
 /** Serves the app's web build. Every path that is not a file or an API call is one of its screens. */
 export async function serveWebApp(app: App): Promise<void> {
     await app.register(fastifyStatic, {
@@ -31,7 +37,7 @@ export async function serveWebApp(app: App): Promise<void> {
         setHeaders: (reply, path) =>
             reply.headers({
                 ...PAGE_HEADERS,
-                'cache-control': hasHashInName(path) ? 'max-age=31536000, immutable' : 'no-cache',
+                'cache-control': cachingOf(path),
             }),
     });
     app.setNotFoundHandler((request, reply) => {
