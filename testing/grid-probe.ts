@@ -52,11 +52,29 @@ new PerformanceObserver((tasks) => {
     for (const { duration } of tasks.getEntries()) longestTask = Math.max(longestTask, duration);
 }).observe({ type: 'longtask' });
 
-let enterAt = 0;
-function noteEnter({ key, timeStamp }: KeyboardEvent): void {
-    if (key === 'Enter') enterAt = timeStamp;
+/** When a key last went down, or a finger came up. */
+let actedAt = 0;
+function noteAct({ timeStamp }: Event): void {
+    actedAt = timeStamp;
 }
-addEventListener('keydown', noteEnter, true);
+addEventListener('keydown', noteAct, true);
+addEventListener('pointerup', noteAct, true);
+
+/** On the screen in front: such an element with this text or label, and every picture loaded. */
+function hasContent(selector: string, words: string): boolean {
+    const inFront = (wanted: string): Element[] =>
+        inViewport(wanted)
+            .filter(({ box }) => box.right > 0 && box.left < innerWidth)
+            .map(({ element }) => element)
+            .filter((element) => !element.closest('[aria-hidden=true]:has(button)'));
+    const hasWords = ({ ariaLabel, textContent }: Element): boolean =>
+        `${ariaLabel} ${textContent}`.includes(words);
+    return (
+        inFront(selector).some(hasWords) &&
+        inFront('[data-cell]').every((tile) => tile.querySelector('img')) &&
+        inFront('img').every((image) => (image as HTMLImageElement).naturalWidth > 0)
+    );
+}
 
 let isWatching = false;
 
@@ -81,7 +99,13 @@ const gridProbe = {
 
     /** From the Enter key to that day at the top, with every picture in the viewport. */
     jumpMs: async (day: string) =>
-        (await shown(() => dayAtTop() === day && hasPictures())) - enterAt,
+        (await shown(() => dayAtTop() === day && hasPictures())) - actedAt,
+
+    /** From the next tap or key to that content. */
+    async contentMs(selector: string, words: string): Promise<number> {
+        const before = actedAt;
+        return (await shown(() => actedAt > before && hasContent(selector, words))) - actedAt;
+    },
 
     takeLongestTask(): number {
         const longest = longestTask;
