@@ -8,9 +8,10 @@ import {
 } from '@gallery/api';
 import { type Expression, type SqlBool, sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import pLimit, { type LimitFunction } from 'p-limit';
+import pLimit from 'p-limit';
 import { isInOwnLibrary } from '../access';
-import type { Database, Queries } from '../platform/database';
+import { type Database, ID_LENGTH, type Queries } from '../platform/database';
+import { turnsByUser } from '../platform/turns';
 import { libraryVersionOf } from '../timeline/queries';
 import { isAllowedAmong } from '../timeline/selection';
 
@@ -23,8 +24,6 @@ const READS_AT_ONCE = 2;
 
 /** After so many changes, it is better to read all again than to go on patching. */
 const MOST_CHANGES = 10_000;
-
-const ID_LENGTH = 36;
 
 /** Where each of a position's numbers lies in its row. */
 const [LATITUDE, LONGITUDE, TAKEN_AT, DAY, IS_FAVORITE, Y, ROW] = [0, 1, 2, 3, 4, 5, 6];
@@ -170,14 +169,11 @@ export function followPositions(db: Database) {
                 batches.reduce((sum, { ids }) => sum + ids.length / ID_LENGTH, 1)
             ),
     });
-    const turns = new Map<string, LimitFunction>();
-    return (ownerId: string, filter: MapFilter): Promise<LocatedAssets> => {
-        const inTurn = turns.get(ownerId) ?? pLimit(1);
-        turns.set(ownerId, inTurn);
-        return inTurn(async () => {
+    const inTurn = turnsByUser();
+    return (ownerId: string, filter: MapFilter): Promise<LocatedAssets> =>
+        inTurn(ownerId, async () => {
             const positions = await catchUp(db, ownerId, byOwner.get(ownerId));
             byOwner.set(ownerId, positions);
             return matching(positions, filter);
         });
-    };
 }

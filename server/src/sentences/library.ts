@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import pLimit, { type LimitFunction } from 'p-limit';
 import { collectionsOf, isSharedEntry, sharedAssetIds } from '../access';
 import type { Database, Queries } from '../platform/database';
 import { currentVersion } from '../platform/database/version';
+import { turnsByUser } from '../platform/turns';
 import { type LibraryFacts, type Vocabulary, vocabularyOf } from './grammar/vocabulary';
 import type { NamedPerson } from './names/people';
 import { homeOf, type PlaceCount } from './names/places';
@@ -125,7 +125,7 @@ async function membershipsOf(db: Queries, userId: string): Promise<string> {
     return JSON.stringify(rows);
 }
 
-const turns = new LRUCache<string, LimitFunction>({ max: 1000 });
+const inTurn = turnsByUser();
 const memories = new WeakMap<Database, LRUCache<string, Remembered>>();
 
 function memoryOf(db: Database): LRUCache<string, Remembered> {
@@ -186,9 +186,7 @@ async function reread(db: Database, userId: string, version: number, old?: Remem
 /** Follows the database, so that a rename, an upload or a lost share shows in the next search. */
 export function libraryOf(db: Database, userId: string): Promise<Library> {
     // In turn, since each key that is typed sends several calls, which would all read the same.
-    const inTurn = turns.get(userId) ?? pLimit(1);
-    turns.set(userId, inTurn);
-    return inTurn(async () => {
+    return inTurn(userId, async () => {
         const version = await currentVersion(db.read);
         const old = memoryOf(db).get(userId);
         const now = old?.version === version ? old : await reread(db, userId, version, old);

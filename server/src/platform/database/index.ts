@@ -6,7 +6,7 @@ import { migrate } from './migrate';
 import { migrations as allMigrations } from './migrations';
 
 export type { Database, Queries, Transaction } from './database';
-export { anyOf, flag } from './portable';
+export { anyOf, flag, ID_LENGTH } from './portable';
 export type { Tables } from './tables';
 
 export const sqlitePath = (dataDir: string): string => join(dataDir, 'gallery.sqlite');

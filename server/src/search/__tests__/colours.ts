@@ -4,7 +4,7 @@ import { writeStandInModel } from '../../../../testing/stand-in-model';
 import { readEverydayWords } from '../../models/everyday';
 import { DIMENSIONS, toUnitLength } from '../../models/vectors';
 
-export const COLOURS = ['red', 'green', 'blue'];
+const COLOURS = ['red', 'green', 'blue'];
 
 /** A model that knows three colours, so that a test can say exactly what must be found. */
 export async function writeColourModel(

@@ -1,7 +1,7 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import { type Expression, sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import type { Database } from '../../platform/database';
+import { type Database, ID_LENGTH } from '../../platform/database';
 import type { Shelf } from './shelf';
 
 const ENTRIES = {
@@ -10,7 +10,6 @@ const ENTRIES = {
 };
 
 const MOST_KEPT = 10_000;
-const ID_LENGTH = 36;
 
 /** Few enough that other requests barely wait. */
 const IDS_PER_TURN = 5000;
