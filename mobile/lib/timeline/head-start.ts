@@ -1,5 +1,6 @@
 import { range } from '@/components/media/model/numbers';
 import { listQuery } from '@/components/media/parts/list-query';
+import { memoriesQuery } from '@/lib/memories/hooks/queries';
 import { useLibraryChange } from '@/lib/sync';
 import { lookForChanges } from '@/lib/sync/library';
 import { assetSource } from '@/services/api';
@@ -16,7 +17,10 @@ export async function giveTimelineHeadStart(): Promise<void> {
     if (location.pathname !== '/' || location.search !== '') return;
     // Changes are counted from the first look, so it must not come later than the list.
     void lookForChanges();
-    const query = listQuery({}, useLibraryChange.getState(), () => false);
+    const change = useLibraryChange.getState();
+    // If they came after the list, they would push it down.
+    void queryClient.prefetchQuery(memoriesQuery(change.revision));
+    const query = listQuery({}, change, () => false);
     await queryClient.prefetchQuery({ ...query, gcTime: KEPT_MS });
     const list = queryClient.getQueryData(query.queryKey)?.list;
     for (const tile of range(0, FIRST_TILES).flatMap((photo) => list?.at(photo) ?? [])) {

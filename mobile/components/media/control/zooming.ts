@@ -90,7 +90,7 @@ export function createZooming(state: GridState, viewport: Viewport): Zooming {
             const section = inner.sections.find(({ firstCell }) => firstCell === first);
             const cover = inSight(state).from - sight.getState().top;
             const pressed = anchorOfCell(state, cell);
-            viewport.jump((section?.top ?? 0) - cover, {
+            viewport.leap((section?.top ?? 0) - cover, {
                 ...change,
                 focus: focus === undefined ? undefined : first,
             });

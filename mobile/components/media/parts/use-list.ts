@@ -1,5 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
-import { useDeferredValue, useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
+import {
+    startTransition,
+    useEffect,
+    useEffectEvent,
+    useLayoutEffect,
+    useRef,
+    useState,
+} from 'react';
 import { type ListFilter, useLibraryChange } from '@/lib/sync';
 import { useConnection } from '@/stores/connection';
 import type { Grid } from '../control/grid';
@@ -26,7 +33,9 @@ export function useList(
     });
     const { error, refetch } = query;
     // A list that is there already is drawn after its screen, so that neither makes a long frame.
-    const data = useDeferredValue(true, false) ? query.data : undefined;
+    const [isMounted, setIsMounted] = useState(false);
+    useEffect(() => startTransition(() => setIsMounted(true)), []);
+    const data = isMounted ? query.data : undefined;
 
     const give = useEffectEvent(
         (loaded: typeof data, ranked: typeof tiles, next: string, hasFailed: boolean) => {

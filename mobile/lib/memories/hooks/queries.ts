@@ -1,5 +1,10 @@
 import { fromTileColumns, type Memory, type Tile } from '@gallery/api';
-import { keepPreviousData, type UseQueryResult, useQuery } from '@tanstack/react-query';
+import {
+    keepPreviousData,
+    queryOptions,
+    type UseQueryResult,
+    useQuery,
+} from '@tanstack/react-query';
 import { has } from '@/components/media/model/flags';
 import { today } from '@/components/media/model/labels';
 import { useLibraryChange } from '@/lib/sync';
@@ -11,10 +16,15 @@ const POLL_MS = 60_000;
 /** Over four hours of story. Of a larger day, the latest are told. */
 const MOST_ITEMS = 2000;
 
+export const memoriesQuery = (revision: number) =>
+    queryOptions({
+        queryKey: ['memories', revision],
+        queryFn: ({ signal }) => api.memories.list({ today: today() }, { signal }),
+    });
+
 export const useMemories = (): Memory[] =>
     useQuery({
-        queryKey: ['memories', useLibraryChange().revision],
-        queryFn: ({ signal }) => api.memories.list({ today: today() }, { signal }),
+        ...memoriesQuery(useLibraryChange().revision),
         placeholderData: keepPreviousData,
         refetchInterval: POLL_MS,
     }).data?.memories ?? [];

@@ -18,10 +18,10 @@ const Chooser = memo(function Chooser({ grid, onClose }: Props): ReactElement {
     const { moving, zooming, scene } = grid;
     const [{ index }] = useState(scene.getState().list);
 
-    function go(period: string): void {
+    async function go(period: string): Promise<void> {
         const isOverview = scene.getState().layout.outline.level !== 'days';
         if (isOverview && period.length > 7) zooming.to('medium');
-        void moving.toPeriod(period);
+        await moving.toPeriod(period);
         Keyboard.dismiss();
         onClose();
         const { from, to } = photosOf(index, period);
