@@ -53,7 +53,7 @@ export function Scrubber(): ReactElement | null {
 
     const isRail = frame.width >= WIDE;
     const top = frame.topInset + (isRail ? 20 : layout.titleHeight + HANDLE / 2);
-    const length = Math.max(1, frame.height - top - frame.bottomInset - (isRail ? 0 : HANDLE / 2));
+    const length = Math.max(1, frame.height - top - frame.bottomInset - (isRail ? 12 : HANDLE / 2));
     const scale = useRef<Scale>({ track, length, isRail });
     scale.current = { track, length, isRail };
     const [scrub, setScrub] = useState<Scrub>();

@@ -64,14 +64,14 @@ function SetDate({ target }: { target: ActionTarget }): ReactElement {
                 <Field
                     label="Date"
                     hint={day && longPeriodName(day)}
-                    className="flex-[2]"
+                    className="flex-[3]"
                     autoCorrect={false}
                     selectTextOnFocus
                     {...form.field('day')}
                 />
                 <Field
                     label="Time"
-                    className="flex-1"
+                    className="flex-[2]"
                     keyboardType="numbers-and-punctuation"
                     selectTextOnFocus
                     {...form.field('time')}

@@ -1,7 +1,7 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/button';
@@ -19,6 +19,12 @@ interface Props extends Omit<InfoProps, 'onLeave'> {
     onClose(): void;
 }
 
+/** On a wide screen, and on a phone that lies on its side. */
+export function useIsInfoBeside(): boolean {
+    const { width, height } = useWindowDimensions();
+    return useIsWide() || (width > height && width >= 2 * PANEL_WIDTH);
+}
+
 const HEIGHTS = ['52%', '92%'];
 
 function SheetBody({ clearance, children }: Pick<Props, 'clearance'> & { children: ReactNode }) {
@@ -32,13 +38,13 @@ function SheetBody({ clearance, children }: Pick<Props, 'clearance'> & { childre
     );
 }
 
-/** Below the picture on a phone, and beside it on a wide screen. It stays open from one to the next. */
+/** A sheet below the picture, or a panel beside it. It stays open from one to the next. */
 export function InfoHolder({ isOpen, clearance, onClose, ...info }: Props): ReactElement | null {
-    const isWide = useIsWide();
-    const { top, bottom } = useSafeAreaInsets();
-    useEscape(isWide && isOpen, onClose);
+    const isBeside = useIsInfoBeside();
+    const { top, right, bottom } = useSafeAreaInsets();
+    useEscape(isBeside && isOpen, onClose);
     const content = <Info {...info} onLeave={onClose} />;
-    if (!isWide) {
+    if (!isBeside) {
         return (
             <Sheet
                 isOpen={isOpen}
@@ -57,7 +63,7 @@ export function InfoHolder({ isOpen, clearance, onClose, ...info }: Props): Reac
             role="complementary"
             aria-label="Info"
             className="bg-surface"
-            style={{ width: PANEL_WIDTH, paddingTop: top }}
+            style={{ width: PANEL_WIDTH, paddingTop: top, paddingRight: right }}
         >
             <View className="flex-row items-center justify-between py-2 pl-4 pr-3">
                 <Text variant="heading" role="heading">
