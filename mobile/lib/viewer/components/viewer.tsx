@@ -95,8 +95,8 @@ export function Viewer({
     const gestures = useStageGestures({
         ...{ pose, zoom, picture, slot, canZoom, isAboveInfo, onStep },
         size: stage,
-        hasPrevious: tiles.previous !== undefined,
-        hasNext: tiles.next !== undefined,
+        hasPrevious: listed.previous !== undefined,
+        hasNext: listed.next !== undefined,
         onTap: () => (isAboveInfo ? setIsInfoOpen(false) : chrome.toggle()),
         onHold: isPlayableLive(tile) ? playback.toggle : undefined,
         onClose: close,
