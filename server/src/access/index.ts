@@ -50,10 +50,11 @@ export const ownedBy = (userId: string): Condition => sql`assets."ownerId" = ${u
 /** In lists at all. Spelled with literals, as the partial index `assets_by_date` is. */
 export const isListed: Condition = sql`assets.status = 'ready' and assets."deletedAt" is null`;
 
-/** For one asset, this is quicker than making the whole of `sharedAssetIds`. */
+/** SQLite keeps to the order of a cross join: an asset is in few collections, and a user in many. */
 const isShownTo = (userId: string): Condition =>
-    sql`exists (select 1 from "collectionAssets" join "collectionMembers" using ("collectionId")
-        where "assetId" = assets.id and "userId" = ${userId})`;
+    sql`exists (select 1 from "collectionAssets" as entry cross join "collectionMembers" as member
+        where entry."assetId" = assets.id and member."collectionId" = entry."collectionId"
+        and member."userId" = ${userId})`;
 
 /** May read the asset's details and files. Owners may also in the trash. */
 export const mayOpen = (userId: string): Condition =>

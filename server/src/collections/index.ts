@@ -25,6 +25,7 @@ async function membersByCollection(db: Queries, ids: string[]): Promise<Map<stri
         .where('collectionId', 'in', anyOf(ids))
         .orderBy(sql`role = 'owner'`, 'desc')
         .orderBy('joinedAt')
+        .orderBy('userId')
         .execute();
     const members = new Map<string, Member[]>(ids.map((id) => [id, []]));
     for (const { collectionId, joinedAt, ...member } of rows) {
@@ -48,7 +49,8 @@ export async function listCollections(
         ])
         .where('kind', '=', kind)
         .where('userId', '=', userId)
-        .orderBy('createdAt', 'desc');
+        .orderBy('createdAt', 'desc')
+        .orderBy('id');
     const rows = await (id ? all.where('id', '=', id) : all).execute();
     const members = await membersByCollection(
         db,

@@ -86,10 +86,16 @@ export async function removeMember(tx: Transaction, visit: Visit, userId: string
         .where('collectionId', '=', visit.id)
         .where('userId', '=', userId)
         .execute();
+    // Found first, since SQLite's `delete` would read every entry's row to learn its owner.
+    const theirs = tx
+        .selectFrom('collectionAssets')
+        .select('assetId')
+        .where('collectionId', '=', visit.id)
+        .where('ownerId', '=', userId);
     await tx
         .deleteFrom('collectionAssets')
         .where('collectionId', '=', visit.id)
-        .where('ownerId', '=', userId)
+        .where('assetId', 'in', theirs)
         .execute();
 }
 
@@ -113,6 +119,7 @@ export async function releaseCollections(tx: Transaction, userId: string): Promi
             .where('userId', '!=', userId)
             .orderBy(sql`case role when 'owner' then 0 when 'editor' then 1 else 2 end`)
             .orderBy('joinedAt')
+            .orderBy('userId')
             .executeTakeFirst();
         if (heir) await putMember(tx, { collectionId: id, userId: heir.userId, role: 'owner' });
         else await tx.deleteFrom('collections').where('id', '=', id).execute();

@@ -45,7 +45,7 @@ export function people(context: Context): Feature {
         routes(app) {
             implement(app, endpoints.people, {
                 list: async ({ withHidden }, { user }) => ({
-                    people: await listPeople(db.read, user.id, withHidden),
+                    people: await listPeople(db.scan, user.id, withHidden),
                     isLooking: supply !== undefined && (await hasFaceJobs(db.read)),
                     notice: noticeOf(supply),
                 }),

@@ -19,8 +19,9 @@ interface Day {
 function daysOf({ days, dayOfSlot }: Shelf, mask: Uint8Array): Day[] {
     const numbers = dayOfSlot.values;
     const counts = new Int32Array(days.values.length);
-    for (let slot = 1; slot < mask.length; slot++) {
-        if (mask[slot]) (counts[numbers[slot] as number] as number)++;
+    const end = Math.min(mask.length, numbers.length);
+    for (let slot = 1; slot < end; slot++) {
+        (counts[numbers[slot] as number] as number) += mask[slot] as number;
     }
     return days.values
         .map((day = 0, number) => ({ number, day, count: counts[number] as number }))
@@ -30,7 +31,7 @@ function daysOf({ days, dayOfSlot }: Shelf, mask: Uint8Array): Day[] {
 
 /** Only the days that the stretch touches are put in order. */
 function idsOfStretch(shelf: Shelf, mask: Uint8Array, stretch: Stretch): string[] {
-    const slotsOfDay: (number[] | undefined)[] = Array(shelf.days.values.length);
+    const slotsOfDay: (number[] | undefined)[] = Array(shelf.days.values.length).fill(undefined);
     const touched: number[][] = [];
     const last = lastDay(stretch);
     let [skipped, taken] = [stretch.offset, 0];
@@ -45,7 +46,8 @@ function idsOfStretch(shelf: Shelf, mask: Uint8Array, stretch: Stretch): string[
     }
     const numbers = shelf.dayOfSlot.values;
     for (let slot = 1; slot < mask.length; slot++) {
-        if (mask[slot]) slotsOfDay[numbers[slot] as number]?.push(slot);
+        const slots = slotsOfDay[numbers[slot] as number];
+        if (slots && mask[slot]) slots.push(slot);
     }
     const timed = (slot: number) => ({
         id: shelf.idAt(slot),

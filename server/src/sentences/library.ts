@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { collectionsOf, isSharedEntry, sharedAssetIds } from '../access';
+import { collectionsOf, isListed, isSharedEntry, sharedAssetIds } from '../access';
 import type { Database, Queries } from '../platform/database';
 import { currentVersion } from '../platform/database/version';
 import { turnsByUser } from '../platform/turns';
@@ -57,22 +57,18 @@ const ownCities = (db: Queries, userId: string): Promise<PlaceCount[]> =>
         .orderBy('city')
         .execute();
 
-const sharedCities = (db: Queries, userId: string): Promise<PlaceCount[]> =>
-    db
-        .selectFrom('assets')
-        .select([
-            known('city'),
-            known('region'),
-            known('country'),
-            sql<number>`count(*)`.as('total'),
-        ])
-        .where('id', 'in', sharedAssetIds(userId))
-        .where(sql<boolean>`coalesce(city, country) is not null`)
-        .groupBy(['country', 'region', 'city'])
-        .orderBy('country')
-        .orderBy('region')
-        .orderBy('city')
-        .execute();
+/** In the order of the index by date, which is several times quicker than finding each asset by id. */
+async function sharedCities(db: Queries, userId: string): Promise<PlaceCount[]> {
+    const { rows } = await sql<PlaceCount>`
+        select ${known('country')}, ${known('region')}, ${known('city')}, count(*) as total
+        from (select distinct "ownerId", day, "takenAt", "assetId" from "collectionAssets"
+            where ${isSharedEntry(userId)}) as entry cross join assets
+        where (assets."ownerId", assets.day, assets."takenAt") = (entry."ownerId", entry.day, entry."takenAt")
+            and id between "assetId" and "assetId" and ${isListed}
+            and coalesce(city, country) is not null
+        group by 1, 2, 3 order by 1, 2, 3`.execute(db);
+    return rows;
+}
 
 const namedPeople = (db: Queries) =>
     db

@@ -2,6 +2,8 @@ import Sqlite from 'better-sqlite3';
 import type { QueryResult } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
+const LONGEST_LOG_PAGES = 1000;
+
 export interface SqliteOptions {
     path: string;
     isWriter: boolean;
@@ -25,6 +27,8 @@ export function withNamedColumns({ columns, rows, ...rest }: RawResult): QueryRe
 
 export interface SqliteConnection {
     run(sql: string, parameters: readonly unknown[]): RawResult;
+    /** Moves a long log into the database, as SQLite would have done before answering a commit. */
+    tidy(): void;
     close(): void;
 }
 
@@ -35,6 +39,7 @@ export function connectSqlite({ path, isWriter }: SqliteOptions): SqliteConnecti
         database.pragma('synchronous = full');
         // macOS does not empty the drive's cache on a plain fsync.
         database.pragma('fullfsync = on');
+        database.pragma('wal_autocheckpoint = 0');
     } else {
         database.pragma('query_only = on');
     }
@@ -52,6 +57,17 @@ export function connectSqlite({ path, isWriter }: SqliteOptions): SqliteConnecti
             }
             const rows = statement.raw().all(parameters) as unknown[][];
             return { columns: statement.columns().map(({ name }) => name), rows };
+        },
+        tidy() {
+            if (!isWriter || database.inTransaction) return;
+            try {
+                const { log } = statements.memo('pragma wal_checkpoint(noop)').get() as {
+                    log: number;
+                };
+                if (log >= LONGEST_LOG_PAGES) database.pragma('wal_checkpoint(passive)');
+            } catch {
+                // What was committed is safe in the log, and the next commit tries again.
+            }
         },
         close: () => database.close(),
     };

@@ -14,6 +14,7 @@ parentPort?.on('message', (query: { sql: string; parameters: unknown[] } | 'clos
         // Opened here, so that a failure to open reaches the caller with its reason and code.
         connection ??= connectSqlite(workerData);
         parentPort?.postMessage({ result: connection.run(query.sql, query.parameters) });
+        connection.tidy();
     } catch (error) {
         parentPort?.postMessage({ failure: { message: reasonOf(error), code: errorCode(error) } });
     }
