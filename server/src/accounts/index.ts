@@ -61,6 +61,7 @@ export function accounts(context: Context, setUpKey: string | undefined): Featur
                         .selectFrom('users')
                         .select(['id', 'name', 'email'])
                         .orderBy('name')
+                        .orderBy('email')
                         .execute(),
                 }),
             }),

@@ -17,6 +17,7 @@ function handlers(context: Context): Handlers<typeof endpoints.admin> {
                 .selectFrom('users')
                 .selectAll()
                 .orderBy('createdAt')
+                .orderBy('email')
                 .execute();
             return {
                 users: rows.map((row) => ({
@@ -58,6 +59,8 @@ function handlers(context: Context): Handlers<typeof endpoints.admin> {
                 .where('state', '=', 'failed')
                 .groupBy(['name', 'error'])
                 .orderBy('count', 'desc')
+                .orderBy('name')
+                .orderBy('error')
                 .limit(MOST_REASONS)
                 .execute(),
         }),

@@ -19,6 +19,7 @@ export async function describeAsset(db: Queries, userId: string, id: string): Pr
         .selectFrom('assets')
         .select('id')
         .where('companionOf', '=', id)
+        .orderBy('id')
         .executeTakeFirst();
     const faces = await db
         .selectFrom('faces')
@@ -27,6 +28,7 @@ export async function describeAsset(db: Queries, userId: string, id: string): Pr
         .select(['boxX', 'boxY', 'boxW', 'boxH'])
         .where('assetId', '=', id)
         .orderBy('boxX')
+        .orderBy('boxY')
         .execute();
     return {
         ...row,

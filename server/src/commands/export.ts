@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
 import { mkdir, rename, rm, utimes, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
@@ -7,6 +6,7 @@ import { type Asset, type AssetFilter, assetPath, type Client } from '@gallery/a
 import { writeXmp } from '@gallery/api/sidecars';
 import pLimit from 'p-limit';
 import { distinctNames, folded } from '../assets/file-names';
+import { checksumOf } from '../platform/checksum';
 import { errorCode, Problem, reasonOf } from '../platform/problem';
 import { printable, withProgress } from './progress';
 import { whileSignedIn } from './sign-in';
@@ -38,14 +38,11 @@ async function albumTitlesByAsset(client: Client): Promise<Map<string, string[]>
     return titles;
 }
 
-async function checksumAt(path: string): Promise<string | undefined> {
-    const hash = createHash('sha1');
-    return pipeline(createReadStream(path), hash).then(
-        () => hash.digest('hex'),
-        // A file that cannot be read must not be taken for a free name.
-        (error) => (errorCode(error) === 'ENOENT' ? undefined : 'unknown')
+/** A file that cannot be read must not be taken for a free name. */
+const checksumAt = (path: string): Promise<string | undefined> =>
+    checksumOf(createReadStream(path)).catch((error) =>
+        errorCode(error) === 'ENOENT' ? undefined : 'unknown'
     );
-}
 
 async function download({ baseUrl, token }: Session, asset: Asset, path: string): Promise<void> {
     const response = await fetch(baseUrl + assetPath(asset.id, 'original'), {

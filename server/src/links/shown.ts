@@ -113,5 +113,7 @@ export function originalsOf(db: Queries, link: LiveLink): Promise<Original[]> {
     return files
         .where('id', 'in', shown)
         .unionAll(files.where('companionOf', 'in', shown))
+        .orderBy('takenAt')
+        .orderBy('storageKey')
         .execute();
 }

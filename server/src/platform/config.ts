@@ -26,6 +26,8 @@ export interface Config {
     logLevel: string;
     publicUrl?: string;
     databaseUrl?: string;
+    /** Opens an older library without upgrading it, since its own server may be running. */
+    keepsFormat?: boolean;
     s3?: S3Settings;
     /** Paths of PEM files. */
     https?: { cert: string; key: string };

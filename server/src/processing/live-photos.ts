@@ -28,6 +28,7 @@ async function otherHalf(tx: Transaction, asset: AssetRow): Promise<AssetRow | u
         .where('ownerId', '=', asset.ownerId)
         .where('liveContentId', '=', asset.liveContentId)
         .where('type', '<>', asset.type)
+        .orderBy('createdAt')
         .execute();
     const likeness = (half: AssetRow): number =>
         2 * Number(half.deletedAt === null) + Number(stem(half) === stem(asset));

@@ -83,7 +83,7 @@ export async function backUp(
 
     try {
         await saveSnapshot(db, sqlitePath(draftDir));
-        const snapshot = await openDatabase({ dataDir: draftDir });
+        const snapshot = await openDatabase({ dataDir: draftDir, keepsFormat: true });
         const { total, faulty, purged } = await copyOriginals(snapshot).finally(snapshot.close);
         // A log left by a killed check belongs to the old database, and would damage the new one.
         await rm(`${sqlitePath(folder)}-wal`, { force: true });

@@ -24,7 +24,10 @@ export async function openFiles(config: Config): Promise<{ storage: Storage; scr
     return { storage: await openStorage(config, scratchDir), scratchDir };
 }
 
-/** For commands that work on a library that exists: a mistyped folder must not pass as an empty one. */
+/**
+ * For commands that work on a library that exists: a mistyped folder must not pass as an empty one.
+ * It is not upgraded, so `work` may use only what every released format has.
+ */
 export async function withLibrary<Result>(
     config: Config,
     work: (context: Context) => Promise<Result>
@@ -32,7 +35,7 @@ export async function withLibrary<Result>(
     const place = config.databaseUrl ? 'GALLERY_DATABASE_URL' : config.dataDir;
     const none = new Problem(`There is no library at ${place}. Name its folder with --data.`);
     if (!config.databaseUrl && !existsSync(sqlitePath(config.dataDir))) throw none;
-    const context = await openContext(config);
+    const context = await openContext({ ...config, keepsFormat: true });
     try {
         if (config.databaseUrl && !(await hasUsers(context.db.read))) throw none;
         return await work(context);

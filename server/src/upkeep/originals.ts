@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import pLimit from 'p-limit';
 import { withReceived } from '../assets/receive';
+import { checksumOf } from '../platform/checksum';
 import { anyOf, type Queries } from '../platform/database';
 import type { AssetRow } from '../platform/database/tables/assets';
 import { isDiskFull } from '../platform/outage';
@@ -65,9 +65,8 @@ function faultOf(error: unknown): Fault {
 
 export async function verify(storage: Storage, original: Original): Promise<Fault | undefined> {
     try {
-        const hash = createHash('sha1');
-        for await (const chunk of await storage.stream(original.storageKey)) hash.update(chunk);
-        return hash.digest('hex') === original.checksum ? undefined : 'damaged';
+        const checksum = await checksumOf(await storage.stream(original.storageKey));
+        return checksum === original.checksum ? undefined : 'damaged';
     } catch (error) {
         return faultOf(error);
     }

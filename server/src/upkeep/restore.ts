@@ -1,40 +1,21 @@
 import { existsSync } from 'node:fs';
 import { copyFile, mkdtemp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { sql } from 'kysely';
 import { hasUsers } from '../accounts/users';
 import type { Config } from '../platform/config';
 import { type Database, openDatabase, sqlitePath, type Transaction } from '../platform/database';
+import { migrate } from '../platform/database/migrate';
+import { migrations } from '../platform/database/migrations';
 import { loadSnapshot } from '../platform/database/snapshot';
 import { Problem } from '../platform/problem';
 import { openStorage } from '../platform/storage';
 import { readMarker, writeMarker } from '../platform/storage/marker';
+import { queueAllPictures } from '../processing/remake';
 import { asBackup, isBackup, openFiles } from './folders';
 import { copyOriginal, type Faulty, findFaults, type OnProgress, verify } from './originals';
 
 const serverIdOf = async (db: Database): Promise<string> =>
     (await db.read.selectFrom('library').select('serverId').executeTakeFirstOrThrow()).serverId;
-
-/** A backup holds only originals. Jobs that read the pictures wait until they are made again. */
-async function queuePictures(tx: Transaction): Promise<void> {
-    await sql`insert into jobs ("assetId", name, state, priority)
-        select id, 'thumbnail', 'queued', "takenAt" from assets where "thumbKey" is not null
-        on conflict ("assetId", name) do update set state = 'queued', attempts = 0, "notBefore" = 0`.execute(
-        tx
-    );
-    await sql`update jobs set state = 'waiting', lease = null, "notBefore" = 0
-        where name in ('smartSearch', 'faceDetect', 'textReading') and state in ('queued', 'active')
-        and "assetId" in (select "assetId" from jobs where name = 'thumbnail' and state <> 'failed')`.execute(
-        tx
-    );
-    await sql`delete from jobs where name = 'playback'`.execute(tx);
-    // A still plays its companion's original again. Without a key, the thumbnail job cuts out a
-    // motion photo's clip again, and queues a copy of each video that needs one.
-    const companion = sql`from assets as video where video."companionOf" = assets.id`;
-    await sql`update assets set "playbackKey" = (select min("storageKey") ${companion}),
-        "isLive" = case when exists (select 1 ${companion}) then 1 else 0 end
-        where "playbackKey" is not null`.execute(tx);
-}
 
 /** Rows about files in passing. A clip that was doomed would be removed after it is cut out again. */
 async function forgetPassingFiles(tx: Transaction): Promise<void> {
@@ -55,7 +36,7 @@ export async function restore(
         throw new Problem(`There is no finished backup in ${folder}.`);
     }
     const target = await openFiles(config);
-    const db = await openDatabase(config);
+    const db = await openDatabase({ ...config, keepsFormat: true });
     const draftDir = await mkdtemp(join(target.scratchDir, 'database-'));
     let snapshot: Database | undefined;
     try {
@@ -64,6 +45,7 @@ export async function restore(
                 'A library is already there. Restore into a new folder, with an empty database.'
             );
         }
+        await migrate(db, migrations);
         // A copy, since opening it may upgrade it, and the backup must stay as it is.
         await copyFile(sqlitePath(folder), sqlitePath(draftDir));
         snapshot = await openDatabase({ dataDir: draftDir });
@@ -81,7 +63,7 @@ export async function restore(
                 (await verify(target.storage, original)) && copyOriginal(source, target, original)
         );
         await writeMarker(target.storage, serverId);
-        await snapshot.write(queuePictures);
+        await snapshot.write(queueAllPictures);
         await snapshot.write(forgetPassingFiles);
         await loadSnapshot(snapshot, db);
         return result;

@@ -1,9 +1,9 @@
-import { createHash } from 'node:crypto';
 import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { getSystemErrorMap } from 'node:util';
 import { crc32 } from 'node:zlib';
 import type { ImportFile } from '@gallery/api/importing';
+import { checksumOf } from '../../platform/checksum';
 import { reasonOf } from '../../platform/problem';
 
 /** "It cannot be read: permission denied", without the code and the path that Node adds. */
@@ -22,21 +22,19 @@ export function streamedFile(
     open: () => Promise<Readable>,
     expectedCrc?: number
 ): ImportFile {
-    async function checksum(signal?: AbortSignal): Promise<string> {
-        const hash = createHash('sha1');
+    async function* checked(signal?: AbortSignal): AsyncIterable<Buffer> {
         let crc = 0;
         for await (const chunk of await open()) {
             signal?.throwIfAborted();
-            hash.update(chunk);
             if (expectedCrc !== undefined) crc = crc32(chunk, crc);
+            yield chunk;
         }
         if (crc !== (expectedCrc ?? 0)) throw new Error('the zip is damaged here');
-        return hash.digest('hex');
     }
     return {
         ...details,
         bytes: () => open().then(buffer).catch(rethrow),
-        checksum: (signal) => checksum(signal).catch(rethrow),
+        checksum: (signal) => checksumOf(checked(signal)).catch(rethrow),
         body: open,
     };
 }

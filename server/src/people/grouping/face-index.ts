@@ -43,8 +43,16 @@ export class FaceIndex {
     readonly loose = new Shelf<SingleFace>();
     readonly fringe = new Shelf<SingleFace>();
     readonly early = new Shelf<SingleFace>();
-    readonly means = new Shelf<Group>();
     readonly groups = new Map<string, Group>();
+    private readonly knownMeans = new Shelf<Group>();
+    private readonly changed = new Set<Group>();
+
+    /** Worked out when asked for, and not at each of the many faces that are loaded. */
+    get means(): Shelf<Group> {
+        for (const group of this.changed) this.knownMeans.put(group, meanOf(group));
+        this.changed.clear();
+        return this.knownMeans;
+    }
 
     /** Putting a settled face again only updates its group's person. */
     put(face: Face, { personId, groupId }: Placing, from?: Placing): void {
@@ -81,10 +89,11 @@ export class FaceIndex {
         }
         if (group.assetIds.size > 0) {
             this.groups.set(group.id, group);
-            this.means.put(group, meanOf(group));
+            this.changed.add(group);
         } else {
             this.groups.delete(group.id);
-            this.means.remove(group.id);
+            this.changed.delete(group);
+            this.knownMeans.remove(group.id);
         }
     }
 }

@@ -30,6 +30,8 @@ export function groupingJob({ db, jobs }: Context, model: string): JobKind {
             const rows = await selectFaces(db.read, model)
                 .where('assetId', '=', id)
                 .where(isUnplaced)
+                .orderBy('clarity', 'desc')
+                .orderBy('boxX')
                 .execute();
             if (rows.length === 0) return undefined;
             const index = indexes.get(ownerId) ?? emptyIndex();

@@ -26,6 +26,7 @@ async function mergeAlike(tx: Transaction, ids: [string, string]): Promise<void>
         .where('id', 'in', ids)
         .orderBy('isKnown', 'desc')
         .orderBy('photoCount', 'desc')
+        .orderBy('id')
         .execute();
     if (kept && other && !other.isKnown) await absorbPerson(tx, kept.id, other.id);
 }

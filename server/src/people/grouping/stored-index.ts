@@ -3,7 +3,8 @@ import { FACE_BYTES, fromStored } from '../../models/faces/embedding';
 import type { Database, Queries } from '../../platform/database';
 import { type Face, FaceIndex } from './face-index';
 
-const ROWS_PER_READ = 2000;
+/** Few enough that other requests barely wait. */
+const ROWS_PER_READ = 500;
 
 export interface StoredIndex {
     faces: FaceIndex;

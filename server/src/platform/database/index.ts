@@ -13,7 +13,7 @@ export const sqlitePath = (dataDir: string): string => join(dataDir, 'gallery.sq
 
 /** Opens the database in this release's format. An older one is copied before it is changed. */
 export async function openDatabase(
-    { databaseUrl, dataDir }: Pick<Config, 'databaseUrl' | 'dataDir'>,
+    { databaseUrl, dataDir, keepsFormat }: Pick<Config, 'databaseUrl' | 'dataDir' | 'keepsFormat'>,
     migrations = allMigrations
 ): Promise<Database> {
     const db = databaseUrl
@@ -21,8 +21,10 @@ export async function openDatabase(
         : (await import('./sqlite')).openSqlite(sqlitePath(dataDir));
     try {
         await migrate(db, migrations, async (applied) => {
+            if (keepsFormat) return false;
             const { saveSnapshot } = await import('./snapshot');
             await saveSnapshot(db, join(dataDir, `before-upgrade-${applied}.sqlite`));
+            return true;
         });
         return db;
     } catch (error) {

@@ -11,7 +11,7 @@ export async function appliedCount(db: Queries): Promise<number> {
 export async function migrate(
     db: Database,
     migrations: Migration[],
-    beforeUpgrade?: (applied: number) => Promise<void>
+    mayUpgrade: (applied: number) => Promise<boolean> = async () => true
 ): Promise<void> {
     const found = await db.write(async (tx) => {
         await sql`create table if not exists migrations (number integer primary key)`.execute(tx);
@@ -21,7 +21,7 @@ export async function migrate(
     if (found > migrations.length) {
         throw new Problem('This library was written by a newer Gallery. Upgrade to open it.');
     }
-    if (found > 0) await beforeUpgrade?.(found);
+    if (found > 0 && !(await mayUpgrade(found))) return;
     await db.write(async (tx) => {
         // Counted again, since another process may have been quicker.
         const applied = await appliedCount(tx);

@@ -112,4 +112,6 @@ export async function saveSnapshot(db: Database, path: string): Promise<void> {
 /** Replaces all that `db` holds, in one transaction. Both must be in this release's format. */
 export async function loadSnapshot(snapshot: Database, db: Database): Promise<void> {
     await copyTables(snapshot.read, db, await tablesOf(snapshot.read));
+    // Until autovacuum came by, queries would be planned for empty tables.
+    if (db.engine === 'postgres') await sql`analyze`.execute(db.scan);
 }

@@ -1,11 +1,15 @@
 import { cp } from 'node:fs/promises';
 import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
 import { expect, onTestFinished, test } from 'vitest';
 import { signIn } from '../../../../testing/accounts';
 import { ADMIN, createSandbox } from '../../../../testing/environment';
+import { gallery } from '../../../../testing/process';
 import { ensureSmallModel, SMALL_SEARCH } from '../../../../testing/search-model';
 import { startServer } from '../../commands/server';
 import { readConfig } from '../../platform/config';
+import { sqlitePath } from '../../platform/database';
+import { migrations } from '../../platform/database/migrations';
 import { checkLibrary } from '../check';
 
 const PURGED = '89cc9d6076b7004e8172771a33b77a71880b9a75';
@@ -42,3 +46,29 @@ test('a library of release 0.1 opens whole, with no job run', async () => {
     const ben = await signIn(url, { email: 'ben@example.com', password: 'open sesame' });
     expect((await ben.api.timeline.page({ filter: { scope: 'all' } })).id).toEqual([gran]);
 }, 300_000);
+
+test("commands leave release 0.1's library in the format that its own server reads", async () => {
+    const { dataDir: root, env, remove } = await createSandbox();
+    onTestFinished(remove);
+    const [dataDir, backup, restored] = ['data', 'backup', 'new'].map((name) => join(root, name));
+    await cp(join(import.meta.dirname, 'fixtures', '0.1'), dataDir, { recursive: true });
+    const run = async (...args: string[]) => (await gallery(args, env)).output;
+    function formatOf(folder: string): unknown {
+        const sqlite = new Sqlite(sqlitePath(folder));
+        const count = sqlite.prepare('select count(*) from migrations').pluck().get();
+        sqlite.close();
+        return count;
+    }
+    const format = formatOf(dataDir);
+    expect(format).toBeLessThan(migrations.length);
+
+    expect(await run('check', '--data', dataDir)).toContain('2 of 2 originals are whole');
+    expect(await run('users', '--data', dataDir, '--reset-password', ADMIN.email)).toContain(
+        'new password'
+    );
+    expect(await run('backup', backup, '--data', dataDir)).toContain('2 originals');
+    expect(await run('check', '--data', backup)).toContain('2 of 2 originals are whole');
+    expect(await run('restore', backup, '--data', dataDir)).toContain('already there');
+    expect(await run('restore', backup, '--data', restored)).toContain('2 originals');
+    expect([dataDir, backup, restored].map(formatOf)).toEqual([format, format, migrations.length]);
+});
