@@ -33,6 +33,19 @@ test('when its thread cannot open SQLite, or dies, one write fails whole and the
     expect((await sql`select * from notes`.execute(db.scan)).rows).toHaveLength(1);
 });
 
+test('scans that come together get threads of their own, and one after another shares one', async () => {
+    const { dataDir, remove } = await createSandbox();
+    const db = openSqlite(join(dataDir, 'a.sqlite'));
+    onTestFinished(() => db.close().then(remove));
+    const sent = vi.spyOn(Worker.prototype, 'postMessage').mockClear();
+    const threads = () => new Set(sent.mock.contexts).size;
+    await ask(db.scan);
+    await ask(db.scan);
+    expect(threads()).toBe(1);
+    await Promise.all(Array.from({ length: 10 }, () => ask(db.scan)));
+    expect(threads()).toBe(3);
+});
+
 test.skipIf(!postgres)(
     'a slow PostgreSQL is waited for, and a silent one is an outage',
     async () => {

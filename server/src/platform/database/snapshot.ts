@@ -1,16 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { rename, rm } from 'node:fs/promises';
 import Sqlite from 'better-sqlite3';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { syncToDisk } from '../storage/disk';
 import type { Database, Engine, Queries, Transaction } from './database';
 import { appliedCount, migrate } from './migrate';
 import { migrations } from './migrations';
+import { anyOf } from './portable';
 import { openSqlite } from './sqlite';
 
 // A snapshot is an SQLite file whichever engine it came from, so it loads into either.
 
 const ROWS_AT_ONCE = 500;
+
+type Row = Record<string, unknown>;
 
 interface Table {
     name: string;
@@ -27,47 +30,57 @@ async function tablesOf(sqlite: Queries): Promise<Table[]> {
     return rows.map(({ name, key }) => ({ name, key: JSON.parse(key) }));
 }
 
-/** The totals that triggers keep are copied like any other rows, and must not be counted again. */
-async function withoutTriggers(
+/** For each trigger and index, the statements that take it away and bring it back. */
+const FITTINGS: Record<Engine, (tables: Table[]) => RawBuilder<{ off: string; on: string }>> = {
+    sqlite: () => sql`select 'drop ' || type || ' "' || name || '"' as off, sql as "on"
+        from sqlite_master where type in ('trigger', 'index') and sql is not null order by rowid`,
+    postgres: (tables) => sql`
+        with own as (select quote_ident(value)::regclass::oid as oid
+            from ${anyOf(tables.map(({ name }) => name))} as names)
+        select format('drop index %s', indexrelid::regclass) as off,
+            pg_get_indexdef(indexrelid) as "on"
+        from pg_index join own on own.oid = indrelid where not indisunique
+        union all select format('alter table %s disable trigger user', oid::regclass),
+            format('alter table %s enable trigger user', oid::regclass) from own`,
+};
+
+/**
+ * The totals that triggers keep are copied like any other rows, and must not be counted again. An
+ * index is far quicker made whole than row by row.
+ */
+async function withBareTables(
     tx: Transaction,
     engine: Engine,
     tables: Table[],
     work: () => Promise<void>
 ): Promise<void> {
-    const run = async (statements: string[]): Promise<void> => {
-        for (const statement of statements) await sql.raw(statement).execute(tx);
-    };
-    if (engine === 'postgres') {
-        await run(tables.map(({ name }) => `alter table "${name}" disable trigger user`));
-        await work();
-        return run(tables.map(({ name }) => `alter table "${name}" enable trigger user`));
-    }
-    const { rows } = await sql<{ name: string; sql: string }>`
-        select name, sql from sqlite_master where type = 'trigger' order by rowid`.execute(tx);
-    await run(rows.map(({ name }) => `drop trigger "${name}"`));
+    const { rows } = await FITTINGS[engine](tables).execute(tx);
+    for (const { off } of rows) await sql.raw(off).execute(tx);
     await work();
-    await run(rows.map((trigger) => trigger.sql));
+    for (const { on } of rows) await sql.raw(on).execute(tx);
 }
 
 async function copyTable(from: Queries, to: Transaction, { name, key }: Table): Promise<void> {
     const keyColumns = sql.join(key.map((column) => sql.ref(column)));
     await sql`delete from ${sql.table(name)}`.execute(to);
-    for (let isAfterLast = sql`true`; ; ) {
-        const { rows } = await sql<Record<string, unknown>>`select * from ${sql.table(name)}
-            where ${isAfterLast} order by ${keyColumns} limit ${ROWS_AT_ONCE}`.execute(from);
-        const last = rows.at(-1);
-        if (!last) return;
-        await to
-            .insertInto(name as never)
-            .values(rows as never)
-            .execute();
-        isAfterLast = sql`(${keyColumns}) > (${sql.join(key.map((column) => last[column]))})`;
+    const pageAfter = async (last?: Row): Promise<Row[]> => {
+        const isLater = last
+            ? sql`(${keyColumns}) > (${sql.join(key.map((column) => last[column]))})`
+            : sql`true`;
+        const { rows } = await sql<Row>`select * from ${sql.table(name)}
+            where ${isLater} order by ${keyColumns} limit ${ROWS_AT_ONCE}`.execute(from);
+        return rows;
+    };
+    for (let rows = await pageAfter(); rows.length > 0; ) {
+        const insert = to.insertInto(name as never).values(rows as never);
+        // The next page is read while this one is written.
+        [rows] = await Promise.all([pageAfter(rows.at(-1)), insert.execute()]);
     }
 }
 
 function copyTables(from: Queries, to: Database, tables: Table[]): Promise<void> {
     return to.write((tx) =>
-        withoutTriggers(tx, to.engine, tables, async () => {
+        withBareTables(tx, to.engine, tables, async () => {
             for (const table of tables) await copyTable(from, tx, table);
         })
     );
@@ -85,17 +98,23 @@ async function copyFromPostgres(db: Database, path: string): Promise<void> {
         .finally(copy.close);
 }
 
-async function copyFromSqlite(db: Database, path: string): Promise<void> {
-    const { rows } = await sql<{ file: string }>`select file from pragma_database_list`.execute(
-        db.read
-    );
-    const source = new Sqlite(rows[0]?.file, { readonly: true });
+async function fileOf(sqlite: Database): Promise<string> {
+    const { rows } = await sql<{ file: string }>`
+        select file from pragma_database_list where name = 'main'`.execute(sqlite.read);
+    return rows[0]?.file ?? '';
+}
+
+async function withFile(sqlite: Database, use: (file: Sqlite.Database) => unknown): Promise<void> {
+    const file = new Sqlite(await fileOf(sqlite), { readonly: true });
     try {
-        source.prepare('vacuum into ?').run(path);
+        await use(file);
     } finally {
-        source.close();
+        file.close();
     }
 }
+
+const copyFromSqlite = (db: Database, path: string): Promise<void> =>
+    withFile(db, (file) => file.prepare('vacuum into ?').run(path));
 
 /** Writes the database as it is at one instant, while others go on writing to it. */
 export async function saveSnapshot(db: Database, path: string): Promise<void> {
@@ -111,7 +130,11 @@ export async function saveSnapshot(db: Database, path: string): Promise<void> {
 
 /** Replaces all that `db` holds, in one transaction. Both must be in this release's format. */
 export async function loadSnapshot(snapshot: Database, db: Database): Promise<void> {
-    await copyTables(snapshot.read, db, await tablesOf(snapshot.read));
+    if (db.engine === 'sqlite') {
+        const path = await fileOf(db);
+        return withFile(snapshot, (file) => file.backup(path));
+    }
+    await copyTables(snapshot.scan, db, await tablesOf(snapshot.read));
     // Until autovacuum came by, queries would be planned for empty tables.
-    if (db.engine === 'postgres') await sql`analyze`.execute(db.scan);
+    await sql`analyze`.execute(db.scan);
 }
