@@ -1,10 +1,11 @@
 import { type AssetFilter, dayText, type Offer, type SearchChoices, type Tile } from '@gallery/api';
 import type { Database } from '../platform/database';
 import { listTiles } from '../timeline/queries';
+import { dateOffer, yearsOf } from './date-offers';
 import { MONTHS, monthOf, yearOf } from './dates/calendar';
 import { parseSentence } from './grammar/parse';
-import { daysOf, type Library, libraryOf } from './library';
-import { dateOffer, peopleOffers, placeOffers, yearsOf } from './offers';
+import { type Library, libraryOf } from './library';
+import { peopleOffers, placeOffers } from './offers';
 
 const RECENT_DATES = ['last weekend', 'the past month', 'last summer'];
 /** Examples are made of this many of a list's newest assets. */
@@ -53,15 +54,15 @@ export async function listChoices(
     today: string
 ): Promise<SearchChoices> {
     const library = await libraryOf(db, userId);
-    const days = await daysOf(db, userId, library);
+    const years = await yearsOf(db, userId, library);
     const calendar = { today, isSouthern: library.vocabulary.isSouthern };
     const people = peopleOffers(library);
     const examples = await examplesOf(db, userId, people);
     return {
         people,
         places: placeOffers(library),
-        dates: [...RECENT_DATES, ...yearsOf(days)].flatMap(
-            (words) => dateOffer(words, days, calendar) ?? []
+        dates: [...RECENT_DATES, ...years.keys()].flatMap(
+            (words) => dateOffer(words, years, calendar) ?? []
         ),
         examples: examples.filter((text) => isAllUnderstood(text, library, today)),
     };

@@ -191,14 +191,3 @@ export function libraryOf(db: Database, userId: string): Promise<Library> {
         return now.library;
     });
 }
-
-/** A day comes twice when it holds both own and shared assets. */
-export async function daysOf(db: Database, userId: string, library: Library): Promise<DayCount[]> {
-    const own = await db.read
-        .selectFrom('dayCounts')
-        .select(['day', 'total'])
-        .where('ownerId', '=', userId)
-        .where('total', '>', 0)
-        .execute();
-    return [...own, ...library.sharedDays];
-}

@@ -1,22 +1,17 @@
-import {
-    type DateRange,
-    dayTextToNumber,
-    type Offer,
-    type Place,
-    type SearchChoices,
-} from '@gallery/api';
-import { dateAt } from './dates';
-import type { Calendar } from './dates/calendar';
-import { nameKey, tokenize } from './grammar/tokens';
-import { type DayCount, type Library, totalOf } from './library';
+import type { Offer, Place, SearchChoices } from '@gallery/api';
+import { nameKey } from './grammar/tokens';
+import { type Library, totalOf } from './library';
 import { personChip } from './names/people';
-import { isAt, LEVELS, type PlaceEntry, placeChip } from './names/places';
+import { isAt, LEVELS, type PlaceCount, type PlaceEntry, placeChip } from './names/places';
+import { oncePer } from './once-per';
+
+const { compare } = new Intl.Collator();
 
 export const largestFirst = (a: Offer, b: Offer): number =>
-    b.count - a.count || a.chip.label.localeCompare(b.chip.label);
+    b.count - a.count || compare(a.chip.label, b.chip.label);
 
 /** One for each name, whoever's library it is from. */
-export function peopleOffers({ people }: Library): Offer[] {
+export const peopleOffers = oncePer(({ people }: Library): Offer[] => {
     const byName = new Map<string, { label: string; ids: Set<string>; count: number }>();
     for (const { id, name, total } of people.filter((person) => person.total > 0)) {
         const namesakes = byName.get(nameKey(name)) ?? { label: name, ids: new Set(), count: 0 };
@@ -26,13 +21,28 @@ export function peopleOffers({ people }: Library): Offer[] {
     return [...byName.values()]
         .map((namesakes) => ({ chip: personChip(namesakes), count: namesakes.count }))
         .sort(largestFirst);
-}
+});
+
+/** The cities that have a name at any level. */
+const citiesByName = oncePer(({ cities }: Library): Map<string, PlaceCount[]> => {
+    const byName = new Map<string, PlaceCount[]>();
+    for (const city of cities) {
+        for (const name of LEVELS.map((level) => city[level])) {
+            if (!byName.get(name)?.push(city)) byName.set(name, [city]);
+        }
+    }
+    return byName;
+});
 
 /** A name as a sentence means it: everything that is so called. */
-export const placeOffer = (entry: PlaceEntry, { cities }: Library): Offer => ({
-    chip: placeChip(entry),
-    count: totalOf(cities.filter((city) => entry.places.some((place) => isAt(city, place)))),
-});
+export function placeOffer(entry: PlaceEntry, library: Library): Offer {
+    const cities = entry.places.flatMap((place) =>
+        (citiesByName(library).get(place.city ?? place.region ?? place.country ?? '') ?? []).filter(
+            (city) => isAt(city, place)
+        )
+    );
+    return { chip: placeChip(entry), count: totalOf([...new Set(cities)]) };
+}
 
 type PlaceOffer = SearchChoices['places'][number];
 
@@ -54,7 +64,7 @@ function placeOffersAt(level: keyof Place, { cities }: Library): PlaceOffer[] {
     return [...offers.values()];
 }
 
-export function placeOffers(library: Library): PlaceOffer[] {
+export const placeOffers = oncePer((library: Library): PlaceOffer[] => {
     const cities = placeOffersAt('city', library);
     // A region with no photos but one city's would only repeat that city.
     const repeats = new Set(cities.map(({ within, count }) => `${within} ${count}`));
@@ -68,27 +78,4 @@ export function placeOffers(library: Library): PlaceOffer[] {
         return { ...offer, within: listed.has(label) ? within : within.replace(`${label}, `, '') };
     });
     return [...placeOffersAt('country', library), ...regions, ...shortened].sort(largestFirst);
-}
-
-function isDuring(range: DateRange): (day: number) => boolean {
-    const [from, to] = [range.from ?? '0', range.to ?? '9999-12-31'].map(dayTextToNumber) as [
-        number,
-        number,
-    ];
-    if (!('yearly' in range)) return (day) => day >= from && day <= to;
-    const sinceStart = (day: number): number => (day - from + 10_000) % 10_000;
-    return (day) => sinceStart(day) <= sinceStart(to);
-}
-
-/** The date that these words name, if the library holds anything of it. */
-export function dateOffer(words: string, days: DayCount[], calendar: Calendar): Offer | undefined {
-    const chip = dateAt(tokenize(words), 0, calendar)?.chip;
-    if (chip?.type !== 'date') return undefined;
-    const tests = chip.ranges.map(isDuring);
-    const count = totalOf(days.filter(({ day }) => tests.some((holds) => holds(day))));
-    return count > 0 ? { chip, count } : undefined;
-}
-
-/** Newest first. */
-export const yearsOf = (days: DayCount[]): string[] =>
-    [...new Set(days.map(({ day }) => Math.floor(day / 10_000)))].sort((a, b) => b - a).map(String);
+});

@@ -1,18 +1,17 @@
 import { MAX_SENTENCE_LENGTH, type Offer, type Suggestion } from '@gallery/api';
 import type { Database } from '../platform/database';
-
+import { dateOffer, yearsOf } from './date-offers';
 import { MONTHS } from './dates/calendar';
 import { GLUE } from './grammar/english';
 import { parseSentence } from './grammar/parse';
 import { keysOf, LITERAL, nameKey, type Token, tokenize } from './grammar/tokens';
-import { daysOf, type Library, libraryOf } from './library';
-import { dateOffer, largestFirst, peopleOffers, placeOffer, yearsOf } from './offers';
+import { type Library, libraryOf } from './library';
+import { largestFirst, peopleOffers, placeOffer } from './offers';
+import { oncePer } from './once-per';
 
 const MOST_SUGGESTIONS = 6;
 /** How many words back a name may have begun. */
 const LONGEST_OPENING = 3;
-/** Counting a place walks every city, so one letter does not count them all. */
-const MOST_PLACES_COUNTED = 60;
 
 const DATE_WORDS = [
     ...['today', 'yesterday', 'this week', 'this month', 'this year', 'last weekend', 'last week'],
@@ -44,13 +43,12 @@ function openingsOf(text: string, tokens: Token[]): Opening[] {
         .filter(({ key }) => !key.includes(LITERAL) && !(GLUE.has(key) && tokens.length > 1));
 }
 
+const spacedKeyOf = oncePer(({ chip }: Offer): string => ` ${nameKey(chip.label)}`);
+
 function nameEndings({ key, start }: Opening, library: Library): Ending[] {
-    const people = peopleOffers(library).filter(({ chip }) =>
-        ` ${nameKey(chip.label)}`.includes(` ${key}`)
-    );
+    const people = peopleOffers(library).filter((offer) => spacedKeyOf(offer).includes(` ${key}`));
     const places = [...library.vocabulary.places.byName]
         .filter(([name, { isAbsent }]) => !isAbsent && name.startsWith(key))
-        .slice(0, MOST_PLACES_COUNTED)
         .map(([, entry]) => placeOffer(entry, library));
     return [...people, ...places]
         .sort(largestFirst)
@@ -101,13 +99,12 @@ export async function suggest(
     const openings = openingsOf(text, tokenize(text));
     if (openings.length === 0) return [];
     const library = await libraryOf(db, userId);
-    const days = await daysOf(db, userId, library);
+    const years = await yearsOf(db, userId, library);
     const calendar = { today, isSouthern: library.vocabulary.isSouthern };
-    const years = yearsOf(days);
     const endingsOf = (opening: Opening): Ending[] => [
         ...nameEndings(opening, library),
-        ...dateWordsFor(opening, years).flatMap((words) => {
-            const offer = dateOffer(words, days, calendar);
+        ...dateWordsFor(opening, [...years.keys()]).flatMap((words) => {
+            const offer = dateOffer(words, years, calendar);
             return offer ? { ...offer, words, start: opening.start } : [];
         }),
     ];

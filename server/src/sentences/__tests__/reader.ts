@@ -8,6 +8,7 @@ const TODAY = '2026-10-14';
 export const NAMES = [
     ...['Anna Smith', 'Ben', 'Cleo', 'May', 'Will', 'Rose', 'Mark', 'Daisy', 'José García'],
     ...['Florence', 'Mom', 'Aunt Mary', 'Jean-Luc', 'Jack', 'Katherine', 'Tom Baker', 'Tom Jones'],
+    'Tante Wilhelmina von Trapp',
 ];
 
 export const CITIES = [

@@ -222,6 +222,7 @@ jean luc => @Jean-Luc
 Tom => @Tom Baker/Tom Jones
 tom baker => @Tom Baker
 mary => @Aunt Mary
+wilhelmina => @Tante Wilhelmina von Trapp
 my mum in the garden => @Mom; garden
 photos of me and Ben => @Cleo; @Ben
 May and Will => @May; @Will

@@ -48,14 +48,17 @@ export const NO_ADJECTIVES =
     words(`will mark bill frank grace hope joy faith drew chase miles max guy
     penny robin hunter mason carter cooper angel pat`);
 
-/** The ways to name a person, the fullest first: "Aunt Mary Smith", "Mary Smith", "Mary". */
+/** The ways to name a person, the fullest first: "Aunt Mary Smith", "Mary Smith", "Mary". No "von". */
 function namesOf(name: string): string[] {
     const parts = name.trim().split(/\s+/);
     const [first = '', ...rest] = parts;
     const untitled = TITLES.has(nameKey(first)) && rest.length > 0 ? namesOf(rest.join(' ')) : [];
     const openings = parts.map((_, at) => parts.slice(0, parts.length - at).join(' '));
-    const surname = rest.slice(-1).filter((last) => !isEverydayWord(nameKey(last)));
-    return [...openings, ...untitled, ...surname];
+    const later = rest.filter(
+        (part, at) =>
+            !isEverydayWord(nameKey(part)) && (at === rest.length - 1 || /^\p{Lu}/u.test(part))
+    );
+    return [...openings, ...untitled, ...later];
 }
 
 /** People of one name share an entry, so a name also finds them in photos that others named. */
