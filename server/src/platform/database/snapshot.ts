@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { rename, rm } from 'node:fs/promises';
 import Sqlite from 'better-sqlite3';
 import { type RawBuilder, sql } from 'kysely';
+import { Problem } from '../problem';
 import { syncToDisk } from '../storage/disk';
 import type { Database, Engine, Queries, Transaction } from './database';
 import { appliedCount, migrate } from './migrate';
@@ -132,7 +133,11 @@ export async function saveSnapshot(db: Database, path: string): Promise<void> {
 export async function loadSnapshot(snapshot: Database, db: Database): Promise<void> {
     if (db.engine === 'sqlite') {
         const path = await fileOf(db);
-        return withFile(snapshot, (file) => file.backup(path));
+        return withFile(snapshot, async (file) => {
+            // The driver takes a locked destination for a finished copy of no pages.
+            if ((await file.backup(path)).totalPages > 0) return;
+            throw new Problem(`Another program is writing to ${path}. Stop it, and try again.`);
+        });
     }
     await copyTables(snapshot.scan, db, await tablesOf(snapshot.read));
     // Until autovacuum came by, queries would be planned for empty tables.
