@@ -47,7 +47,7 @@ function handlers(context: Context): Handlers<typeof endpoints.assets> {
             }),
         editMany: ({ selection, shiftSeconds, ...edit }, { user }) =>
             changeSelection(user.id, selection, isInOwnLibrary, async (tx, ids) => {
-                await editAssets(tx, ids, edit);
+                if (Object.keys(edit).length > 0) await editAssets(tx, ids, edit);
                 if (shiftSeconds) await shiftDates(tx, ids, shiftSeconds);
             }),
         trashMany: ({ selection }, { user }) =>

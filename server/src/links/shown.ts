@@ -54,7 +54,7 @@ const listAssets = (
     offset: number,
     limit: number
 ): Promise<ShownAsset[]> =>
-    assetsOfStretch(db, entryRows(isLinkEntry(link)), { offset, limit })
+    assetsOfStretch(db, { rows: entryRows(isLinkEntry(link)) }, { offset, limit })
         .select(['id', 'type', 'color', 'durationSec'])
         .execute();
 

@@ -9,55 +9,65 @@ import type { Searcher } from './rank';
 export const FILTER_PATIENCE_MS = 50;
 
 interface Day {
-    /** The day's number in the shelf. */
-    number: number;
     day: number;
     count: number;
+    /** Where its slots begin. */
+    start: number;
 }
 
-/** Newest first. */
-function daysOf({ days, dayOfSlot }: Shelf, mask: Uint8Array): Day[] {
-    const numbers = dayOfSlot.values;
-    const counts = new Int32Array(days.values.length);
+interface Grouped {
+    /** Newest first. */
+    days: Day[];
+    /** Day by day, in no order within a day. */
+    slots: Int32Array;
+}
+
+function groupByDay(shelf: Shelf, mask: Uint8Array): Grouped {
+    const numbers = shelf.dayOfSlot.values;
     const end = Math.min(mask.length, numbers.length);
+    const counts = new Int32Array(shelf.days.values.length);
     for (let slot = 1; slot < end; slot++) {
         (counts[numbers[slot] as number] as number) += mask[slot] as number;
     }
-    return days.values
-        .map((day = 0, number) => ({ number, day, count: counts[number] as number }))
-        .filter(({ count }) => count > 0)
-        .sort((a, b) => b.day - a.day);
+    const days: Day[] = [];
+    const next = new Int32Array(counts.length);
+    let start = 0;
+    for (const [number, count] of counts.entries()) {
+        if (count > 0) days.push({ day: shelf.days.values[number] as number, count, start });
+        next[number] = start;
+        start += count;
+    }
+    const slots = new Int32Array(start);
+    for (let slot = 1; slot < end; slot++) {
+        if (mask[slot]) slots[(next[numbers[slot] as number] as number)++] = slot;
+    }
+    return { days: days.sort((a, b) => b.day - a.day), slots };
 }
 
 /** Only the days that the stretch touches are put in order. */
-function idsOfStretch(shelf: Shelf, mask: Uint8Array, stretch: Stretch): string[] {
-    const slotsOfDay: (number[] | undefined)[] = Array(shelf.days.values.length).fill(undefined);
-    const touched: number[][] = [];
-    const last = lastDay(stretch);
-    let [skipped, taken] = [stretch.offset, 0];
-    for (const { number, day, count } of daysOf(shelf, mask)) {
-        if (day > last) continue;
-        if (taken === 0 && count <= skipped) skipped -= count;
-        else if (taken < skipped + stretch.limit) {
-            taken += count;
-            slotsOfDay[number] = [];
-            touched.push(slotsOfDay[number]);
-        }
-    }
-    const numbers = shelf.dayOfSlot.values;
-    for (let slot = 1; slot < mask.length; slot++) {
-        const slots = slotsOfDay[numbers[slot] as number];
-        if (slots && mask[slot]) slots.push(slot);
-    }
+function idsOfStretch(shelf: Shelf, { days, slots }: Grouped, stretch: Stretch): string[] {
     const timed = (slot: number) => ({
         id: shelf.idAt(slot),
         takenAtMs: shelf.timeOfSlot.get(slot),
     });
-    return touched
-        .flatMap((slots) => slots.map(timed).sort(newestFirst))
-        .slice(skipped, skipped + stretch.limit)
-        .map(({ id }) => id);
+    const ids: string[] = [];
+    const last = lastDay(stretch);
+    let skipped = stretch.offset;
+    for (const { day, count, start } of days) {
+        if (day > last) continue;
+        if (skipped < count) {
+            const ofDay = Array.from(slots.subarray(start, start + count), timed).sort(newestFirst);
+            const taken = ofDay.slice(skipped, skipped + stretch.limit - ids.length);
+            ids.push(...taken.map(({ id }) => id));
+        }
+        skipped = Math.max(0, skipped - count);
+        if (ids.length === stretch.limit) break;
+    }
+    return ids;
 }
+
+/** The mirror keeps a mask while its list is paged through. */
+const groupings = new WeakMap<Uint8Array, Grouped>();
 
 /** The same list as `storedList` gives, for a filter of chips over all that the user is shown. */
 export async function mirroredList(
@@ -66,16 +76,17 @@ export async function mirroredList(
     filter: AssetFilter
 ): Promise<ListReader> {
     const mask = await maskOf(mirror, userId, filter);
+    const grouped = groupings.get(mask) ?? groupByDay(mirror.shelf, mask);
+    groupings.set(mask, grouped);
     return {
-        async days() {
-            const days = daysOf(mirror.shelf, mask);
-            return {
-                days: days.map(({ day }) => dayNumberToText(day)),
-                counts: days.map(({ count }) => count),
-            };
+        days: async () => ({
+            days: grouped.days.map(({ day }) => dayNumberToText(day)),
+            counts: grouped.days.map(({ count }) => count),
+        }),
+        async tiles(stretch) {
+            const tiles = await readTiles(userId, idsOfStretch(mirror.shelf, grouped, stretch));
+            return tiles.sort(newestFirst);
         },
-        tiles: async (stretch) =>
-            (await readTiles(userId, idsOfStretch(mirror.shelf, mask, stretch))).sort(newestFirst),
     };
 }
 

@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { collectionsOf, isListed, isSharedEntry, sharedAssetIds } from '../access';
+import { collectionsOf, isSharedEntry, sharedAssetIds } from '../access';
 import type { Database, Queries } from '../platform/database';
 import { currentVersion } from '../platform/database/version';
 import { turnsByUser } from '../platform/turns';
+import { entryRows, JOIN_LISTED } from '../timeline/lists';
 import { type LibraryFacts, type Vocabulary, vocabularyOf } from './grammar/vocabulary';
 import type { NamedPerson } from './names/people';
 import { homeOf, type PlaceCount } from './names/places';
@@ -57,16 +58,12 @@ const ownCities = (db: Queries, userId: string): Promise<PlaceCount[]> =>
         .orderBy('city')
         .execute();
 
-/** In the order of the index by date, which is several times quicker than finding each asset by id. */
-async function sharedCities(db: Queries, userId: string): Promise<PlaceCount[]> {
+async function sharedCities(db: Database, userId: string): Promise<PlaceCount[]> {
     const { rows } = await sql<PlaceCount>`
         select ${known('country')}, ${known('region')}, ${known('city')}, count(*) as total
-        from (select distinct "ownerId", day, "takenAt", "assetId" from "collectionAssets"
-            where ${isSharedEntry(userId)}) as entry cross join assets
-        where (assets."ownerId", assets.day, assets."takenAt") = (entry."ownerId", entry.day, entry."takenAt")
-            and id between "assetId" and "assetId" and ${isListed}
-            and coalesce(city, country) is not null
-        group by 1, 2, 3 order by 1, 2, 3`.execute(db);
+        from (select distinct * from (${entryRows(isSharedEntry(userId))}) as entries) as entry
+        ${JOIN_LISTED[db.engine]} where coalesce(city, country) is not null
+        group by 1, 2, 3 order by 1, 2, 3`.execute(db.scan);
     return rows;
 }
 
@@ -96,9 +93,9 @@ const sharedPeople = (db: Queries, userId: string): Promise<NamedPerson[]> =>
 export const totalOf = (rows: { total: number }[]): number =>
     rows.reduce((sum, { total }) => sum + total, 0);
 
-async function readShared(db: Queries, userId: string): Promise<Shared> {
+async function readShared(db: Database, userId: string): Promise<Shared> {
     const start = performance.now();
-    const days = await db
+    const days = await db.scan
         .selectFrom('collectionAssets')
         .select(['day', sql<number>`count(distinct "assetId")`.as('total')])
         .where(isSharedEntry(userId))
@@ -107,7 +104,7 @@ async function readShared(db: Queries, userId: string): Promise<Shared> {
     const size = totalOf(days);
     if (size === 0) return { size, days, people: [], cities: [], restsUntil: 0 };
     const [people, cities] = await Promise.all([
-        sharedPeople(db, userId),
+        sharedPeople(db.scan, userId),
         sharedCities(db, userId),
     ]);
     const restsUntil = start + REST_FACTOR * (performance.now() - start);
@@ -133,7 +130,7 @@ function memoryOf(db: Database): LRUCache<string, Remembered> {
 /** Reads a large share again while searches go on. If that fails, the next search asks again. */
 async function rereadShared(db: Database, userId: string, old: Remembered): Promise<void> {
     old.isRereading = true;
-    const shared = await readShared(db.scan, userId).catch(() => undefined);
+    const shared = await readShared(db, userId).catch(() => undefined);
     const latest = memoryOf(db).get(userId);
     if (latest?.shared !== old.shared) return;
     const fresh = shared && { shared, sharedVersion: old.version };
@@ -143,7 +140,7 @@ async function rereadShared(db: Database, userId: string, old: Remembered): Prom
 async function reread(db: Database, userId: string, version: number, old?: Remembered) {
     const memberships = await membershipsOf(db.read, userId);
     const keepsShared = old?.memberships === memberships && old.shared.size > QUICK_SHARED_SIZE;
-    const shared = keepsShared ? old.shared : await readShared(db.scan, userId);
+    const shared = keepsShared ? old.shared : await readShared(db, userId);
     const user = await db.read
         .selectFrom('users')
         .select('name')

@@ -12,7 +12,10 @@ export function timeline({ db }: Context, openList: OpenList): Feature {
                     toTileColumns(await (await openList(user.id, filter)).tiles(stretch)),
                 async covers({ filter, positions }, { user }) {
                     const list = await openList(user.id, filter);
-                    return toTileColumns(await tilesAt(positions, list.tiles));
+                    const tiles = await tilesAt(positions, (at) =>
+                        list.tiles({ ...at, isOfOneDay: true })
+                    );
+                    return toTileColumns(tiles);
                 },
                 locate: ({ id, filter }, { user }) => locateAsset(db.scan, user.id, filter, id),
                 version: async (_, { user }) => ({

@@ -1,12 +1,15 @@
 import type { AssetFilter } from '@gallery/api';
 import { type Expression, type RawBuilder, type SqlBool, sql } from 'kysely';
-import { isEntryFor, isMember, isSharedEntry } from '../access';
+import { isEntryFor, isInOwnLibrary, isListed, isMember, isSharedEntry } from '../access';
+import type { Engine } from '../platform/database/database';
 import { matchesFacts, matchesFilter } from './filter';
 
-/** Where a dated list is read from. Both members are `select` statements. */
+/** Where a dated list is read from. Its members are `select` statements. */
 export interface DatedList {
-    /** `id`, `day` and `takenAt`, in no order. */
+    /** `id`, `ownerId`, `day` and `takenAt`, in no order. */
     rows: RawBuilder<unknown>;
+    /** The same, where it is quicker to find all and sort them than to look for them day by day. */
+    rowsOfManyDays?: RawBuilder<unknown>;
     /** `day` and `count`, where triggers keep them ready. */
     readyCounts?: RawBuilder<unknown>;
 }
@@ -20,10 +23,25 @@ const OWN_COUNTS: Record<string, string> = {
 };
 
 const assetRows = (condition: Expression<SqlBool>): RawBuilder<unknown> =>
-    sql`select id, day, "takenAt" from assets where ${condition}`;
+    sql`select id, "ownerId", day, "takenAt" from assets where ${condition}`;
 
 export const entryRows = (condition: Expression<SqlBool>): RawBuilder<unknown> =>
-    sql`select "assetId" as id, day, "takenAt" from "collectionAssets" where ${condition}`;
+    sql`select "assetId" as id, "ownerId", day, "takenAt" from "collectionAssets" where ${condition}`;
+
+/** With `=` on the id, the index by id would be taken. */
+const isAssetOfEntry = sql`${isListed} and assets.id between entry.id and entry.id
+    and (assets."ownerId", assets.day, assets."takenAt") = (entry."ownerId", entry.day, entry."takenAt")`;
+
+/**
+ * Joins a list's rows, named `entry`, to their assets in the index by date, where neighbours share
+ * their pages. By id, each is on another page. Both forms leave the planner no other order.
+ */
+export const JOIN_LISTED: Record<Engine, RawBuilder<unknown>> = {
+    sqlite: sql`cross join assets on ${isAssetOfEntry}`,
+    postgres: sql`cross join lateral (select * from assets where ${isAssetOfEntry} limit 1) as assets`,
+};
+
+export const JOIN_BY_ID = sql`join assets on assets.id = entry.id`;
 
 const withoutBlanks = (filter: AssetFilter): AssetFilter =>
     Object.fromEntries(
@@ -48,17 +66,21 @@ function narrowed(rows: DatedList['rows'], facts: AssetFilter): DatedList['rows'
 function ownList(userId: string, facts: AssetFilter): DatedList {
     const lone = facts.people?.find((group) => group.length === 1);
     if (lone) {
-        const photos = sql`select "assetId" as id, day, "takenAt" from "personAssets"
+        const photos = sql`select "assetId" as id, "ownerId", day, "takenAt" from "personAssets"
             where "personId" = ${lone[0]} and "ownerId" = ${userId}`;
         const people = facts.people?.filter((group) => group !== lone);
         return { rows: narrowed(photos, { ...facts, people }) };
     }
+    const matches = matchesFilter(userId, facts);
     if (facts.bounds) {
-        // The sum keeps the planner off the index by date, which lacks the positions.
-        const within = matchesFilter(userId, facts);
-        return { rows: sql`select id, day + 0 as day, "takenAt" from assets where ${within}` };
+        // "Is true" keeps the planner off the index by position, and the sum off that by date.
+        return {
+            rows: assetRows(sql`${isInOwnLibrary(userId)} and (${matchesFacts(facts)}) is true`),
+            rowsOfManyDays: sql`select id, "ownerId", day + 0 as day, "takenAt" from assets
+                where ${matches}`,
+        };
     }
-    const rows = assetRows(matchesFilter(userId, facts));
+    const rows = assetRows(matches);
     const count = OWN_COUNTS[JSON.stringify(withoutBlanks(facts))];
     if (!count) return { rows };
     const readyCounts = sql`select day, ${sql.raw(count)} as count from "dayCounts"
@@ -90,6 +112,6 @@ export function datedList(userId: string, filter: AssetFilter): DatedList {
     // Two parts, since no index serves "own or shared".
     const shared = narrowed(entryRows(isSharedEntry(userId)), facts);
     return {
-        rows: sql`${own.rows} union all select * from (select distinct * from (${shared}) as entries) as shared`,
+        rows: sql`${own.rowsOfManyDays ?? own.rows} union all select * from (select distinct * from (${shared}) as entries) as shared`,
     };
 }

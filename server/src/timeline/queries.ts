@@ -8,8 +8,9 @@ import {
 } from '@gallery/api';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database, Queries, Tables } from '../platform/database';
+import type { AssetRow } from '../platform/database/tables/assets';
 import { matchesFilter } from './filter';
-import { type DatedList, datedList } from './lists';
+import { type DatedList, datedList, JOIN_BY_ID, JOIN_LISTED } from './lists';
 import { tileFields } from './tiles';
 
 export const inDateOrder = <Row>(query: SelectQueryBuilder<Tables, 'assets', Row>) =>
@@ -29,7 +30,7 @@ export async function countDays(
     const list = datedList(userId, filter);
     const perDay =
         list.readyCounts ??
-        sql`select day, count(*) as count from (${list.rows}) as list group by day`;
+        sql`select day, count(*) as count from (${list.rowsOfManyDays ?? list.rows}) as list group by day`;
     // As one string, since making an object of each of thousands of rows costs more than the query.
     const { rows } = await sql<{ packed: string | null }>`
         select string_agg(cast(cast(day as bigint) * ${sql.lit(COUNT_RANGE)} + count as text), ',')
@@ -49,29 +50,33 @@ export interface Stretch {
     day?: string;
     offset: number;
     limit: number;
+    /** Nothing of an earlier day is wanted, though some may come. */
+    isOfOneDay?: boolean;
 }
 
 export const lastDay = ({ day }: Stretch): number => dayTextToNumber(day ?? '9999-12-31');
 
-/** The stretch is cut out first, so that only its own assets are read from the table. */
-export const assetsOfStretch = (db: Queries, rows: DatedList['rows'], stretch: Stretch) =>
-    inDateOrder(
-        db.selectFrom('assets').where(
-            sql<boolean>`assets.id in (select id from (
-                select * from (${rows}) as list where day <= ${lastDay(stretch)}
-                order by day desc, "takenAt" desc, id desc
-                limit ${stretch.limit} offset ${stretch.offset}) as stretch)`
-        )
-    );
+/** The stretch is cut out first, so that only its own assets are read. */
+export function assetsOfStretch(db: Queries, list: DatedList, stretch: Stretch, join = JOIN_BY_ID) {
+    const [rows, isDue] = stretch.isOfOneDay
+        ? [list.rows, sql`day = ${lastDay(stretch)}`]
+        : [list.rowsOfManyDays ?? list.rows, sql`day <= ${lastDay(stretch)}`];
+    const assets = sql<AssetRow>`(select assets.* from (
+        select * from (${rows}) as list where ${isDue} order by day desc, "takenAt" desc, id desc
+        limit ${stretch.limit} offset ${stretch.offset}) as entry ${join})`;
+    return inDateOrder(db.selectFrom(assets.as('assets')));
+}
 
 export function listTiles(
     db: Database,
     userId: string,
     page: Stretch & { filter: AssetFilter }
 ): Promise<Tile[]> {
-    const { rows, readyCounts } = datedList(userId, page.filter);
-    if (!readyCounts || page.filter.albumId || page.filter.spaceId) {
-        return assetsOfStretch(readyCounts ? db.read : db.scan, rows, page)
+    const { scope, albumId, spaceId } = page.filter;
+    const list = datedList(userId, page.filter);
+    if (!list.readyCounts || albumId || spaceId) {
+        const join = scope === 'trash' ? JOIN_BY_ID : JOIN_LISTED[db.engine];
+        return assetsOfStretch(list.readyCounts ? db.read : db.scan, list, page, join)
             .select(tileFields(userId))
             .execute();
     }

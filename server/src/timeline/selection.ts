@@ -36,9 +36,12 @@ export async function idsOfSelection(
     return [...chosen];
 }
 
-/** `allowed` is a condition of the access rule. "Is true" keeps SQLite off the owner's whole index. */
+/**
+ * `allowed` is a condition of the access rule. Behind `coalesce`, neither planner starts from it:
+ * SQLite would read the owner's whole index, and PostgreSQL take a new library for empty.
+ */
 export const isAllowedAmong = (ids: string[], allowed: Expression<SqlBool>): Expression<SqlBool> =>
-    sql`assets.id in ${anyOf(ids)} and (${allowed}) is true`;
+    sql`assets.id in ${anyOf(ids)} and coalesce(${allowed}, false)`;
 
 export async function onlyAllowed(
     db: Queries,

@@ -37,8 +37,11 @@ const differing = (columns: string, row: 'old' | 'new'): string =>
 
 const DATED = `id, "ownerId", day, "takenAt", (${LISTED}) as listed`;
 
-const leave = (keys: string): string => `delete from "personAssets"
-    where ("personId", "ownerId", day, "takenAt", "assetId") in (${keys});`;
+/** Each by its whole key. In a join, the planner would go through all photos of each person. */
+const leave = (keys: string): string => `delete from "personAssets" where ctid = any(array(
+    select (select ctid from "personAssets" where ("personId", "ownerId", day, "takenAt", "assetId")
+        = (gone."personId", gone."ownerId", gone.day, gone."takenAt", gone.id))
+    from (${keys}) as gone));`;
 
 const followDates = `
     if not exists ${differing(DATED, 'new')} then return null; end if;
