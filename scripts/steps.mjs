@@ -17,8 +17,6 @@ const QUIET = {
     JOBS: 'max',
     // node-av's library holds all that we use; this skips the download of a command-line tool.
     SKIP_FFMPEG: 'true',
-    // No CUDA libraries, also from an npm that does not know `allowScripts` in package.json.
-    ONNXRUNTIME_NODE_INSTALL: 'skip',
 };
 
 /** Runs a shell command, and ends this process if it fails. */

@@ -13,9 +13,7 @@ import { ensureSmallModel, SMALL_SEARCH } from './search-model';
 
 /** Without what `npm test` has set, which a user's shell would lack. */
 const env = Object.fromEntries(
-    Object.entries(process.env).filter(
-        ([name]) => !/^(npm_|SKIP_|NODE_OPTIONS|ORT_|ONNX)/.test(name)
-    )
+    Object.entries(process.env).filter(([name]) => !/^(npm_|SKIP_|NODE_OPTIONS|ORT_)/.test(name))
 );
 const folder = mkdtempSync(join(tmpdir(), 'gallery-package-'));
 const run = (command: string, cwd = folder, more = {}): string =>
