@@ -30,9 +30,14 @@ const toColumns = (tiles: (Tile & { fileName: string })[]): Changes['tiles'] => 
 });
 
 /** What changes while these pages are read has a later version, and follows them. */
-async function pageByDate(db: Queries, userId: string, place: Place, limit: number): Promise<Page> {
+async function pageByDate(
+    db: Database,
+    userId: string,
+    place: Place,
+    limit: number
+): Promise<Page> {
     const { version, oldest } = place;
-    let query = tilesFor(db, userId).where(isInOwnLibrary(userId));
+    let query = tilesFor(db.scan, userId).where(isInOwnLibrary(userId));
     if (oldest) {
         query = query.where(sql<boolean>`(day, "takenAt", id)
             < (${dayTextToNumber(oldest.day)}, ${oldest.takenAtMs}, ${oldest.id})`);
@@ -56,7 +61,7 @@ async function pageByDate(db: Queries, userId: string, place: Place, limit: numb
 }
 
 async function pageByVersion(
-    db: Queries,
+    db: Database,
     userId: string,
     place: Place,
     limit: number
@@ -69,12 +74,12 @@ async function pageByVersion(
         select * from (select id, version, "deletedAt" from assets ${following}) as changed
         union all
         select * from (select id, version, 0 from "purgedAssets" ${following}) as purged
-        order by version, id limit ${limit}`.execute(db);
+        order by version, id limit ${limit}`.execute(db.read);
     const kept = rows.filter((row) => row.deletedAt === null).map((row) => row.id);
     const tiles =
         kept.length === 0
             ? []
-            : await tilesFor(db, userId)
+            : await tilesFor(db.scan, userId)
                   .where(isAllowedAmong(kept, isInOwnLibrary(userId)))
                   .execute();
     const listed = new Set(tiles.map((tile) => tile.id));
@@ -95,12 +100,12 @@ export async function listChanges(
 ): Promise<Changes> {
     if (cursor) {
         const read = cursor.oldest ? pageByDate : pageByVersion;
-        const { next, ...page } = await read(db.read, userId, cursor, limit);
+        const { next, ...page } = await read(db, userId, cursor, limit);
         const mark = await renewMark(db, userId, cursor.mark);
         if (mark) return { ...page, cursor: { ...next, mark }, isRestored: false };
     }
     const version = await currentVersion(db.read);
-    const { next, ...page } = await pageByDate(db.read, userId, { version }, limit);
+    const { next, ...page } = await pageByDate(db, userId, { version }, limit);
     const mark = await addMark(db, userId);
     return { ...page, cursor: { ...next, mark }, isRestored: cursor !== undefined };
 }

@@ -1,5 +1,5 @@
 import { type Expression, type ExpressionBuilder, type SqlBool, sql } from 'kysely';
-import { anyOf, type Database, type Tables, type Transaction } from '../database';
+import { anyOf, type Database, ID_LENGTH, type Tables, type Transaction } from '../database';
 import type { AssetRow } from '../database/tables/assets';
 import { JOB_NAMES, type JobKind, type JobName } from './kind';
 
@@ -33,6 +33,8 @@ type AssetTest = (eb: ExpressionBuilder<Tables, 'assets'>) => Expression<SqlBool
 
 /** Small enough that queueing a whole library never keeps an upload waiting for long. */
 const ASSETS_PER_WRITE = 2000;
+
+const ONE_ID = new RegExp(`.{${ID_LENGTH}}`, 'g');
 
 /** Whether the job that `kind` comes after has yet to end, for the asset in this column. */
 export const mustWait = (kind: JobKind, assetColumn: string): Expression<SqlBool> =>
@@ -99,30 +101,20 @@ export function createJobQueue(db: Database): JobQueue {
                 and name = ${name} and state <> 'failed')`;
             const hasFailed = sql<SqlBool>`assets.id in (select "assetId" from jobs
                 where name = ${name} and state = 'failed')`;
-            const wanted = db.scan
+            // One pass in the table's own order, and one string, which is far smaller than its rows.
+            const { ids } = await db.scan
                 .selectFrom('assets')
-                .select('assets.id')
-                .where((eb) => eb.not(isPending))
+                .select(sql<string>`coalesce(string_agg(assets.id, ''), '')`.as('ids'))
                 .where((eb) =>
                     which === 'all' && types.length > 0
                         ? eb('assets.type', 'in', types)
                         : eb.or([kind.isMissing(eb), hasFailed])
-                );
-            // A stretch at a time, since searches and filtered lists wait for the same connection.
-            for (let after: string | undefined = ''; after !== undefined; ) {
-                const last: { id: string } | undefined = await db.scan
-                    .selectFrom('assets')
-                    .select('id')
-                    .where('id', '>', after)
-                    .orderBy('id')
-                    .limit(1)
-                    .offset(ASSETS_PER_WRITE - 1)
-                    .executeTakeFirst();
-                const rest = wanted.where('assets.id', '>', after);
-                const rows = await (last ? rest.where('assets.id', '<=', last.id) : rest).execute();
-                const ids = rows.map((row) => row.id);
-                if (ids.length > 0) await db.write((tx) => jobs.queue(tx, name, ids));
-                after = last?.id;
+                )
+                .where((eb) => eb.not(isPending))
+                .executeTakeFirstOrThrow();
+            for (let start = 0; start < ids.length; start += ASSETS_PER_WRITE * ID_LENGTH) {
+                const some = ids.slice(start, start + ASSETS_PER_WRITE * ID_LENGTH).match(ONE_ID);
+                await db.write((tx) => jobs.queue(tx, name, some ?? []));
             }
         },
         async counts() {
