@@ -47,6 +47,7 @@ export function connectSqlite({ path, isWriter }: SqliteOptions): SqliteConnecti
         max: 300,
         memoMethod: (sql) => database.prepare(sql),
     });
+    const names = new WeakMap<Sqlite.Statement, string[]>();
     return {
         run(sql, parameters) {
             if (sql === 'rollback' && !database.inTransaction) return { columns: [], rows: [] };
@@ -56,7 +57,14 @@ export function connectSqlite({ path, isWriter }: SqliteOptions): SqliteConnecti
                 return { columns: [], rows: [], numAffectedRows };
             }
             const rows = statement.raw().all(parameters) as unknown[][];
-            return { columns: statement.columns().map(({ name }) => name), rows };
+            // Asked for again if a migration has given `select *` more columns.
+            if (rows[0] && names.get(statement)?.length !== rows[0].length) {
+                names.set(
+                    statement,
+                    statement.columns().map(({ name }) => name)
+                );
+            }
+            return { columns: names.get(statement) ?? [], rows };
         },
         tidy() {
             if (!isWriter || database.inTransaction) return;
