@@ -30,7 +30,7 @@ function handlers(context: Context): Handlers<typeof endpoints.assets> {
         });
 
     return {
-        check: ({ checksums }, { user }) => checkChecksums(db.scan, user.id, checksums),
+        check: ({ checksums }, { user }) => checkChecksums(db.read, user.id, checksums),
         get: ({ id }, { user }) => describeAsset(db.read, user.id, id),
         edit: ({ id, ...edit }, { user }) =>
             db.write(async (tx) => {

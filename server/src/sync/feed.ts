@@ -37,7 +37,7 @@ async function pageByDate(
     limit: number
 ): Promise<Page> {
     const { version, oldest } = place;
-    let query = tilesFor(db.scan, userId).where(isInOwnLibrary(userId));
+    let query = tilesFor(db.read, userId).where(isInOwnLibrary(userId));
     if (oldest) {
         query = query.where(sql<boolean>`(day, "takenAt", id)
             < (${dayTextToNumber(oldest.day)}, ${oldest.takenAtMs}, ${oldest.id})`);
