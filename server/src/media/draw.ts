@@ -80,8 +80,8 @@ const causeOf = (error: unknown): string =>
 /** One decode gives every picture of a file. A fault of the file is an answer, not a failure. */
 export async function draw(request: DrawRequest): Promise<Drawing | { problem: string }> {
     try {
-        const { raster, size, moving } = await read(request, previewSize);
-        return { ...size, ...(await render(raster)), moving };
+        const { raster, profile, size, moving } = await read(request, previewSize);
+        return { ...size, ...(await render(raster, profile)), moving };
     } catch (error) {
         if (error instanceof Undrawable) return { problem: error.message };
         if ((error as NodeJS.ErrnoException).syscall) throw error;
@@ -89,8 +89,8 @@ export async function draw(request: DrawRequest): Promise<Drawing | { problem: s
     }
 }
 
-/** A large JPEG: upright, in sRGB, and free of metadata. */
+/** A large JPEG: upright, and free of metadata but for a colour profile. */
 export async function drawDetail(request: DrawRequest): Promise<Buffer> {
-    const { raster } = await read(request, detailSize);
-    return toJpeg(await opaque(raster));
+    const { raster, profile } = await read(request, detailSize);
+    return toJpeg(await opaque(raster), profile);
 }

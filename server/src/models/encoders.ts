@@ -31,7 +31,8 @@ async function embed(session: InferenceSession, feeds: Record<string, Tensor>) {
 
 export async function pixelsOf(picture: Uint8Array): Promise<Float32Array> {
     const { default: sharp } = await import('sharp');
-    const rgb = await sharp(picture)
+    // Applying a preview's profile would cost more than decoding it, for a slight change of colour.
+    const rgb = await sharp(picture, { ignoreIcc: true })
         .resize(SIDE, SIDE, { fit: 'cover', kernel: 'cubic' })
         .removeAlpha()
         .toColourspace('srgb')

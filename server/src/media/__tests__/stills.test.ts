@@ -45,7 +45,10 @@ test.each([
     ],
     ['GIF', () => picture().gif()],
 ])('a %s shows its true colours', async (_, make) => {
-    await expectColors((await drawn(await make().toBuffer(), reader)).preview);
+    const { preview, thumbnail } = await drawn(await make().toBuffer(), reader);
+    await expectColors(preview);
+    await expectColors(thumbnail);
+    expect((await sizeOf(thumbnail)).icc).toBeUndefined();
 });
 
 test('CMYK shows the colours of its inks', async () => {

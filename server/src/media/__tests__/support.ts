@@ -27,9 +27,9 @@ export function quadrants(width: number, height: number): Raster {
     return { data, width, height, channels: 3 };
 }
 
-/** The colour at the middle of each quadrant, as stored. */
+/** The colour at the middle of each quadrant, as a screen shows it. */
 export async function colorsOf(picture: Buffer): Promise<number[][]> {
-    const { data, width, height, channels } = await toRaster(sharp(picture, { ignoreIcc: true }));
+    const { data, width, height, channels } = await toRaster(sharp(picture));
     return [0.25, 0.75].flatMap((y) =>
         [0.25, 0.75].map((x) => {
             const at = (Math.floor(y * height) * width + Math.floor(x * width)) * channels;

@@ -2,7 +2,7 @@ import type { Sharp } from 'sharp';
 import { isHdr } from '../av/color';
 import { assertDrawableSize } from '../limits';
 import { type Sizing, sizeAfter } from '../pictures/geometry';
-import { type Decoded, fromRaster, inSrgb, toRaster, upright } from '../pictures/raster';
+import { type Decoded, fromRaster, portable, toRaster, upright } from '../pictures/raster';
 import { readHeif } from './container';
 import { alphaOf, type Layout, layoutOf } from './layout';
 import { decodeTiles } from './tiles';
@@ -40,7 +40,6 @@ export async function decodeHeif(file: Buffer, sizeFor: Sizing): Promise<Decoded
     assertDrawableSize(layout.area);
     const isToneMapped = layout.coding && isHdr({ colorTrc: layout.coding.transfer });
     let raster = await toRaster(decodeArea(layout, sizeFor, 3));
-    raster = await inSrgb(raster, isToneMapped ? undefined : layout.profile);
 
     const alpha = alphaOf(heif);
     if (alpha) {
@@ -51,7 +50,10 @@ export async function decodeHeif(file: Buffer, sizeFor: Sizing): Promise<Decoded
         raster = await toRaster(fromRaster(raster).joinChannel(data, { raw }));
     }
     return {
-        raster: await upright(raster, layout.turn),
+        ...(await portable(
+            await upright(raster, layout.turn),
+            isToneMapped ? undefined : layout.profile
+        )),
         size: sizeAfter(layout.turn, layout.area),
     };
 }

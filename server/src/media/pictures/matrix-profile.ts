@@ -1,6 +1,6 @@
 /*
  * Phones' colour profiles are a curve and a matrix. Applied here, they cost much less than in the
- * general colour engine, where they are a fifth of a photo's whole import.
+ * general colour engine, which is slow to set up for each thumbnail.
  */
 
 /** From the profiles' XYZ, which is under D50, to linear sRGB. */
@@ -54,11 +54,6 @@ export function matrixOf(profile: Buffer): number[] | undefined {
     return keepsGrey ? rows.flat() : undefined;
 }
 
-/** Many cameras attach sRGB itself. */
-const changesNothing = (matrix: number[], greys: number[]): boolean =>
-    greys.every((level, at) => Math.abs(level - at) <= 1) &&
-    matrix.every((weight, at) => Math.abs(weight - (at % 4 === 0 ? 1 : 0)) < 0.001);
-
 /** Converts in place. `greys` is the sRGB level of each of the profile's 256 greys. */
 export function applyMatrix(
     pixels: Buffer,
@@ -66,7 +61,6 @@ export function applyMatrix(
     matrix: number[],
     greys: number[]
 ): void {
-    if (changesNothing(matrix, greys)) return;
     const linear = Float64Array.from(greys, (level) => toLinear(level / 255) * STEPS);
     const [rr = 0, rg = 0, rb = 0, gr = 0, gg = 0, gb = 0, br = 0, bg = 0, bb = 0] = matrix;
     const levelOf = (light: number): number =>

@@ -14,9 +14,10 @@ export interface Raster extends Size {
     channels: Channels;
 }
 
-/** A picture decoded small, upright and in sRGB. `size` is the original's. */
+/** A picture decoded small and upright, in its `profile` or else in sRGB. `size` is the original's. */
 export interface Decoded {
     raster: Raster;
+    profile?: Buffer;
     size: Size;
 }
 
@@ -86,14 +87,30 @@ async function greysOf(profile: Buffer): Promise<number[]> {
     return greys;
 }
 
-/**
- * Done after shrinking, since at full size it costs several times as much as the decoding. The
- * raster that is given may be changed.
- */
+/** The raster that is given may be changed. */
 export async function inSrgb(raster: Raster, profile: Buffer | undefined): Promise<Raster> {
     if (!isRgbProfile(profile)) return raster;
     const matrix = raster.channels >= 3 && matrixOf(profile);
     if (!matrix) return throughProfile(raster, profile);
     applyMatrix(raster.data, raster.channels, matrix, await greysOf(profile));
     return raster;
+}
+
+/** What one segment of a JPEG holds. */
+const MOST_PROFILE_BYTES = 65_000;
+
+/**
+ * A camera's profile is kept, since every screen applies it for free and many show its wider
+ * colours. Any other is applied now, after shrinking: at full size that costs more than decoding.
+ */
+export async function portable(
+    raster: Raster,
+    profile: Buffer | undefined
+): Promise<Omit<Decoded, 'size'>> {
+    const isKept =
+        isRgbProfile(profile) &&
+        profile.length <= MOST_PROFILE_BYTES &&
+        raster.channels >= 3 &&
+        matrixOf(profile);
+    return isKept ? { raster, profile } : { raster: await inSrgb(raster, profile) };
 }

@@ -1,7 +1,7 @@
 import { thumbnailSize } from './geometry';
-import { fromRaster, type Raster, toRaster } from './raster';
+import { fromRaster, inSrgb, type Raster, toRaster } from './raster';
 
-/** Upright, in sRGB, and free of metadata. */
+/** Upright, and free of metadata. All is in sRGB, unless the preview carries a colour profile. */
 export interface Pictures {
     preview: Buffer;
     thumbnail: Buffer;
@@ -38,19 +38,26 @@ export async function opaque(raster: Raster): Promise<Raster> {
     return toRaster(fromRaster(raster).flatten({ background: isLight ? '#444' : '#fff' }));
 }
 
-/** Optimised Huffman tables would more than double the time, to save a few percent. */
-export const toJpeg = (raster: Raster): Promise<Buffer> =>
-    fromRaster(raster).jpeg({ quality: 80, optimiseCoding: false }).toBuffer();
+/** sharp attaches a profile only by converting to it. */
+export function withProfile(jpeg: Buffer, profile: Buffer): Buffer {
+    const head = Buffer.from('\xff\xe2..ICC_PROFILE\0\x01\x01', 'latin1');
+    head.writeUInt16BE(head.length - 2 + profile.length, 2);
+    return Buffer.concat([jpeg.subarray(0, 2), head, profile, jpeg.subarray(2)]);
+}
 
-export async function render(decoded: Raster): Promise<Pictures> {
+export async function toJpeg(raster: Raster, profile?: Buffer): Promise<Buffer> {
+    // Optimised Huffman tables would more than double the time, to save a few percent.
+    const jpeg = await fromRaster(raster).jpeg({ quality: 80, optimiseCoding: false }).toBuffer();
+    return profile ? withProfile(jpeg, profile) : jpeg;
+}
+
+export async function render(decoded: Raster, profile?: Buffer): Promise<Pictures> {
     const raster = await opaque(decoded);
     const { width, height } = thumbnailSize(raster);
+    const tile = await inSrgb(await toRaster(fromRaster(raster).resize(width, height)), profile);
     return {
-        preview: await toJpeg(raster),
-        thumbnail: await fromRaster(raster)
-            .resize(width, height)
-            .webp({ quality: 70, effort: 1 })
-            .toBuffer(),
-        color: Buffer.from(toneOf(raster).mean).readUIntBE(0, 3),
+        preview: await toJpeg(raster, profile),
+        thumbnail: await fromRaster(tile).webp({ quality: 70, effort: 1 }).toBuffer(),
+        color: Buffer.from(toneOf(tile).mean).readUIntBE(0, 3),
     };
 }

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { assertDrawableSize } from '../limits';
 import { exifTurn, type Sizing, sizeAfter } from './geometry';
-import { type Decoded, inSrgb, isRgbProfile, toRaster, upright } from './raster';
+import { type Decoded, isRgbProfile, portable, toRaster, upright } from './raster';
 
 /** Of a damaged file, whatever can be read. The limit on pixels is our own. */
 const LENIENT = { failOn: 'none', limitInputPixels: false } as const;
@@ -24,7 +24,7 @@ export async function decodeStill(
     );
     const turn = exifTurn(orientation ?? header.orientation);
     return {
-        raster: await upright(await inSrgb(small, header.icc), turn),
+        ...(await portable(await upright(small, turn), header.icc)),
         size: sizeAfter(turn, header),
     };
 }

@@ -64,7 +64,7 @@ function asShares(box: Box, { width, height }: RgbImage): Box {
 
 /** The faces in an upright picture. */
 export async function findFaces(models: FaceModels, picture: Uint8Array): Promise<FoundFace[]> {
-    const { data, info } = await sharp(picture)
+    const { data, info } = await sharp(picture, { ignoreIcc: true })
         .flatten()
         .toColourspace('srgb')
         .raw()

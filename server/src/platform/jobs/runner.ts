@@ -19,8 +19,8 @@ import {
     renewLease,
 } from './leases';
 
-/** One more than the cores, so that none idles while a job waits for the disk. */
-const SLOTS = availableParallelism() + 1;
+/** More than the cores, so that none idles while jobs wait for the disk or for ExifTool. */
+const SLOTS = availableParallelism() + 3;
 
 /** How soon a retry, a finished download or another process's work is noticed. */
 const POLL_MS = 500;
