@@ -4,6 +4,7 @@ import axios, {
     type CreateAxiosDefaults,
 } from 'axios';
 import type { UploadDetails } from './assets/endpoints';
+import type { Selection } from './assets/filter';
 import { type CallOptions, type Calls, type Endpoint, pathFields, sendsBody } from './endpoint';
 import { type Endpoints, endpoints } from './endpoints';
 import { refusal, timedOut, unreachable } from './errors';
@@ -11,6 +12,9 @@ import { partReader, type UploadBody } from './uploads/body';
 import { sendInParts, type Transfer } from './uploads/tus';
 
 const TIMEOUT_MS = 15_000;
+
+/** Whole days may be the whole library, and a retry would shift their dates a second time. */
+const WHOLE_DAYS_TIMEOUT_MS = 600_000;
 
 export interface UploadOptions extends CallOptions {
     onProgress?(sentBytes: number): void;
@@ -153,7 +157,15 @@ export function createClient(options: ClientOptions): Client {
                 delete rest[name];
             }
             const payload = sendsBody(method) ? { data: rest } : { params: rest };
-            const response = await http.request({ method, url, signal: call?.signal, ...payload });
+            const hasDays = (rest.selection as Selection | undefined)?.spans?.length;
+            const timeout = hasDays ? WHOLE_DAYS_TIMEOUT_MS : undefined;
+            const response = await http.request({
+                method,
+                url,
+                signal: call?.signal,
+                timeout,
+                ...payload,
+            });
             return response.status === 204 ? undefined : response.data;
         }),
         async upload(body, details, call) {

@@ -52,6 +52,21 @@ test.each([
     expect(await outcomeOf(answer)).toEqual(expected);
 });
 
+test('a change to whole days is waited for, however many photos they hold', async () => {
+    const server = createServer((_, response) =>
+        setTimeout(() => response.end('{"ids":["late"]}'), 200)
+    ).listen(0, '127.0.0.1');
+    await once(server, 'listening');
+    const { assets } = createClient({
+        baseUrl: () => `http://127.0.0.1:${server.address().port}`,
+        token: () => 'secret',
+        axios: { timeout: 20 },
+    });
+    const selection = { spans: [{ day: '2024-03-05', offset: 0 }] };
+    expect(await assets.trashMany({ selection })).toEqual({ ids: ['late'] });
+    server.close().closeAllConnections();
+});
+
 test('a wall clock keeps its day in every form, and a moment keeps its instant', () => {
     const seconds = fc.integer({ min: Date.UTC(1800, 0) / 1000, max: Date.UTC(2200, 0) / 1000 });
     fc.assert(
