@@ -29,7 +29,8 @@ export function createChildPool<Worker extends Tasks>(
         minThreads: 0,
         maxThreads: size,
         idleTimeout: idleMs,
-        execArgv: [],
+        // A small young generation frees each picture's buffers before the next comes.
+        execArgv: ['--max-semi-space-size=1'],
         // Without a cap, glibc keeps a heap for each thread and gives little memory back.
         env: { MALLOC_ARENA_MAX: '2', ...process.env, ORT_DISABLE_TELEMETRY: '1', ...env },
     });
