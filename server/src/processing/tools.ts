@@ -5,6 +5,7 @@ import { createMetadataReader, type MetadataReader } from '../media/metadata/rea
 import { type ChildPool, createChildPool } from '../platform/child-pool';
 import type { Context } from '../platform/context';
 import type { AssetRow } from '../platform/database/tables/assets';
+import { oncePer } from '../platform/once-per';
 
 const CORES = availableParallelism();
 
@@ -21,18 +22,12 @@ export interface Tools {
     transcoders: ChildPool<typeof Decoder>;
 }
 
-const toolsByServer = new WeakMap<Context, Tools>();
-
 /** One set for each server, shared by the features that need it. */
-export function toolsOf(context: Context): Tools {
-    const tools = toolsByServer.get(context) ?? {
-        reader: createMetadataReader({ size: CONCURRENCY.metadata, idleMs: IDLE_MS }),
-        decoders: createChildPool('decoder', { size: CONCURRENCY.thumbnail, idleMs: IDLE_MS }),
-        transcoders: createChildPool('decoder', { size: CONCURRENCY.playback, idleMs: IDLE_MS }),
-    };
-    toolsByServer.set(context, tools);
-    return tools;
-}
+export const toolsOf = oncePer<Context, Tools>(() => ({
+    reader: createMetadataReader({ size: CONCURRENCY.metadata, idleMs: IDLE_MS }),
+    decoders: createChildPool('decoder', { size: CONCURRENCY.thumbnail, idleMs: IDLE_MS }),
+    transcoders: createChildPool('decoder', { size: CONCURRENCY.playback, idleMs: IDLE_MS }),
+}));
 
 /** The largest picture that is allowed takes a fraction of this on a slow machine. */
 const DRAW_TIMEOUT_MS = 90_000;

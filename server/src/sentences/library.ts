@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 import { collectionsOf, isSharedEntry, sharedAssetIds } from '../access';
 import type { Database, Queries } from '../platform/database';
 import { currentVersion } from '../platform/database/version';
+import { oncePer } from '../platform/once-per';
 import { turnsByUser } from '../platform/turns';
 import { entryRows, JOIN_LISTED } from '../timeline/lists';
 import { type LibraryFacts, type Vocabulary, vocabularyOf } from './grammar/vocabulary';
@@ -119,13 +120,7 @@ async function membershipsOf(db: Queries, userId: string): Promise<string> {
 }
 
 const inTurn = turnsByUser();
-const memories = new WeakMap<Database, LRUCache<string, Remembered>>();
-
-function memoryOf(db: Database): LRUCache<string, Remembered> {
-    const memory = memories.get(db) ?? new LRUCache<string, Remembered>({ max: 50 });
-    memories.set(db, memory);
-    return memory;
-}
+const memoryOf = oncePer<Database, LRUCache<string, Remembered>>(() => new LRUCache({ max: 50 }));
 
 /** Reads a large share again while searches go on. If that fails, the next search asks again. */
 async function rereadShared(db: Database, userId: string, old: Remembered): Promise<void> {

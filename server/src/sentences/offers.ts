@@ -1,9 +1,9 @@
 import type { Offer, Place, SearchChoices } from '@gallery/api';
+import { oncePer } from '../platform/once-per';
 import { nameKey } from './grammar/tokens';
 import { type Library, totalOf } from './library';
 import { personChip } from './names/people';
 import { isAt, LEVELS, type PlaceCount, type PlaceEntry, placeChip } from './names/places';
-import { oncePer } from './once-per';
 
 const { compare } = new Intl.Collator();
 

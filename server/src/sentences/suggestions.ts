@@ -1,5 +1,6 @@
 import { MAX_SENTENCE_LENGTH, type Offer, type Suggestion } from '@gallery/api';
 import type { Database } from '../platform/database';
+import { oncePer } from '../platform/once-per';
 import { dateOffer, yearsOf } from './date-offers';
 import { MONTHS } from './dates/calendar';
 import { GLUE } from './grammar/english';
@@ -7,7 +8,6 @@ import { parseSentence } from './grammar/parse';
 import { keysOf, LITERAL, nameKey, type Token, tokenize } from './grammar/tokens';
 import { type Library, libraryOf } from './library';
 import { largestFirst, peopleOffers, placeOffer } from './offers';
-import { oncePer } from './once-per';
 
 const MOST_SUGGESTIONS = 6;
 /** How many words back a name may have begun. */
