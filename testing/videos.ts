@@ -49,7 +49,7 @@ export async function withTemporaryPath<Result>(
     try {
         return await use(path);
     } finally {
-        await rm(path, { force: true });
+        await rm(path, { force: true, recursive: true });
     }
 }
 

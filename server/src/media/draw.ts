@@ -42,7 +42,8 @@ async function readPicture(
         return (await import('./heif/decode')).decodeHeif(file, sizeFor);
     }
     if (raw) return decodeRaw(file, mimeType, raw, sizeFor);
-    if (/^image\/(jpeg|a?png|webp|gif)$/.test(mimeType)) return decodeStill(file, sizeFor);
+    if (/^image\/(jpeg|a?png|webp|gif)$/.test(mimeType))
+        return decodeStill(file, sizeFor, { path });
     // BMP, JPEG XL and the like.
     return readVideo(path, sizeFor);
 }

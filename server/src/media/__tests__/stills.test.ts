@@ -1,3 +1,5 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import { crc32 } from 'node:zlib';
 import fc from 'fast-check';
 import decodeWithLibheif from 'heic-decode';
@@ -5,7 +7,8 @@ import sharp from 'sharp';
 import { afterAll, describe, expect, test } from 'vitest';
 import { heifProperty, makeHeic } from '../../../../testing/heif';
 import { readPhoto } from '../../../../testing/photos';
-import { makeVideo } from '../../../../testing/videos';
+import { makeVideo, withTemporaryPath } from '../../../../testing/videos';
+import { draw } from '../draw';
 import { createMetadataReader } from '../metadata/reader';
 import { fromRaster, toRaster } from '../pictures/raster';
 import { colorsOf, drawn, expectColors, quadrants, tryDrawing, UPRIGHT_COLORS } from './support';
@@ -50,6 +53,23 @@ test.each([
     await expectColors(thumbnail);
     expect((await sizeOf(thumbnail)).icc).toBeUndefined();
 });
+
+test.each(['Photos', 'Photos [old]', "Photos, '90s"])(
+    'a large Ultra HDR photo is drawn from a folder called %s',
+    async (name) => {
+        const file = await fromRaster(quadrants(2803, 2101)).withGainMap().jpeg().toBuffer();
+        const drawing = await withTemporaryPath(async (folder) => {
+            const path = join(folder, name, 'photo');
+            await mkdir(dirname(path), { recursive: true });
+            await writeFile(path, file);
+            return draw({ path, mimeType: 'image/jpeg' });
+        });
+        if ('problem' in drawing) throw new Error(drawing.problem);
+        expect(drawing).toMatchObject({ width: 2803, height: 2101 });
+        expect(await sizeOf(drawing.preview)).toMatchObject({ width: 1344, height: 1008 });
+        await expectColors(drawing.preview, await colorsOf(file));
+    }
+);
 
 test('CMYK shows the colours of its inks', async () => {
     const file = await picture().withIccProfile('cmyk').jpeg().toBuffer();
@@ -214,6 +234,13 @@ describe('a bad file', () => {
         expect(await tryDrawing(stump)).toEqual({
             problem: expect.stringMatching(/damaged.*\(.+\)/),
         });
+    });
+
+    test('a JPEG with hundreds of faults shows its picture', async () => {
+        const file = await picture().jpeg().toBuffer();
+        const commentThenJunk = Buffer.from('\xff\xfe\0\x02junk'.repeat(300), 'latin1');
+        const damaged = Buffer.concat([file.subarray(0, 2), commentThenJunk, file.subarray(2)]);
+        await expectColors((await drawn(damaged)).preview);
     });
 
     test('one past the limit is refused from its header', async () => {

@@ -41,7 +41,7 @@ export const scaled = ({ width, height }: Size, scale: number): Size => ({
 /** The size to decode a picture to. */
 export type Sizing = (full: Size) => Size;
 
-/** A third of a 12 MP photo. At that ratio libjpeg decodes at half size, for a third less work. */
+/** A third of a 12 MP photo, which fills a phone's screen. */
 const PREVIEW = { long: 1344, short: 1008 };
 const LARGEST_PREVIEW = { long: 1920, longest: 8192, pixels: 6e6 };
 

@@ -32,7 +32,7 @@ async function decodePreview(
         previews.map(async (file) => ({ file, pixels: await pixelsIn(file) }))
     );
     for (const { file } of sized.sort((a, b) => b.pixels - a.pixels)) {
-        const decoded = await decodeStill(file, sizeFor, orientation).catch(() => undefined);
+        const decoded = await decodeStill(file, sizeFor, { orientation }).catch(() => undefined);
         if (decoded) return { ...decoded, size: fullSize(decoded.size, sensor) };
     }
     throw new Undrawable('The RAW file holds no preview that can be drawn');
