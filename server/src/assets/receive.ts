@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import type { Readable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
 import { ApiError } from '@gallery/api';
+import { inBlocks } from '../platform/blocks';
 import { assertRoomFor } from '../platform/storage/room';
 import { withScratchPath } from '../platform/storage/scratch';
 import type { ReceivedFile } from './intake';
@@ -24,18 +24,18 @@ async function receive(body: Readable, path: string): Promise<ReceivedFile> {
     let byteSize = 0;
     async function* measured(): AsyncIterable<Buffer> {
         // The request must outlive a failed write, or the client would never hear why.
-        for await (const chunk of body.iterator({ destroyOnReturn: false })) {
-            byteSize += chunk.length;
+        for await (const block of inBlocks(body.iterator({ destroyOnReturn: false }))) {
+            byteSize += block.length;
             assertAllowedSize(byteSize);
             if (byteSize > nextRoomCheck) {
                 nextRoomCheck += ROOM_CHECK_BYTES;
                 await assertRoomFor(dirname(path), 0);
             }
-            hash.update(chunk);
-            yield chunk;
+            hash.update(block);
+            yield block;
         }
     }
-    await pipeline(measured, createWriteStream(path, { highWaterMark: 2 ** 20 }));
+    await writeFile(path, measured());
     return { path, checksum: hash.digest('hex'), byteSize };
 }
 

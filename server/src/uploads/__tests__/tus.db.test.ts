@@ -7,6 +7,7 @@ import type { Account } from '../../../../testing/accounts';
 import { makeJpeg } from '../../../../testing/pictures';
 import { serverForTests, startTestServer } from '../../../../testing/server';
 import { scratchSizes, storedKeys } from '../../../../testing/storage';
+import { BLOCK_BYTES } from '../../platform/blocks';
 import { sweepUploads } from '../parts';
 
 const server = serverForTests({ GALLERY_LOG_LEVEL: 'silent' });
@@ -91,8 +92,8 @@ test('a cut part keeps what arrived, and of two rivals for one offset one wins',
     }).on('error', () => {});
     // The jobs of earlier tests use the scratch folder too.
     await server.jobsDone();
-    cut.write(file.subarray(0, 200_000));
-    await expect.poll(() => scratchSizes(server.context)).toEqual([200_000]);
+    cut.write(file.subarray(0, BLOCK_BYTES + 200_000));
+    await expect.poll(() => scratchSizes(server.context)).toEqual([BLOCK_BYTES]);
     cut.destroy();
     await expect.poll(() => offsetOf(anna, path)).toBeGreaterThan(0);
 
