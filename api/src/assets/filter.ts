@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { conflict } from '../errors';
 import { day, id, ids, userText } from '../fields';
+import { dayTextToNumber } from '../wall-clock';
 
 /** `located` has a position. */
 export const assetKind = z.enum(['image', 'video', 'favorite', 'screenshot', 'live', 'located']);
@@ -23,6 +24,22 @@ const yearlyRange = z.object({ yearly: z.literal(true), from: monthDay, to: mont
 
 export const dateRange = z.union([yearlyRange, dayRange.strict()]);
 export type DateRange = z.infer<typeof dateRange>;
+
+/** The test of whether a day, such as 20240305, lies in any of the ranges. */
+export function duringAny(ranges: DateRange[] = []): (day: number) => boolean {
+    const spans = ranges.map((range) => ({
+        isYearly: 'yearly' in range,
+        from: dayTextToNumber(range.from ?? '0000-01-01'),
+        to: dayTextToNumber(range.to ?? '9999-12-31'),
+    }));
+    return (day) =>
+        spans.some(({ isYearly, from, to }) => {
+            const value = isYearly ? day % 10_000 : day;
+            return isYearly && from > to
+                ? value >= from || value <= to
+                : value >= from && value <= to;
+        });
+}
 
 /** It crosses the date line when `west > east`. */
 export const bounds = z.object({

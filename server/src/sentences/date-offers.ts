@@ -1,4 +1,4 @@
-import { type DateRange, dayTextToNumber, type Offer } from '@gallery/api';
+import { type DateRange, duringAny, type Offer } from '@gallery/api';
 import type { Database } from '../platform/database';
 import { dateAt } from './dates';
 import type { Calendar } from './dates/calendar';
@@ -28,19 +28,13 @@ export async function yearsOf(db: Database, userId: string, library: Library): P
     return years;
 }
 
-/** The ranges of one date do not overlap, so their totals add up. */
-function totalDuring(range: DateRange, years: Years): number {
-    const from = dayTextToNumber(range.from ?? '0');
-    const to = dayTextToNumber(range.to ?? '9999-12-31');
-    const sinceStart = (day: number): number => (day - from + 10_000) % 10_000;
-    const isYearly = 'yearly' in range;
-    const holds = ({ day }: DayCount): boolean =>
-        isYearly ? sinceStart(day) <= sinceStart(to) : day >= from && day <= to;
+function totalDuring(ranges: DateRange[], years: Years): number {
+    const isDuring = duringAny(ranges);
+    const mayReach = (year: string) => (range: DateRange) =>
+        'yearly' in range || ((range.from ?? '') <= `${year}-12-31` && (range.to ?? year) >= year);
     const totals = [...years]
-        .filter(
-            ([year]) => isYearly || (Number(`${year}1231`) >= from && Number(`${year}0101`) <= to)
-        )
-        .map(([, days]) => ({ total: totalOf(days.filter(holds)) }));
+        .filter(([year]) => ranges.some(mayReach(year)))
+        .map(([, days]) => ({ total: totalOf(days.filter(({ day }) => isDuring(day))) }));
     return totalOf(totals);
 }
 
@@ -48,6 +42,6 @@ function totalDuring(range: DateRange, years: Years): number {
 export function dateOffer(words: string, years: Years, calendar: Calendar): Offer | undefined {
     const chip = dateAt(tokenize(words), 0, calendar)?.chip;
     if (chip?.type !== 'date') return undefined;
-    const count = chip.ranges.reduce((sum, range) => sum + totalDuring(range, years), 0);
+    const count = totalDuring(chip.ranges, years);
     return count > 0 ? { chip, count } : undefined;
 }

@@ -1,10 +1,4 @@
-import {
-    type AssetFilter,
-    type AssetKind,
-    type DateRange,
-    dayTextToNumber,
-    type Place,
-} from '@gallery/api';
+import { type AssetFilter, type AssetKind, duringAny, type Place } from '@gallery/api';
 import { sharedCollectionsOf } from '../../access';
 import { anyOf } from '../../platform/database';
 import type { Mirror } from './mirror';
@@ -35,21 +29,6 @@ function fits(traits: Traits, filter: ChipFilter): boolean {
         (!filter.places?.length || filter.places.some(isAt)) &&
         !filter.withoutPlaces?.some(isAt)
     );
-}
-
-function inAny(ranges: DateRange[] = []): (day: number) => boolean {
-    const spans = ranges.map((range) => ({
-        isYearly: 'yearly' in range,
-        from: dayTextToNumber(range.from ?? '0000-01-01'),
-        to: dayTextToNumber(range.to ?? '9999-12-31'),
-    }));
-    return (day) =>
-        spans.some(({ isYearly, from, to }) => {
-            const value = isYearly ? day % 10_000 : day;
-            return isYearly && from > to
-                ? value >= from || value <= to
-                : value >= from && value <= to;
-        });
 }
 
 function maskWhere(shelf: Shelf, traitsFit: Uint8Array, dayFits: Uint8Array): Uint8Array {
@@ -96,7 +75,7 @@ async function makeMask(mirror: Mirror, userId: string, filter: ChipFilter): Pro
     ]);
 
     const { shelf } = mirror;
-    const [isDuring, isLeftOut] = [inAny(filter.dates), inAny(filter.withoutDates)];
+    const [isDuring, isLeftOut] = [duringAny(filter.dates), duringAny(filter.withoutDates)];
     const dayFits = shelf.days.passing(
         (day) => (!filter.dates?.length || isDuring(day)) && !isLeftOut(day)
     );
