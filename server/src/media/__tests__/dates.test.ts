@@ -43,6 +43,23 @@ const RULES: [string, Case, string][] = [
     ['a UTC video in summer time', { tags: video('2024:07:03 23:30:00'), zone: 'Europe/London' }, '2024-07-04T00:30:00 capture'],
     ['a UTC video that states its offset', { tags: { ...video('2023:03:28 14:53:31'), 'QuickTime:AndroidTimeZone': '+0800' } }, '2023-03-28T22:53:31 capture'],
     ['a UTC video with nothing else', { tags: video('2024:02:03 23:05:38') }, '2024-02-04T01:05:38 capture'],
+    ["a UTC video from a camera that states its offset", { tags: { ...video('2021:07:06 23:51:36'), 'QuickTime:TimeZone': '-07:00', 'QuickTime:SerialNumberHash': '73' } }, '2021-07-06T16:51:36 capture'],
+    ['a UTC video from abroad, named by its clock', { tags: video('2021:08:14 03:05:39'), fileName: 'VID_20210813_200509.mp4' }, '2021-08-13T20:05:39 capture'],
+    ['a long UTC video from India', { tags: video('2021:08:13 18:25:00'), fileName: '20210813_233500.mp4' }, '2021-08-13T23:55:00 capture'],
+    ['a UTC video with a position, renamed in UTC', { tags: video('2020:05:14 23:34:41'), fileName: '20200514_233441.mp4', zone: 'Europe/Berlin' }, '2020-05-15T01:34:41 capture'],
+    ['a UTC video that was sent on days later', { tags: video('2021:08:14 03:05:39'), fileName: 'video_2021-08-16_10-00-00.mp4' }, '2021-08-14T05:05:39 capture'],
+    ["a GoPro's video, which holds the wall clock", { tags: { ...video('2019:11:18 05:45:32'), 'QuickTime:SerialNumberHash': '73' }, zone: 'America/Los_Angeles' }, '2019-11-18T05:45:32 capture'],
+    ["a compact camera's video, which does too", { tags: { ...video('2018:07:25 23:18:42'), 'MakerNotes:Make': 'OLYMPUS DIGITAL CAMERA' } }, '2018-07-25T23:18:42 capture'],
+    ["an editor's copy of a video's UTC time", { tags: { ...video('2020:01:05 23:04:00'), 'XMP:CreateDate': '2020:01:05 23:04Z' } }, '2020-01-06T01:04:00 capture'],
+    ["Android's placeholder", { tags: { 'EXIF:CreateDate': '2002:12:08 12:00:00' }, fileName: 'IMG_20140912_172030.jpg' }, '2014-09-12T17:20:30 fileName'],
+    ["Windows' zero", { tags: { 'Composite:GPSDateTime': '1899:12:30 01:00:14Z' } }, `${COPIED} fileTime`],
+    ['a scan dated by its year', { tags: { 'XMP:DateCreated': '1962', 'EXIF:CreateDate': '2019:03:21 11:04:22' } }, '1962-01-01T00:00:00 capture'],
+    ['a scan dated by its month', { tags: { 'XMP:DateCreated': '1962:08' } }, '1962-08-01T00:00:00 capture'],
+    ['a year, and a time in that year', { tags: { 'XMP:DateCreated': '2019', 'EXIF:CreateDate': '2019:03:21 11:04:22' } }, '2019-03-21T11:04:22 capture'],
+    ["the year of a video's music", { tags: { ...video('2016:05:31 17:01:35'), 'QuickTime:ContentCreateDate': '1984' } }, '2016-05-31T19:01:35 capture'],
+    ["IPTC's day alone", { tags: { 'IPTC:DateCreated': '2021:10:02' } }, '2021-10-02T00:00:00 capture'],
+    ['a Takeout screenshot from abroad', { sidecar: { takenAtUtc: '2023-10-07T04:30:00Z' }, fileName: 'Screenshot_20231006-213000.png' }, '2023-10-06T21:30:00 sidecar'],
+    ['a screenshot from further east', { fileName: 'Screenshot_20260531-010000.png' }, '2026-05-31T01:00:00 fileName'],
     ['a Takeout photo from abroad', { tags: exif('2023:10:06 21:30:00'), sidecar: { takenAtUtc: '2023-10-07T04:30:00Z' } }, '2023-10-06T21:30:00 capture'],
     ['a Takeout date that was corrected', { tags: exif('2000:01:01 00:00:05'), sidecar: { takenAtUtc: '2012-05-05T10:00:00Z' }, zone: 'Asia/Tokyo' }, '2012-05-05T19:00:00 sidecar'],
     ['a zeroed Takeout date', { sidecar: { takenAtUtc: '1970-01-01T00:00:00Z' } }, `${COPIED} fileTime`],
@@ -76,22 +93,52 @@ const NAMES = {
         'photo_2019-03-21_11-04-22.jpg',
         'photo_12@21-03-2019_11-04-22.jpg',
         'WP_20190321_11_04_22_Pro.jpg',
+        'Captura de Pantalla 2019-03-21 a la(s) 11.04.22.png',
+        'Capture d’écran 2019-03-21 à 11.04.22.png'.normalize('NFD'),
+        'ScreenRecording_03-21-2019 11-04-22_1.MP4',
+        'Photo Mar 21 2019, 11 04 22 AM.jpg',
+        '2019_0321_110422_012.MP4',
+        'clip-2019-03-21 11;04;22.dv',
         // These are in UTC, and the device is two hours east.
         'PXL_20190321_090422123.MP.jpg',
         '20190321_090422000_iOS.heic',
         'FB_IMG_1553159062000.jpg',
         'mmexport1553159062000.jpg',
         '1553159062000.jpg',
+        'Copy of PXL_20190321_090422123.jpg',
+        'GMT20190321-090422_Recording.mp4',
+        'RPReplay_Final1553159062.MP4',
+        'FaceApp_1553159062000.jpg',
     ],
-    '2019-03-21T15:04:22': ['Screen Shot 2019-03-21 at 3.04.22 PM.png'],
+    '2019-03-21T15:04:22': [
+        'Screen Shot 2019-03-21 at 3.04.22 PM.png',
+        '截屏2019-03-21 下午3.04.22.png',
+        '스크린샷 2019-03-21 오후 3.04.22.png'.normalize('NFD'),
+    ],
+    '2019-03-04T11:04:22': [
+        'ScreenRecording_03-04-2019 11-04-22_1.MP4',
+        'photo_1@04-03-2019_11-04-22.jpg',
+    ],
+    '1898-06-02T12:00:00': ['1898-06-02 Farm.tif', '2.6.1898.tif'],
     '2019-03-21T00:04:22': ['Screen Shot 2019-03-21 at 12.04.22 AM.png'],
     '2019-03-21T12:00:00': [
         'IMG-20190321-WA0007.jpg',
         'VID-20190321-WA0001.mp4',
         '2019-03-21 Zoo.jpg',
+        '2019-3-21 Zoo.jpg',
+        '21.03.2019 Oma.jpg',
+        '21-03-2019 001.jpg',
+        '03-21-2019 001.jpg',
+        'Birthday 21 March 2019.jpg',
+        'Adobe Scan Mar 21, 2019_1.jpg',
+        '2019年3月21日.jpg',
     ],
     [COPIED]: [
         'DSC02019.JPG',
+        '03-04-2019.jpg',
+        'Omar 21 2019.jpg',
+        '20140512_10154321987654321_1234567890_n.jpg',
+        '1451234567_ab12cd34ef_o.jpg',
         'IMG_20191341_110422.jpg',
         'Snapchat-1553159062.jpg',
         '53920321_10154321987654321_1234567890_n.jpg',
@@ -115,6 +162,20 @@ test.each(Object.entries(NAMES).flatMap(([date, names]) => names.map((name) => [
         expect(dateOf({ fileName })).toBe(`${date} ${date === COPIED ? 'fileTime' : 'fileName'}`);
     }
 );
+
+test.each([
+    ['2019: 3: 1 17: 4: 2', '2019-03-01T17:04:02'],
+    ['2019:03:21:17:04:22', '2019-03-21T17:04:22'],
+    ['2019.03.21 17.04.22', '2019-03-21T17:04:22'],
+    ['2019:03:21 05:04:22 PM', '2019-03-21T17:04:22'],
+    ['2019:03:21 05:04:22下午', '2019-03-21T17:04:22'],
+    ['2019:03:21 17:04:22+01', '2019-03-21T17:04:22'],
+    ['2019:03:21 17:04:22+02:00 DST', '2019-03-21T17:04:22'],
+    ['2019:03:21 24:04:22', '2019-03-21T00:04:22'],
+    ['2019:03:21   :  :  ', '2019-03-21T00:00:00'],
+])('the capture date %j means %s', (text, date) => {
+    expect(dateOf({ tags: exif(text) })).toBe(`${date} capture`);
+});
 
 test('whatever a file and its name say, the date is one that a photo can have', () => {
     const dateLike = fc.stringMatching(

@@ -11,6 +11,10 @@ export const HOUR_MS = 60 * MINUTE_MS;
 
 export const msOf = (stamp: Stamp): number => ('utc' in stamp ? stamp.utc : stamp.local);
 
+/** A moment, with its wall clock if the offset is known. */
+export const atOffset = (utc: number, offset: number | undefined): Stamp =>
+    offset === undefined ? { utc } : { local: utc + offset * MINUTE_MS, offset };
+
 /** Year, month, day, hour, minute and second, or undefined when no calendar has them. */
 export function calendarMs(parts: number[]): number | undefined {
     const [year = 0, month = 1, day = 1, hour = 0, minute = 0, second = 0] = parts;
@@ -25,10 +29,10 @@ export function calendarMs(parts: number[]): number | undefined {
     return isReal ? ms : undefined;
 }
 
-/** `Z`, `+01:00` or `-0430`, in minutes. */
+/** `Z`, `+01`, `+01:00` or `-0430`, in minutes. */
 export function parseOffset(text: string | undefined): number | undefined {
     if (text === 'Z') return 0;
-    const [, sign, hours, minutes] = text?.match(/^([+-])(\d\d):?([0-5]\d)$/) ?? [];
+    const [, sign, hours, minutes = 0] = text?.match(/^([+-])(\d\d):?([0-5]\d)?$/) ?? [];
     const size = Number(hours) * 60 + Number(minutes);
     if (!(size <= 18 * 60)) return undefined;
     return sign === '-' && size > 0 ? -size : size;
@@ -37,25 +41,44 @@ export function parseOffset(text: string | undefined): number | undefined {
 export const offsetText = (minutes: number): string =>
     (minutes < 0 ? '-' : '+') + new Date(Math.abs(minutes) * MINUTE_MS).toISOString().slice(11, 16);
 
-const DATE = /^(\d{4})[:/.-](\d\d?)[:/.-](\d\d?)/;
-const TIME = /^(?:[ T]+(\d\d?):(\d\d?)(?::(\d\d?))?(\.\d+)?)?\s*(Z|[+-]\d\d:?\d\d)?(?:\s|$)/;
+/** AM and PM, as phones write them in English, Spanish, Chinese, Japanese and Korean. */
+export const HALF_OF_DAY = String.raw`[AP]\.?\s?M\b|[上下]午|午[前後]|오[전후]`;
+
+/** Some phones count the hour after midnight as 24, on the new day's date. */
+export function hourOfDay(hour: number, half: string | undefined): number {
+    if (!half) return hour === 24 ? 0 : hour;
+    return (hour % 12) + (/[P下後후]/i.test(half) ? 12 : 0);
+}
+
+/** Old cameras pad a number with a space. */
+const NUMBER = String.raw`( ?\d\d?)`;
+const CLOCK = new RegExp(
+    String.raw`^(\d{4})[:/.-]${NUMBER}[:/.-]${NUMBER}` +
+        String.raw`(?:[ T:]+${NUMBER}[:.]${NUMBER}(?:[:.]${NUMBER})?(?:\.(\d+))?)?` +
+        String.raw`\s*(${HALF_OF_DAY})?\s*(Z|[+-]\d\d(?::?\d\d)?)?(?:\s|$)`,
+    'i'
+);
 
 /** Reads EXIF's `2019:03:21 11:04:22` and ISO 8601, with or without a fraction and an offset. */
 export function parseClock(text: string): { local: number; offset?: number } | undefined {
-    const date = text.trim().match(DATE);
-    const time = date && text.trim().slice(date[0].length).match(TIME);
-    if (!date || !time) return undefined;
-    const ms = calendarMs([...date.slice(1), ...time.slice(1, 4)].map((part) => Number(part ?? 0)));
+    const match = text.trim().match(CLOCK);
+    if (!match) return undefined;
+    const [fraction = '', half, offset] = match.slice(7);
+    const parts = match.slice(1, 7).map((part) => Number(part ?? 0));
+    parts[3] = hourOfDay(parts[3] ?? 0, half);
+    const ms = calendarMs(parts);
     if (ms === undefined) return undefined;
     // The fraction keeps the frames of a burst in order.
-    const fraction = Number((time[4] ?? '.').slice(1).padEnd(3, '0').slice(0, 3));
-    return { local: ms + fraction, offset: parseOffset(time[5]) };
+    return { local: ms + Number(fraction.padEnd(3, '0').slice(0, 3)), offset: parseOffset(offset) };
 }
 
 const FIRST_PHOTOGRAPH = Date.UTC(1826, 0, 1);
 
-/** What a count of zero means to Unix and to QuickTime. A zone may have shifted it. */
-const EPOCHS = [0, Date.UTC(1904, 0, 1)];
+/** What a count of zero means to Unix, QuickTime and Windows. A zone may have shifted it. */
+const EPOCHS = [0, Date.UTC(1904, 0, 1), Date.UTC(1899, 11, 30)];
+
+/** Many Android phones of the 2010s wrote this into every photo. */
+const ANDROID_PLACEHOLDER = Date.UTC(2002, 11, 8, 12);
 
 /** No wall clock on Earth is further than this from UTC. */
 export const WIDEST_OFFSET_MS = 14 * HOUR_MS;
@@ -66,6 +89,7 @@ export function isBelievable(stamp: Stamp, now: number): boolean {
     return (
         ms >= FIRST_PHOTOGRAPH &&
         ms <= now + DAY_MS &&
+        Math.abs(ms - ANDROID_PLACEHOLDER) >= 1000 &&
         EPOCHS.every((epoch) => Math.abs(ms - epoch) > WIDEST_OFFSET_MS)
     );
 }

@@ -1,4 +1,4 @@
-import { MINUTE_MS, parseClock, parseOffset, type Stamp } from '../dates/stamp';
+import { atOffset, parseClock, parseOffset, type Stamp } from '../dates/stamp';
 import type { Size } from '../pictures/geometry';
 
 /** ExifTool's values by `Group:Name`. */
@@ -34,6 +34,7 @@ const LOCAL_DATES = [
     'XMP:DateTimeOriginal',
     'H264:DateTimeOriginal',
     'RIFF:DateTimeOriginal',
+    'DV:DateTimeOriginal',
     'MakerNotes:DateTimeOriginal',
     'XML:CreationDateValue',
     'QuickTime:ContentCreateDate',
@@ -43,6 +44,7 @@ const LOCAL_DATES = [
     'EXIF:CreateDate',
     'XMP:CreateDate',
     'RIFF:DateCreated',
+    'IPTC:DateCreated',
 ];
 
 /** Tags that hold a moment. */
@@ -51,7 +53,14 @@ const UTC_DATES = [
     'Matroska:DateTimeOriginal',
     'ASF:CreationDate',
     'Composite:GPSDateTime',
+    'XMP:GPSDateTime',
 ];
+
+/** The offset of a video's UTC time: from Samsung, and from Sony and the later GoPros. */
+const OFFSETS = ['QuickTime:AndroidTimeZone', 'QuickTime:TimeZone'];
+
+/** Cameras, unlike phones, write their wall clock where a video should have UTC. The second is GoPro's. */
+const CAMERA_MARKS = ['MakerNotes:Make', 'QuickTime:SerialNumberHash'];
 
 const DESCRIPTIONS = ['XMP:Description', 'IPTC:Caption-Abstract', 'QuickTime:Description'];
 
@@ -60,7 +69,9 @@ const WANTED_TAGS = [
     ...LOCAL_DATES,
     ...UTC_DATES,
     ...DESCRIPTIONS,
-    ...['EXIF:ModifyDate', 'AndroidTimeZone', 'UserComment'],
+    ...OFFSETS,
+    ...CAMERA_MARKS,
+    ...['EXIF:ModifyDate', 'UserComment'],
     ...['GPSLatitude#', 'GPSLongitude#', 'Make', 'Model', 'AndroidMake', 'AndroidModel'],
     ...['XML:DeviceManufacturer', 'XML:DeviceModelName', 'ContentIdentifier'],
     ...['PNG:ImageWidth', 'PNG:ImageHeight'],
@@ -92,28 +103,44 @@ export function positionOf(latitude = Number.NaN, longitude = Number.NaN): Posit
     return isOnEarth && (latitude !== 0 || longitude !== 0) ? { latitude, longitude } : undefined;
 }
 
+/** The text of a date tag. One that is rough, such as a bare day, yields to another that says more. */
+function dateText(tags: Tags, key: string): string {
+    const text = textOf(tags[key]) ?? '';
+    if (!text || text.length > 'YYYY:MM:DD'.length) return text;
+    const saysMore = (other: string): boolean =>
+        other.length > text.length && other.startsWith(text) && parseClock(other) !== undefined;
+    if ([...LOCAL_DATES, ...UTC_DATES].some((other) => saysMore(textOf(tags[other]) ?? '')))
+        return '';
+    // People date a scan by its year or month alone.
+    const isYearOrMonth = key.startsWith('XMP') && /^\d{4}(:\d\d)?$/.test(text);
+    return isYearOrMonth ? text.padEnd('YYYY:MM:DD'.length, ':01') : text;
+}
+
 function captureDates(tags: Tags): Stamp[] {
-    const clockAt = (key: string) => parseClock(textOf(tags[key]) ?? '');
-    const androidOffset = parseOffset(inAnyGroup(tags, 'AndroidTimeZone')[0]);
-    const moment = (utc: number): Stamp =>
-        androidOffset === undefined
-            ? { utc }
-            : { local: utc + androidOffset * MINUTE_MS, offset: androidOffset };
+    const clockAt = (key: string) => parseClock(dateText(tags, key));
+    const stated = parseOffset(OFFSETS.flatMap((key) => textOf(tags[key]) ?? [])[0]);
+    const moment = (utc: number): Stamp => atOffset(utc, stated);
 
     const clocks = LOCAL_DATES.flatMap((key) => clockAt(key) ?? []);
     const stamps = LOCAL_DATES.flatMap((key) => {
         const clock = clockAt(key);
         if (!clock) return [];
-        if (key.startsWith('QuickTime') && textOf(tags[key])?.endsWith('Z'))
-            return moment(clock.local);
+        // In a photo, editors put a `Z` after the local time. In a video it means UTC.
+        const isOfVideo = key.startsWith('QuickTime') || 'QuickTime:CreateDate' in tags;
+        if (isOfVideo && dateText(tags, key).endsWith('Z')) return moment(clock.local);
         // Often only one of the tags that give this time gives its offset too.
         const twin = clocks.find(
             ({ local, offset }) => offset !== undefined && Math.abs(local - clock.local) < 1000
         );
         return { local: clock.local, offset: clock.offset ?? twin?.offset };
     });
-    const moments = UTC_DATES.flatMap((key) => clockAt(key) ?? []);
-    return [...stamps, ...moments.map(({ local }) => moment(local))];
+    const knowsNoZone = stated === undefined && CAMERA_MARKS.some((key) => key in tags);
+    const moments = UTC_DATES.flatMap((key) => {
+        const clock = clockAt(key);
+        if (!clock) return [];
+        return knowsNoZone && key.startsWith('QuickTime') ? clock : moment(clock.local);
+    });
+    return [...stamps, ...moments];
 }
 
 export function factsOf(tags: Tags): Facts {
