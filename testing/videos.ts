@@ -34,6 +34,7 @@ export interface VideoPlan {
     pixelFormat?: string;
     /** An encoder of 16-bit samples, or `aac`. The sound is silence. */
     audio?: string;
+    isSoundFirst?: boolean;
     /** Filters and encoder options that make the frames something other than BT.709. */
     filters?: string[];
     options?: Options;
@@ -54,6 +55,7 @@ export async function withTemporaryPath<Result>(
 }
 
 const SAMPLE_RATE = 48_000;
+const SAMPLE = new Rational(1, SAMPLE_RATE);
 const SAMPLES_PER_FRAME = 1024;
 
 function* pictureFrames(frames: Raster[], timeBase: Rational): Generator<Frame> {
@@ -104,6 +106,13 @@ const encoderOf = (name: string, fields: Partial<CodecContext>, options: Options
         options
     );
 
+function addSound(output: FormatContext, codec: string, flags: string) {
+    const samples = codec === 'aac' ? 'fltp' : 's16';
+    const sound = { timeBase: SAMPLE, sampleFormat: avGetSampleFmtFromName(samples) };
+    const encoder = encoderOf(codec, sound, { ar: SAMPLE_RATE, ch_layout: 'mono', flags });
+    return addStream(output, encoder, [`aformat=${samples}`]);
+}
+
 async function writeVideo(plan: VideoPlan, path: string): Promise<void> {
     const { frames, framesPerSec = 10, container = 'mp4', codec = 'libx264', audio } = plan;
     const { pixelFormat = 'yuv420p', filters = ['scale=out_color_matrix=bt709'] } = plan;
@@ -112,6 +121,7 @@ async function writeVideo(plan: VideoPlan, path: string): Promise<void> {
     output.metadata = Dictionary.fromObject(plan.metadata ?? {});
     const flags = /^(avi|mpegts)$/.test(container) ? '0' : '+global_header';
 
+    let fillAudio = audio && plan.isSoundFirst ? addSound(output, audio, flags) : undefined;
     const tick = new Rational(1, framesPerSec);
     const shape = { width: frames[0]?.width, height: frames[0]?.height, timeBase: tick };
     const quiet = codec === 'libx265' && { 'x265-params': 'log-level=none:pools=1' };
@@ -126,20 +136,13 @@ async function writeVideo(plan: VideoPlan, path: string): Promise<void> {
         output.streams[0]?.codecpar.addCodedSideData(AV_PKT_DATA_DISPLAYMATRIX, matrix);
     }
 
-    const sample = new Rational(1, SAMPLE_RATE);
-    const samples = audio === 'aac' ? 'fltp' : 's16';
-    const sound = { timeBase: sample, sampleFormat: avGetSampleFmtFromName(samples) };
-    const fillAudio =
-        audio &&
-        addStream(output, encoderOf(audio, sound, { ar: SAMPLE_RATE, ch_layout: 'mono', flags }), [
-            `aformat=${samples}`,
-        ]);
+    if (audio) fillAudio ??= addSound(output, audio, flags);
 
     if (container === 'mov') output.setOption('movflags', 'use_metadata_tags');
     must(output.openOutputSync());
     must(output.writeHeaderSync());
     fillVideo(pictureFrames(frames, tick));
-    if (fillAudio) fillAudio(silence(frames.length / framesPerSec, sample));
+    if (fillAudio) fillAudio(silence(frames.length / framesPerSec, SAMPLE));
     must(output.writeTrailerSync());
 }
 

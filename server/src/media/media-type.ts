@@ -1,5 +1,6 @@
 import { ApiError } from '@gallery/api';
-import { type Detector, fileTypeFromFile } from 'file-type';
+import { fileTypeFromFile } from 'file-type';
+import { oldVideos } from './video/old-videos';
 
 export interface MediaType {
     type: 'image' | 'video';
@@ -7,23 +8,12 @@ export interface MediaType {
     extension: string;
 }
 
-/** Cameras of the 2000s begin a QuickTime file with a poster or with padding. */
-const oldQuickTime: Detector = {
-    id: 'old-quicktime',
-    async detect(tokenizer) {
-        const start = Buffer.alloc(8);
-        await tokenizer.peekBuffer(start, { mayBeLess: true });
-        const isMovie = start[0] === 0 && ['pnot', 'skip'].includes(start.toString('latin1', 4));
-        return isMovie ? { ext: 'mov', mime: 'video/quicktime' } : undefined;
-    },
-};
-
 /** Icons, drawings and textures, which have an `image` type too. */
 const NOT_PHOTOS = ['ico', 'cur', 'icns', 'dwg', 'ktx', 'xcf'];
 
 /** Tells a file's type from its first bytes, or refuses it with 415 and the reason. */
 export async function detectMediaType(path: string): Promise<MediaType> {
-    const found = await fileTypeFromFile(path, { customDetectors: [oldQuickTime] });
+    const found = await fileTypeFromFile(path, { customDetectors: [oldVideos] });
     const type = found?.mime.split('/')[0];
     if (!found || (type !== 'image' && type !== 'video') || NOT_PHOTOS.includes(found.ext)) {
         throw new ApiError(415, 'unsupported_type', 'The file is not a photo or a video');

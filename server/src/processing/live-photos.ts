@@ -1,15 +1,30 @@
 import { changeAssets } from '../assets/changes';
 import type { Transaction } from '../platform/database';
 import type { AssetRow } from '../platform/database/tables/assets';
+import { madeKeys } from '../platform/storage';
+import { doomFiles } from '../platform/storage/doomed';
 
 /** How long the video of a Live Photo stays out of Timeline, in case its still is on the way. */
 const WAIT_FOR_STILL_MS = 5000;
 
 const stem = ({ originalFileName }: AssetRow): string => originalFileName.replace(/\.[^.]*$/, '');
 
+const MOTION_PHOTO_NAME =
+    /^(?:PXL_\d{8}_\d{9}\.(?:RAW-\d+\.)?MP|MVIMG_\d{8}_\d{6})(?:~\d+)?(?=\.|$)/;
+
+/** Takeout puts a copy of a motion photo's video beside it, and only their names tie the two. */
+export const motionPhotoId = (fileName: string): string | undefined =>
+    fileName.match(MOTION_PHOTO_NAME)?.[0];
+
+/** A still that has no video, or only the one inside it. */
+const lacksCompanion = ({ id, playbackKey }: AssetRow): boolean =>
+    [null, madeKeys(id).clip, madeKeys(id).copy].includes(playbackKey);
+
 /** A video that the user threw away on its own is left where it is. */
 const isFree = (half: AssetRow): boolean =>
-    half.type === 'image' ? !half.isLive : half.companionOf === null && half.deletedAt === null;
+    half.type === 'image'
+        ? lacksCompanion(half)
+        : half.companionOf === null && half.deletedAt === null;
 
 const holdPictures = (tx: Transaction, assetId: string, notBefore: number) =>
     tx
@@ -55,5 +70,6 @@ export async function pairLivePhoto(tx: Transaction, asset: AssetRow): Promise<v
         isFavorite: still.isFavorite || video.isFavorite,
         playbackKey: video.playbackKey ?? video.storageKey,
     });
+    if (still.playbackKey) await doomFiles(tx, [still.playbackKey]);
     await holdPictures(tx, video.id, 0);
 }

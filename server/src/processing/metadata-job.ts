@@ -6,7 +6,7 @@ import type { Context } from '../platform/context';
 import { flag, type Transaction } from '../platform/database';
 import type { AssetRow } from '../platform/database/tables/assets';
 import type { JobKind } from '../platform/jobs/kind';
-import { pairLivePhoto } from './live-photos';
+import { motionPhotoId, pairLivePhoto } from './live-photos';
 import { currentRow } from './rows';
 import { CONCURRENCY, toolsOf } from './tools';
 
@@ -42,13 +42,13 @@ async function changeFor(asset: AssetRow, facts: Facts): Promise<AssetChange> {
         model: facts.model ?? null,
         description: descriptionOf(asset, sidecar, facts),
         isScreenshot: flag(asset.type === 'image' && isScreenshot(asset.originalFileName, facts)),
-        liveContentId: facts.liveContentId ?? null,
     };
 }
 
 async function save(tx: Transaction, asset: AssetRow, facts: Facts): Promise<void> {
-    await changeAssets(tx, [asset.id], await changeFor(asset, facts));
-    await pairLivePhoto(tx, { ...asset, liveContentId: facts.liveContentId ?? null });
+    const liveContentId = facts.liveContentId ?? motionPhotoId(asset.originalFileName) ?? null;
+    await changeAssets(tx, [asset.id], { ...(await changeFor(asset, facts)), liveContentId });
+    await pairLivePhoto(tx, { ...asset, liveContentId });
 }
 
 export function metadataJob(context: Context): JobKind {

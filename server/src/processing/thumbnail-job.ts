@@ -5,6 +5,7 @@ import type { Transaction } from '../platform/database';
 import type { AssetRow } from '../platform/database/tables/assets';
 import type { JobKind, Save } from '../platform/jobs/kind';
 import { madeKeys } from '../platform/storage';
+import { doomFiles } from '../platform/storage/doomed';
 import { withScratchPath } from '../platform/storage/scratch';
 import { currentRow } from './rows';
 import { CONCURRENCY, drawStored } from './tools';
@@ -43,6 +44,8 @@ async function store(
             ...(isFirstVideo && { playbackKey: isMotionPhoto ? clip : original }),
             ...(isMotionPhoto && { isLive: 1 }),
         });
+        // Its companion arrived while it was drawn.
+        if (isMotionPhoto && !isFirstVideo) await doomFiles(tx, [clip]);
         if (isFirstVideo && !moving.playsEverywhere) await jobs.queue(tx, 'playback', [id]);
     };
 }

@@ -34,6 +34,11 @@ test.each<[string, Partial<VideoPlan>, boolean]>([
     ['VP8 in WebM', { container: 'webm', codec: 'libvpx', ...SD }, false],
     ['MPEG-4 in AVI', { container: 'avi', codec: 'mpeg4', audio: 'pcm_s16le', ...SD }, false],
     ['H.263 in 3GP', { container: '3gp', codec: 'h263', ...SD }, false],
+    [
+        'WMV with its sound first',
+        { container: 'asf', codec: 'wmv2', audio: 'pcm_s16le', isSoundFirst: true, ...SD },
+        false,
+    ],
     ['MTS', { container: 'mpegts', audio: 'aac' }, false],
 ])('%s gets a poster, and a copy that plays everywhere', async (_, plan, playsEverywhere) => {
     const video = await makeVideo({ frames, ...plan });
@@ -79,6 +84,14 @@ test.each(['arib-std-b67', 'smpte2084'])('HDR video in %s keeps its colours', as
     });
     for (const file of [video, await copyOf(video)]) {
         await expectColors((await drawn(file)).preview, UPRIGHT_COLORS, 12);
+    }
+});
+
+test("a tape's DV stream is a video", async () => {
+    const tape = { frames: Array(3).fill(quadrants(720, 576)), framesPerSec: 25 };
+    const video = await makeVideo({ ...tape, container: 'dv', codec: 'dvvideo', ...SD });
+    for (const file of [video, await copyOf(video)]) {
+        await expectColors((await drawn(file)).preview, UPRIGHT_COLORS, 8);
     }
 });
 

@@ -141,6 +141,26 @@ test('a motion photo plays its own video, and leaves no file when it is purged',
     for await (const key of server.context.storage.keys()) expect(key).not.toContain(id);
 });
 
+test.each([
+    ['PXL_20210102_221126856.MP.jpg', 'PXL_20210102_221126856.MP'],
+    ['MVIMG_20180418_113218.MP4', 'MVIMG_20180418_113218.jpg'],
+])("a motion photo and Takeout's copy of its video are one item: %s first", async (...names) => {
+    const user = await server.addAccount();
+    const clip = await makeVideo({ frames });
+    const photo = Buffer.concat([await makeJpeg(), clip]);
+    for (const name of names) await add(user, name.endsWith('.jpg') ? photo : clip, name);
+    const { id: ids } = await user.api.timeline.page();
+    expect(ids).toHaveLength(1);
+    expect(await bytesOf(user, ids[0] ?? '', 'playback')).toEqual(clip);
+
+    await add(
+        user,
+        await makeVideo({ frames, audio: 'aac' }),
+        'MVIMG_20180418_113218_exported.mp4'
+    );
+    expect(await listed(user)).toBe(2);
+});
+
 test('a video that plays everywhere is served as it is, until a stranger needs a clean copy', async () => {
     const user = await server.addAccount();
     const metadata = { location: '+35.6800+139.7600/', creation_time: '2020-01-01T20:00:00Z' };
