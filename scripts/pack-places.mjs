@@ -35,6 +35,15 @@ const ENGLISH = {
     SE: { Göteborg: 'Gothenburg' },
 };
 
+/** Places, by their region, that people know by a city which the rule in `cityOf` does not find. */
+const KNOWN_AS = {
+    Nevada: { Paradise: 'Las Vegas' },
+    'West Bank': { 'East Jerusalem': 'Jerusalem', 'Old City': 'Jerusalem' },
+};
+
+/** Cities whose districts GeoNames puts in other regions, some as seats of government. */
+const ACROSS_REGIONS = ['Hong Kong', 'Lima'];
+
 /** GeoNames' codes for places that are gone, and for a part of a town. */
 const GONE = ['PPLH', 'PPLQ', 'PPLW'];
 const DISTRICT = 'PPLX';
@@ -63,7 +72,8 @@ function readPlaces(csv) {
  * lies in the built-up area of a much larger city of the same region counts as that city.
  */
 function cityOf(place, places, index) {
-    if (SEATS.includes(place.kind)) return place;
+    const known = KNOWN_AS[place.region]?.[place.name];
+    if (known) return { ...place, name: known };
     const isDistrict = place.kind === DISTRICT;
     const kmTo = (other) =>
         distance(place.longitude, place.latitude, other.longitude, other.latitude);
@@ -72,8 +82,10 @@ function cityOf(place, places, index) {
         const isParent = isDistrict
             ? city.population > place.population && kmTo(city) < 3 * radiusKm + 2
             : city.population > Math.max(LARGE_CITY, 3 * place.population) && kmTo(city) < radiusKm;
-        const isBeside = city.country === place.country && city.region === place.region;
-        return city.kind !== DISTRICT && isBeside && isParent;
+        const isBeside =
+            ACROSS_REGIONS.includes(city.name) ||
+            (city.region === place.region && !SEATS.includes(place.kind));
+        return city.kind !== DISTRICT && city.country === place.country && isBeside && isParent;
     };
     const pull = (city) => city.population / kmTo(city) ** 2;
     const [city] = around(index, place.longitude, place.latitude, Number.POSITIVE_INFINITY, 60)

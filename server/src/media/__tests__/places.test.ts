@@ -25,6 +25,9 @@ test.each([
     ['the Vondelpark', 52.358, 4.8686, 'Amsterdam', 'Netherlands'],
     ['Zermatt', 46.0207, 7.7491, 'Zermatt', 'Switzerland'],
     ['Copacabana', -22.9711, -43.1822, 'Rio de Janeiro', 'Brazil'],
+    ['the Strip', 36.1126, -115.1767, 'Las Vegas', 'United States'],
+    ['Victoria Peak', 22.2759, 114.1455, 'Hong Kong', 'Hong Kong'],
+    ['Miraflores', -12.1318, -77.0305, 'Lima', 'Peru'],
     ['the Icelandic highlands', 64.65, -18.8, null, 'Iceland'],
     ['the middle of the Atlantic', 30, -42, null, null],
 ])('%s', (_, latitude, longitude, city, country) => {
