@@ -59,8 +59,10 @@ export function metadataJob(context: Context): JobKind {
         reserved: CONCURRENCY.metadata,
         isForUpload: () => true,
         isMissing: (eb) => eb.lit(false),
-        async run({ id, storageKey }) {
-            const facts = await context.storage.withFile(storageKey, toolsOf(context).reader.facts);
+        async run({ id, storageKey, mimeType }) {
+            const facts = await context.storage.withFile(storageKey, (path) =>
+                toolsOf(context).reader.facts(path, mimeType)
+            );
             return async (tx) => save(tx, await currentRow(tx, id), facts);
         },
         /** A name or a sidecar can still date a new file. What an earlier run found is kept. */

@@ -77,10 +77,15 @@ const WANTED_TAGS = [
     ...['PNG:ImageWidth', 'PNG:ImageHeight'],
 ];
 
+/** ExifTool spends time on each tag that it is asked for, also on one that a JPEG cannot hold. */
+const JPEG_TAGS = WANTED_TAGS.filter(
+    (tag) => !/^(QuickTime|H264|RIFF|DV|Matroska|ASF|XML|PNG):/.test(tag)
+);
+
 /** `JSONQ` quotes every value, so that a model called 1.10 stays text. */
-export const FACT_ARGS = [
+export const factArgs = (mimeType: string): string[] => [
     ...['-G', '-fast', '-api', 'StructFormat=JSONQ'],
-    ...WANTED_TAGS.map((tag) => `-${tag}`),
+    ...(mimeType === 'image/jpeg' ? JPEG_TAGS : WANTED_TAGS).map((tag) => `-${tag}`),
 ];
 
 /** Trimmed, and without the NULs that pad camera strings and that PostgreSQL refuses. */

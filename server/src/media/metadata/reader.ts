@@ -1,10 +1,10 @@
 import type { ExifTool } from 'exiftool-vendored';
 import { packagePath } from '../../platform/package';
-import { FACT_ARGS, type Facts, factsOf, type Tags } from './facts';
+import { type Facts, factArgs, factsOf, type Tags } from './facts';
 import { RAW_PREVIEW_ARGS, type RawPreviews, rawPreviewsOf } from './raw-previews';
 
 export interface MetadataReader {
-    facts(path: string): Promise<Facts>;
+    facts(path: string, mimeType: string): Promise<Facts>;
     rawPreviews(path: string): Promise<RawPreviews>;
     close(): Promise<void>;
 }
@@ -40,7 +40,7 @@ export function createMetadataReader({
     }
 
     return {
-        facts: async (path) => factsOf(await read(path, FACT_ARGS)),
+        facts: async (path, mimeType) => factsOf(await read(path, factArgs(mimeType))),
         rawPreviews: async (path) => rawPreviewsOf(await read(path, RAW_PREVIEW_ARGS)),
         close: async () => (await starting)?.end(),
     };
