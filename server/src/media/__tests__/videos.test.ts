@@ -1,9 +1,12 @@
 import { readFile } from 'node:fs/promises';
+import { AV_NOPTS_VALUE, AV_SAMPLE_FMT_S16 } from 'node-av/constants';
+import { avChannelLayoutDefault, Frame } from 'node-av/lib';
 import { expect, test } from 'vitest';
 import { makeVideo, type VideoPlan, withTemporaryPath } from '../../../../testing/videos';
 import { writePlayableCopy } from '../video/copy';
 import { framesAt } from '../video/frames';
 import { openInput } from '../video/input';
+import { steadyClock } from '../video/tracks';
 import { drawn, expectColors, quadrants, tryDrawing, UPRIGHT_COLORS, withFile } from './support';
 
 const frame = quadrants(176, 144);
@@ -93,6 +96,23 @@ test("a tape's DV stream is a video", async () => {
     for (const file of [video, await copyOf(video)]) {
         await expectColors((await drawn(file)).preview, UPRIGHT_COLORS, 8);
     }
+});
+
+test('frames of sound that share a packet follow one another in the copy', async () => {
+    const video = await makeVideo({ frames, audio: 'aac' });
+    const times = await withFile(video, (path) => {
+        using input = openInput(path);
+        const setClock = steadyClock(input, input.audio ?? input.video);
+        return [0n, AV_NOPTS_VALUE, AV_NOPTS_VALUE].map((pts) => {
+            using frame = Frame.fromAudioBuffer(Buffer.alloc(960 * 2), {
+                ...{ nbSamples: 960, format: AV_SAMPLE_FMT_S16, sampleRate: 48_000 },
+                channelLayout: avChannelLayoutDefault(1),
+            });
+            setClock(Object.assign(frame, { pts, duration: 3n * 960n }));
+            return frame.pts;
+        });
+    });
+    expect(times).toEqual([0n, 960n, 1920n]);
 });
 
 test('a copy holds nothing about where or when', async () => {

@@ -51,7 +51,10 @@ export function keptTrack(source: Stream): Track {
 const LONGEST_GAP_SEC = 10;
 
 /** Counts from zero and never back, whatever the file's clock does. */
-function steadyClock({ startSec, format }: Input, { timeBase }: Stream): (frame: Frame) => void {
+export function steadyClock(
+    { startSec, format }: Input,
+    { timeBase }: Stream
+): (frame: Frame) => void {
     const mayJump = format.iformat?.name?.startsWith('mpeg');
     let shiftSec = -startSec;
     let nextSec = 0;
@@ -63,7 +66,11 @@ function steadyClock({ startSec, format }: Input, { timeBase }: Stream): (frame:
             atSec = nextSec;
         }
         frame.pts = BigInt(Math.round(atSec / seconds(1n, timeBase)));
-        nextSec = atSec + (seconds(frame.duration, timeBase) || 1 / 30);
+        // Where a packet holds several frames of sound, as in 3GP, each claims the whole packet's time.
+        const lengthSec = frame.isAudio()
+            ? frame.nbSamples / frame.sampleRate
+            : seconds(frame.duration, timeBase);
+        nextSec = atSec + (lengthSec || 1 / 30);
     };
 }
 
