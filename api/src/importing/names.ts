@@ -14,7 +14,7 @@ const LITTER = new RegExp(
 export const isLitter = (name: string): boolean => LITTER.test(name);
 
 const MEDIA_NAME =
-    /\.(jpe?g|jpe|jfif|hei[cf]|hif|avif|png|webp|gif|tiff?|bmp|jxl|dng|cr[23w]|nef|nrw|arw|sr[2f]|orf|rw2|raf|pef|srw|raw|mp4|mp|m4v|mov|qt|webm|mkv|avi|m2?ts|3g[p2]|mpe?g|wmv)$/i;
+    /\.(jpe?g|jpe|jfif|hei[cf]|hif|avif|png|webp|gif|tiff?|bmp|jxl|dng|cr[23w]|nef|nrw|arw|sr[2f]|orf|rw2|raf|pef|srw|mrw|x3f|raw|mp4|mp|m4v|mov|qt|webm|mkv|avi|m2?ts|3g[p2]|mpe?g|wmv)$/i;
 
 /** The server goes by a file's content. The name only tells whether a refusal is a loss. */
 export const isNamedAsMedia = (name: string): boolean => MEDIA_NAME.test(name);

@@ -1,5 +1,6 @@
 import { readFile, stat, writeFile } from 'node:fs/promises';
 import { reasonOf } from '../platform/problem';
+import { findBox } from './boxes';
 import { MAX_STILL_BYTES, Undrawable } from './limits';
 import type { RawPreviews } from './metadata/raw-previews';
 import { detailSize, previewSize, type Size, type Sizing } from './pictures/geometry';
@@ -39,6 +40,8 @@ async function readPicture(
     sizeFor: Sizing
 ): Promise<Decoded> {
     if (/^image\/(hei[cf]|avif)/.test(mimeType)) {
+        // A burst or an animation need not have a still beside its frames.
+        if (!findBox(file, 'meta')) return readVideo(path, sizeFor);
         return (await import('./heif/decode')).decodeHeif(file, sizeFor);
     }
     if (raw) return decodeRaw(file, mimeType, raw, sizeFor);

@@ -1,6 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { crc32 } from 'node:zlib';
+import { crc32, deflateSync } from 'node:zlib';
 import fc from 'fast-check';
 import decodeWithLibheif from 'heic-decode';
 import sharp from 'sharp';
@@ -10,7 +10,8 @@ import { readPhoto } from '../../../../testing/photos';
 import { makeVideo, withTemporaryPath } from '../../../../testing/videos';
 import { draw } from '../draw';
 import { createMetadataReader } from '../metadata/reader';
-import { fromRaster, toRaster } from '../pictures/raster';
+import { fromRaster, type Raster, toRaster } from '../pictures/raster';
+import { tidied } from '../pictures/tidy';
 import { colorsOf, drawn, expectColors, quadrants, tryDrawing, UPRIGHT_COLORS } from './support';
 
 const reader = createMetadataReader({ size: 1, idleMs: 5000 });
@@ -18,6 +19,25 @@ afterAll(() => reader.close());
 
 const picture = () => fromRaster(quadrants(192, 128));
 const sizeOf = (file: Buffer) => sharp(file).metadata();
+
+const [TEXT, SHORT, LONG, BYTES] = [2, 3, 4, 7];
+
+/** Where the body of a `makeTiff` begins. */
+const BODY = 256;
+
+/** Each entry is a tag, a type, a count, and a value or its offset. */
+function makeTiff(entries: number[][], ...body: Buffer[]): Buffer {
+    const head = Buffer.alloc(BODY);
+    head.write('II*\0\x08');
+    head.writeUInt16LE(entries.length, 8);
+    for (const [index, [tag = 0, type = 0, count = 0, value = 0]] of entries.entries()) {
+        head.set(
+            new Uint8Array(Uint32Array.of(tag | (type << 16), count, value).buffer),
+            10 + index * 12
+        );
+    }
+    return Buffer.concat([head, ...body]);
+}
 
 test.each([1, 2, 3, 4, 5, 6, 7, 8])(
     'orientation %i is drawn as a viewer would',
@@ -70,6 +90,57 @@ test.each(['Photos', 'Photos [old]', "Photos, '90s"])(
         await expectColors(drawing.preview, await colorsOf(file));
     }
 );
+
+/** Big-endian EXIF with a colour space, and the index that a camera gives it. */
+function exifSegment(colorSpace: string, index: string): Buffer {
+    const tiff = [
+        '4d4d002a 00000008',
+        '0001 8769 0004 00000001 0000001a 00000000',
+        `0002 a001 0003 00000001 ${colorSpace}0000 a005 0004 00000001 00000038 00000000`,
+        `0001 0001 0002 00000004 ${Buffer.from(index).toString('hex')}00 00000000`,
+    ];
+    return Buffer.from(`ffe1 0052 457869660000 ${tiff.join('')}`.replaceAll(' ', ''), 'hex');
+}
+
+test.each([
+    ['Adobe RGB', 'ffff', 'R03', [232, 36, 36]],
+    ['sRGB', '0001', 'R98', [200, 40, 40]],
+    ['converted to sRGB later', '0001', 'R03', [200, 40, 40]],
+])('a JPEG with no profile that says it is %s shows so', async (_, colorSpace, index, red) => {
+    const jpeg = await picture().jpeg({ quality: 95 }).toBuffer();
+    const file = Buffer.concat([
+        jpeg.subarray(0, 2),
+        exifSegment(colorSpace, index),
+        jpeg.subarray(2),
+    ]);
+    const [found] = await colorsOf((await drawn(file)).preview);
+    expect(found).toEqual(red.map((level) => expect.closeTo(level, -0.9)));
+});
+
+/** A profile for greys whose levels are in proportion to their light. */
+function linearGreyProfile(): Buffer {
+    const profile = Buffer.alloc(156);
+    profile.writeUInt32BE(profile.length);
+    profile.write('\x02\0\0\0mntrGRAYXYZ ', 8);
+    profile.write('acsp', 36);
+    profile.write('\0\0\0\x01kTRC\0\0\0\x90\0\0\0\x0ccurv', 128, 'latin1');
+    return profile;
+}
+
+test('a 16-bit grey scan is drawn through its profile', async () => {
+    const [profile, pixels] = [linearGreyProfile(), Buffer.alloc(64 * 64 * 2, 55)];
+    const entries = [
+        [256, LONG, 1, 64],
+        [257, LONG, 1, 64],
+        [258, SHORT, 1, 16],
+        [262, SHORT, 1, 1],
+        [273, LONG, 1, BODY],
+        [279, LONG, 1, pixels.length],
+        [34_675, BYTES, profile.length, BODY + pixels.length],
+    ];
+    const { preview } = await drawn(makeTiff(entries, pixels, profile), reader);
+    await expectColors(preview, Array(4).fill([128, 128, 128]));
+});
 
 test('CMYK shows the colours of its inks', async () => {
     const file = await picture().withIccProfile('cmyk').jpeg().toBuffer();
@@ -144,6 +215,14 @@ describe('HEIC', () => {
         await expectColors((await drawn(file)).preview);
     });
 
+    test('a sequence with no still is drawn by its first frame', async () => {
+        const file = await makeVideo({ frames: [quadrants(192, 128)], codec: 'libx265' });
+        file.write('msf1', 8);
+        const drawing = await drawn(file);
+        expect(drawing.moving).toBeUndefined();
+        await expectColors(drawing.preview);
+    });
+
     test('a cut-off file shows the tiles that it has', async () => {
         const file = await makeHeic(await toRaster(sharp(readPhoto('meadow')).resize(256, 256)));
         const [whole, cut] = [await drawn(file), await drawn(file.subarray(0, file.length / 2))];
@@ -169,30 +248,70 @@ describe('HEIC', () => {
     });
 });
 
+/** The entries for 8-bit RGB pixels at the start of the body. */
+const entriesOf = ({ width, height, channels, data }: Raster): number[][] => [
+    [256, LONG, 1, width],
+    [257, LONG, 1, height],
+    [258, SHORT, 1, 8],
+    [262, SHORT, 1, 2],
+    [273, LONG, 1, BODY],
+    [277, SHORT, 1, channels],
+    [279, LONG, 1, data.length],
+];
+
+test("a TIFF with 60 MB of Photoshop's layers is drawn", async () => {
+    const [raster, layers] = [quadrants(192, 128), Buffer.alloc(60e6)];
+    const entry = [37_724, BYTES, layers.length, BODY + raster.data.length];
+    const file = makeTiff([...entriesOf(raster), entry], raster.data, layers);
+    await expectColors((await drawn(file, reader)).preview);
+});
+
+test.each([
+    ['infrared', 0, UPRIGHT_COLORS],
+    ['transparency', 2, Array(4).fill([255, 255, 255])],
+])("a TIFF's fourth channel may be %s", async (_, meaning, colors) => {
+    const raster = await toRaster(picture().ensureAlpha(0));
+    const file = makeTiff([...entriesOf(raster), [338, SHORT, 1, meaning]], raster.data);
+    await expectColors((await drawn(file, reader)).preview, colors);
+});
+
 /** TIFF-built, like most RAW files: a turned sensor of 600 by 400, and a JPEG of it. */
 function makeRaw(preview: Buffer, make: string): Buffer {
-    const [SHORT, LONG, TEXT, HEAD] = [3, 4, 2, 256];
     const entries = [
         [256, LONG, 1, 600],
         [257, LONG, 1, 400],
         [259, SHORT, 1, 32_767], // the maker's own compression
-        [271, TEXT, make.length + 1, 200],
+        [271, TEXT, make.length + 1, BODY + preview.length],
         [274, SHORT, 1, 6],
-        [513, LONG, 1, HEAD],
+        [513, LONG, 1, BODY],
         [514, LONG, 1, preview.length],
     ];
-    const head = Buffer.alloc(HEAD);
-    head.write('II*\0\x08');
-    head.write(make, 200);
-    head.writeUInt16LE(entries.length, 8);
-    for (const [index, [tag = 0, type = 0, count = 0, value = 0]] of entries.entries()) {
-        head.set(
-            new Uint8Array(Uint32Array.of(tag | (type << 16), count, value).buffer),
-            10 + index * 12
-        );
-    }
-    return Buffer.concat([head, preview]);
+    return makeTiff(entries, preview, Buffer.from(`${make}\0`));
 }
+
+/** Canon's format before CR2: a heap of records, then their list, then where the list begins. */
+function makeCrw(preview: Buffer, degrees: number): Buffer {
+    const layout = Buffer.from(Int32Array.of(600, 400, 0, degrees, 0, 0, 0).buffer);
+    const list = Buffer.alloc(26);
+    let [at, start] = [list.writeUInt16LE(2), 0];
+    for (const [tag, { length }] of [
+        [0x1810, layout],
+        [0x2007, preview],
+    ] as const) {
+        at = list.writeUInt32LE(start, list.writeUInt32LE(length, list.writeUInt16LE(tag, at)));
+        start += length;
+    }
+    list.writeUInt32LE(start, at);
+    const head = Buffer.from('II\x1a\0\0\0HEAPCCDR'.padEnd(26, '\0'));
+    return Buffer.concat([head, layout, preview, list]);
+}
+
+test.each([90, 270, -90])('a CRW that is turned by %i degrees is upright', async (degrees) => {
+    const preview = await fromRaster(quadrants(200, 300)).rotate(-degrees).jpeg().toBuffer();
+    const drawing = await drawn(makeCrw(preview, degrees), reader);
+    expect(drawing).toMatchObject({ width: 400, height: 600 });
+    await expectColors(drawing.preview);
+});
 
 test('a portrait RAW is upright, at the size of its sensor', async () => {
     const drawing = await drawn(
@@ -223,17 +342,63 @@ test("a motion photo's video is found wherever its maker put it", async () => {
 });
 
 describe('a bad file', () => {
-    test.each(['jpeg', 'png'] as const)('a cut-off %s shows what it has', async (format) => {
-        const file = await sharp(readPhoto('meadow')).resize(400, 300).toFormat(format).toBuffer();
-        const [whole, cut] = [await drawn(file), await drawn(file.subarray(0, file.length * 0.6))];
-        expect((await colorsOf(cut.preview))[0]).toEqual((await colorsOf(whole.preview))[0]);
-    });
+    test.each(['jpeg', 'png', 'webp'] as const)(
+        'a cut-off %s shows what it has',
+        async (format) => {
+            const file = await sharp(readPhoto('meadow'))
+                .resize(400, 300)
+                .toFormat(format)
+                .toBuffer();
+            const [whole, cut] = [
+                await drawn(file),
+                await drawn(file.subarray(0, file.length * 0.6)),
+            ];
+            expect((await colorsOf(cut.preview))[0]).toEqual((await colorsOf(whole.preview))[0]);
+        }
+    );
 
     test('one with no picture says why', async () => {
         const stump = (await picture().jpeg().toBuffer()).subarray(0, 30);
         expect(await tryDrawing(stump)).toEqual({
             problem: expect.stringMatching(/damaged.*\(.+\)/),
         });
+    });
+
+    test.each([
+        [
+            'TIFF that lost its directory',
+            async () =>
+                (await picture().tiff({ compression: 'none' }).toBuffer()).subarray(0, 5000),
+        ],
+        [
+            'PNG whose chunks are garbled',
+            async () => (await picture().png().toBuffer()).fill(255, 33),
+        ],
+        ['Minolta RAW with no preview', async () => Buffer.from('\0MRM'.padEnd(64, '\0'))],
+    ])('a %s is taken, with a reason', async (_, make) => {
+        expect(await tryDrawing(await make(), reader)).toEqual({ problem: expect.any(String) });
+    });
+
+    test('a progressive JPEG shows the scans before a bad sector', async () => {
+        const file = await sharp(readPhoto('meadow')).jpeg({ progressive: true }).toBuffer();
+        const whole = await drawn(file);
+        const at = Math.round(file.length * 0.7);
+        const damaged = await drawn(file.fill('ffc4', at, at + 512, 'hex'));
+        await expectColors(damaged.preview, await colorsOf(whole.preview), 24);
+    });
+
+    test("a PNG's compressed text is never unpacked", async () => {
+        const file = await picture().png().toBuffer();
+        const body = Buffer.concat([
+            Buffer.from('zTXtnote\0\0'),
+            deflateSync(Buffer.alloc(1e6, 'a')),
+        ]);
+        const chunk = Buffer.concat([Buffer.alloc(4), body, Buffer.alloc(4)]);
+        chunk.writeUInt32BE(body.length - 4);
+        chunk.writeUInt32BE(crc32(body), chunk.length - 4);
+        const padded = Buffer.concat([file.subarray(0, 33), chunk, chunk, file.subarray(33)]);
+        expect(tidied(padded)).toEqual(file);
+        await expectColors((await drawn(padded)).preview);
     });
 
     test('a JPEG with hundreds of faults shows its picture', async () => {

@@ -16,10 +16,11 @@ const STEPS = 2 ** 14;
 const toLinear = (level: number): number =>
     level <= 0.04045 ? level / 12.92 : ((level + 0.055) / 1.055) ** 2.4;
 
-const LEVELS = Uint8ClampedArray.from({ length: STEPS + 1 }, (_, step) => {
-    const light = step / STEPS;
-    return 255 * (light <= 0.0031308 ? light * 12.92 : 1.055 * light ** (1 / 2.4) - 0.055);
-});
+/** sRGB's level, from 0 to 255, of a share of full light. */
+export const toLevel = (light: number): number =>
+    255 * (light <= 0.0031308 ? light * 12.92 : 1.055 * light ** (1 / 2.4) - 0.055);
+
+const LEVELS = Uint8ClampedArray.from({ length: STEPS + 1 }, (_, step) => toLevel(step / STEPS));
 
 function tagsOf(profile: Buffer): Map<string, Buffer> {
     const tags = new Map<string, Buffer>();

@@ -46,7 +46,7 @@ export function decodeRaw(
     sizeFor: Sizing
 ): Promise<Decoded> {
     if (raw.hasSensorData || !/tiff|arw/.test(mimeType)) return decodePreview(raw, sizeFor);
-    return decodeStill(file, sizeFor).catch((error) =>
+    return decodeStill(file, sizeFor, { hasSpareChannel: raw.hasSpareChannel }).catch((error) =>
         decodePreview(raw, sizeFor).catch(() => Promise.reject(error))
     );
 }

@@ -1,10 +1,17 @@
-import sharp from 'sharp';
+import sharp, { type Metadata, type SharpOptions } from 'sharp';
 import { assertDrawableSize } from '../limits';
+import { adobeRgbToSrgb, namesAdobeRgb } from './adobe-rgb';
 import { exifTurn, type Size, type Sizing, sizeAfter } from './geometry';
-import { type Decoded, isRgbProfile, portable, toRaster, upright } from './raster';
-
-/** Of a damaged file, whatever can be read. The limit on pixels is our own. */
-const LENIENT = { failOn: 'none', limitInputPixels: false } as const;
+import {
+    type Decoded,
+    fromRaster,
+    isRgbProfile,
+    portable,
+    type Raster,
+    toRaster,
+    upright,
+} from './raster';
+import { tidied } from './tidy';
 
 // An Ultra HDR photo is a plain JPEG too, and its own loader also decodes the gain map.
 sharp.block({ operation: ['VipsForeignLoadUhdr'] });
@@ -20,28 +27,68 @@ function shrinkingName(path: string, full: Size, wanted: Size): string | undefin
     return shrink && !/['"]/.test(path) ? `${path}[shrink=${shrink}]` : undefined;
 }
 
-/** JPEG, PNG, WebP, GIF and TIFF. `path` holds `file`. An `orientation` overrides the file's own. */
-export async function decodeStill(
+/** Well below the size of any TIFF file that honestly needs more than libvips allows. */
+const LARGE_TIFF_BYTES = 10e6;
+
+/**
+ * Of a damaged file, whatever can be read. The limit on pixels is our own. With its other limits,
+ * libvips would give up on a JPEG after 100 faults, which one bad sector can cause, and on a TIFF
+ * that needs 50 MB at once, as a scan in one strip or Photoshop's layers do.
+ */
+function optionsFor(file: Buffer): SharpOptions {
+    const start = file.toString('latin1', 0, 2);
+    const unlimited =
+        start === '\xff\xd8' || (/II|MM/.test(start) && file.length > LARGE_TIFF_BYTES);
+    return { failOn: 'none', limitInputPixels: false, unlimited };
+}
+
+/** Less of a JPEG than this is little but its header. */
+const FEWEST_JPEG_BYTES = 1000;
+
+interface Hints {
+    /** Where the file lies. */
+    path?: string;
+    /** Overrides the file's own. */
+    orientation?: number;
+    hasSpareChannel?: boolean;
+}
+
+async function shrunk(
     file: Buffer,
-    sizeFor: Sizing,
-    { path, orientation }: { path?: string; orientation?: number } = {}
-): Promise<Decoded> {
-    // libvips would give up on a JPEG after 100 faults, which one bad sector can cause.
-    const options = { ...LENIENT, unlimited: file[0] === 0xff };
-    const header = await sharp(file, options).metadata();
-    assertDrawableSize(header);
-    const convertsLate = isRgbProfile(header.icc);
-    const wanted = sizeFor(header);
+    header: Metadata,
+    wanted: Size,
+    { path, hasSpareChannel }: Hints
+): Promise<Raster> {
     const source =
         (header.format === 'jpeg' && path && shrinkingName(path, header, wanted)) || file;
-    const small = await toRaster(
-        sharp(source, { ...options, ignoreIcc: convertsLate }).resize({
-            ...wanted,
-            fit: 'fill',
-            kernel: 'cubic',
-        })
-    );
-    const turn = exifTurn(orientation ?? header.orientation);
+    // An RGB profile is applied after shrinking, if at all.
+    let picture = sharp(source, { ...optionsFor(file), ignoreIcc: isRgbProfile(header.icc) });
+    // sharp passes over the profile of 16-bit grey.
+    if (header.space === 'grey16') picture = picture.pipelineColourspace('b-w');
+    // In one step, sharp would first weigh the colours by the channel, as if it were transparency.
+    if (hasSpareChannel) picture = fromRaster(await toRaster(picture.removeAlpha()));
+    try {
+        return await toRaster(picture.resize({ ...wanted, fit: 'fill', kernel: 'cubic' }));
+    } catch (error) {
+        // One bad scan fails a progressive JPEG whole, though those before it hold the picture.
+        const hasScans = header.format === 'jpeg' && header.isProgressive;
+        if (!hasScans || file.length < FEWEST_JPEG_BYTES) throw error;
+        return shrunk(file.subarray(0, file.length / 2), header, wanted, {});
+    }
+}
+
+/** JPEG, PNG, WebP, GIF and TIFF. */
+export async function decodeStill(
+    stored: Buffer,
+    sizeFor: Sizing,
+    hints: Hints = {}
+): Promise<Decoded> {
+    const file = tidied(stored);
+    const header = await sharp(file, optionsFor(file)).metadata();
+    assertDrawableSize(header);
+    const small = await shrunk(file, header, sizeFor(header), hints);
+    if (!header.icc && namesAdobeRgb(header.exif)) adobeRgbToSrgb(small);
+    const turn = exifTurn(hints.orientation ?? header.orientation);
     return {
         ...(await portable(await upright(small, turn), header.icc)),
         size: sizeAfter(turn, header),
