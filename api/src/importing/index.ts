@@ -1,3 +1,3 @@
-export { isLitter } from './names';
+export { isExportPart, isLitter } from './names';
 export { type ImportFile, type ImportReport, type Note, newReport, pathOf } from './report';
 export { importFiles } from './run';

@@ -26,8 +26,9 @@ export interface ImportReport {
     totalBytes: number;
     doneBytes: number;
     added: number;
+    /** Already in the library, if only since another copy in this import. */
     held: number;
-    /** In Google's trash. */
+    /** In Google's or Apple's trash. */
     trashed: number;
     albums: number;
     /** Passed over because the user has deleted them from the library. */

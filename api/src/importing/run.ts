@@ -5,7 +5,8 @@ import { withDeviceOffset } from '../wall-clock';
 import { fillAlbums } from './albums';
 import { describer } from './describe';
 import { inLanes } from './lanes';
-import { isArchive, isNamedAsMedia } from './names';
+import { motionCopyTest } from './motion-photos';
+import { isArchive, isExportPart, isNamedAsMedia, isUnfinishedDownload } from './names';
 import { type ImportFile, type ImportReport, pathOf } from './report';
 
 /** Up to this size, a file with an unknown ending is sent for the server to judge by its content. */
@@ -31,6 +32,7 @@ const isFinal = (error: unknown): boolean =>
 
 function reasonNotToSend({ name, byteSize }: ImportFile): string | undefined {
     if (byteSize === 0) return 'The file is empty';
+    if (isUnfinishedDownload(name)) return 'Its download did not finish';
     if (isArchive(name)) return 'The file is an archive. Unpack it first';
     if (byteSize > MAX_UNKNOWN_BYTES && !isNamedAsMedia(name)) {
         return 'The file is not named as a photo or a video';
@@ -64,6 +66,7 @@ export async function importFiles(
         files.filter((file) => sidecarKind(file.name)),
         signal
     );
+    const isMotionCopy = motionCopyTest(photos);
     const albums = new Map<string, Set<string>>();
 
     async function patiently<Result>(call: () => Promise<Result>): Promise<Result> {
@@ -103,6 +106,7 @@ export async function importFiles(
     async function take(photo: ImportFile, onProgress: (bytes: number) => void): Promise<void> {
         const { sidecar, albums: titles, isTrashed, broken } = await describe(photo);
         if (isTrashed) return void report.trashed++;
+        if (await isMotionCopy(photo)) return void report.held++;
         const checksum = await photo.checksum(signal);
         const known = await patiently(() =>
             client.assets.check({ checksums: [checksum] }, { signal })
@@ -124,7 +128,8 @@ export async function importFiles(
     }
 
     function refuse(photo: ImportFile, reason: string, mayBeForeign: boolean): void {
-        const list = mayBeForeign && !isNamedAsMedia(photo.name) ? report.foreign : report.failed;
+        const isLoss = !mayBeForeign || isNamedAsMedia(photo.name) || isExportPart(photo.name);
+        const list = isLoss ? report.failed : report.foreign;
         list.push({ path: pathOf(photo), reason });
     }
 

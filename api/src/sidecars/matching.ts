@@ -9,16 +9,16 @@ const TAKEOUT_NAME_LENGTH = 46;
 
 /** What Google Photos appends to an edited copy, which has no sidecar of its own. */
 const EDITED = (
-    'edited,effects,smile,mix,bearbeitet,modifié,editado,editada,ha editado,editat,modificato,' +
-    'bewerkt,edytowane,redigerad,redigeret,redigert,muokattu,upraveno,szerkesztve,düzenlendi,' +
-    'измененный,編集済み,已修改,수정됨'
+    'edited,effects,smile,mix,motion,animation,collage,bearbeitet,modifié,editado,editada,' +
+    'ha editado,editat,modificato,bewerkt,edytowane,redigerad,redigeret,redigert,muokattu,' +
+    'upraveno,upravené,szerkesztve,düzenlendi,измененный,編集済み,已修改,编辑,수정됨'
 ).split(',');
 
 /** macOS stores accents apart from their letters, and Windows ignores case. */
 const folded = (text: string): string => text.normalize('NFC').toLowerCase();
 
 export const sidecarKind = (name: string): string | undefined =>
-    /\.(xmp|json)$/.exec(folded(name))?.[1];
+    /\.(xmp|json|csv)$/.exec(folded(name))?.[1];
 
 /** The same for one folder in every part of a Takeout, zipped or unpacked. */
 export const takeoutFolder = (folder: string): string =>
@@ -28,6 +28,10 @@ function splitName(name: string): [stem: string, extension: string] {
     const dot = name.lastIndexOf('.');
     return dot > 0 ? [name.slice(0, dot), name.slice(dot)] : [name, ''];
 }
+
+/** `.MP`, `.MP~2` and no ending at all are what Takeout gives the video of a motion photo. */
+const mayBeMovingHalf = (name: string): boolean =>
+    /^(\.(mp4|mov|mp)(~\d+)?(\(\d+\))?)?$/i.test(splitName(name)[1]);
 
 function splitNumber(stem: string): [rest: string, number: string] {
     const start = stem.search(/\(\d+\)$/);
@@ -67,8 +71,12 @@ function takeoutSubjects(name: string): Subject[] {
         [withoutEdit(whole), ''],
         splitNumber(withoutEdit(whole)),
     ];
-    // The moving half of a Live Photo shares the still's sidecar.
-    const stills = /^\.(mp4|mov|mp)$/.test(extension) ? ['.heic', '.jpg', '.jpeg', '.mp.jpg'] : [];
+    // The moving half of a photo shares the still's sidecar, and an edit may be in another format.
+    const isEdit = readings.some(([stem]) => stem !== whole && stem !== unnumbered);
+    const stills =
+        isEdit || mayBeMovingHalf(name)
+            ? ['.heic', '.jpg', '.jpeg', '.png', '.dng', `${extension}.jpg`]
+            : [];
     return [extension, '', ...stills].flatMap((ending) =>
         readings.map(([stem, number]) => ({ stem, ending, number }))
     );
@@ -87,22 +95,56 @@ function cutsOf(name: string): string[] {
 }
 
 /** Takeout replaces some punctuation in a file's name, but not in the title inside its sidecar. */
-const lettersOf = (text: string): string => folded(text).replace(/[^\p{L}\p{N}]/gu, '');
+const lettersOf = (text: string): string => folded(text).replace(/[^\p{L}\p{N}()]/gu, '');
+
+const countOf = (number: string): number => Number(number.slice(1, -1));
+
+function sharedLength(a: string, b: string): number {
+    let length = 0;
+    while (length < a.length && a[length] === b[length]) length++;
+    return length;
+}
+
+interface Entry<File> {
+    file: File;
+    number: string;
+    titleLetters?: string;
+}
+
+/** Different long names can be cut to one, and are then numbered. The title tells them apart. */
+function amongCut<File>(rivals: Entry<File>[], { stem, number }: Subject): Entry<File>[] {
+    const letters = lettersOf(stem);
+    const fitting = rivals.filter(
+        ({ titleLetters }) => titleLetters?.startsWith(letters) ?? !stem.endsWith(')')
+    );
+    // A photo keeps one letter more than its sidecar, so it may be numbered among fewer namesakes.
+    const own =
+        fitting.length === rivals.length
+            ? fitting.filter((each) => each.number === number)
+            : fitting.slice(countOf(number), countOf(number) + 1);
+    if (own.length > 0) return own;
+    // An edited copy is numbered instead, once the cut has taken its mark.
+    const isEdit = fitting.length === 1 && stem.length > TAKEOUT_NAME_LENGTH;
+    return !number || isEdit ? fitting : [];
+}
 
 /** Indexes sidecars by name. `titleOf` gives the uncut file name that a Takeout sidecar holds. */
 export function sidecarFinder<File extends FileName>(
     sidecars: File[],
     titleOf: (json: File) => string | undefined
 ): (photo: FileName) => { xmp?: File; json?: File } {
-    const index = new Map<string, { file: File; number: string }[]>();
+    const index = new Map<string, Entry<File>[]>();
     for (const file of sidecars) {
         const kind = sidecarKind(file.name) ?? '';
         const [name, number] =
             kind === 'json' ? subjectOf(file.name) : [splitName(folded(file.name))[0], ''];
+        const title = titleOf(file);
+        const entry = { file, number, titleLetters: title ? lettersOf(title) : undefined };
         const key = `${kind}/${takeoutFolder(file.folder)}/${name}`;
-        const namesakes = index.get(key) ?? [];
-        namesakes.push({ file, number });
-        index.set(key, namesakes);
+        if (!index.get(key)?.push(entry)) index.set(key, [entry]);
+    }
+    for (const namesakes of index.values()) {
+        namesakes.sort((a, b) => countOf(a.number) - countOf(b.number));
     }
 
     return (photo) => {
@@ -111,25 +153,23 @@ export function sidecarFinder<File extends FileName>(
         const named = (kind: string, subject: string) =>
             index.get(`${kind}/${folder}/${subject}`) ?? [];
 
-        /** Of namesakes, the one in the very folder, then the one in the same letter case. */
-        function closest(matches: { file: File }[]): File | undefined {
-            const score = ({ file }: { file: File }): number =>
-                Number(file.folder === photo.folder) * 2 + Number(file.name.startsWith(photo.name));
-            return [...matches].sort((a, b) => score(b) - score(a))[0]?.file;
+        /** Of namesakes, the one in the same letter case, then the one from the same Takeout. */
+        function closest(matches: Entry<File>[]): File | undefined {
+            const isSameCase = (file: File): number => Number(file.name.startsWith(photo.name));
+            const nearness = (file: File): number => sharedLength(file.folder, photo.folder);
+            return matches
+                .map(({ file }) => file)
+                .sort((a, b) => isSameCase(b) - isSameCase(a) || nearness(b) - nearness(a))[0];
         }
 
-        function findJson({ stem, ending, number }: Subject): File | undefined {
-            const subject = stem + ending;
-            const whole = closest(named('json', subject).filter((each) => each.number === number));
-            if (whole) return whole;
-            // Different long names can be cut to one, and are then numbered. The title tells them apart.
-            const rivals = cutsOf(subject).flatMap((cut) => named('json', cut));
-            const fitting = rivals.filter(({ file }) => {
-                const title = titleOf(file);
-                return title ? lettersOf(title).startsWith(lettersOf(stem)) : !stem.endsWith(')');
-            });
-            const numbered = fitting.filter((each) => each.number === number);
-            return closest(numbered.length > 0 || number ? numbered : fitting);
+        function findJson(subject: Subject): File | undefined {
+            const whole = subject.stem + subject.ending;
+            const exact = named('json', whole).filter(({ number }) => number === subject.number);
+            if (exact.length > 0) return closest(exact);
+            const rivals = ([] as Entry<File>[]).concat(
+                ...cutsOf(whole).map((cut) => named('json', cut))
+            );
+            return closest(amongCut(rivals, subject));
         }
 
         let json: File | undefined;

@@ -41,14 +41,15 @@ function importFile(file: File, folder = ''): ImportFile {
 }
 
 async function gather(entry: FileSystemEntry, files: ImportFile[], failed: Note[]): Promise<void> {
-    if (isLitter(entry.name)) return;
     const path = entry.fullPath.slice(1);
+    const folder = path.slice(0, -entry.name.length - 1);
+    if (isLitter(entry.name, folder)) return;
     try {
         if (entry.isFile) {
             const file = await new Promise<File>((...ends) =>
                 (entry as FileSystemFileEntry).file(...ends)
             );
-            files.push(importFile(file, path.slice(0, -entry.name.length - 1)));
+            files.push(importFile(file, folder));
             return;
         }
         const reader = (entry as FileSystemDirectoryEntry).createReader();

@@ -34,6 +34,11 @@ test.each([
     ['IMG_1.MP4', 'IMG_1.HEIC.json', []],
     ['IMG_1(2).MOV', 'IMG_1.HEIC.suppl(2).json', ['IMG_1.HEIC.json']],
     ['PXL_1.MP', 'PXL_1.MP.jpg.json', []],
+    ['PXL_1.MP~2', 'PXL_1.MP~2.jpg.json', ['PXL_1.MP.jpg.json']],
+    ['IMG_1-edited.jpg', 'IMG_1.HEIC.json', []],
+    ['t-1/Takeout/P/a.JPG', 't-2/Takeout/P/a.JPG.json', ['t-1/Takeout/P/a.jpg.json']],
+    ['ben-1/Takeout/P/a.jpg', 'ben-2/Takeout/P/a.jpg.json', ['anna-1/Takeout/P/a.jpg.json']],
+    [`${LONG.slice(0, 47)}(1).jpg`, `${LONG.slice(0, 46)}.json`, []],
     [`${LONG}.jpg`, `${LONG.slice(0, 46)}.json`, []],
     [`${LONG.slice(0, 47)}(1).jpg`, `${LONG.slice(0, 46)}(1).json`, [`${LONG.slice(0, 46)}.json`]],
     [`${'x'.repeat(44)}-ed.jpg`, `${'x'.repeat(44)}.j.json`, []],
@@ -64,6 +69,24 @@ test('long names that were cut to the same are told apart by their titles', () =
     const titles = { [`${cut}.json`]: `${LONG}_a.jpg`, [`${cut}(1).json`]: `${LONG}&b.jpg` };
     expect(match(`${LONG}_b.jpg`, Object.keys(titles), titles)).toBe(`${cut}(1).json`);
     expect(match(`${LONG}_c.jpg`, Object.keys(titles), titles)).toBeUndefined();
+});
+
+test('long names find their sidecars though the two are cut and numbered differently', () => {
+    const cut = LONG.slice(0, 46);
+    const numbered = (count: number): string => (count > 0 ? `(${count})` : '');
+    const counters = fc.uniqueArray(fc.nat(400).map(String), { minLength: 1, maxLength: 30 });
+    const property = fc.property(counters, (endings) => {
+        const sidecars = endings.map((_, index) => `${cut}${numbered(index)}.json`);
+        const titles = Object.fromEntries(
+            sidecars.map((json, index) => [json, `${cut}${endings[index]}.jpg`])
+        );
+        endings.forEach(([kept], index) => {
+            const earlier = endings.slice(0, index).filter(([first]) => first === kept);
+            const photo = `${cut}${kept}${numbered(earlier.length)}.jpg`;
+            expect(match(photo, [...sidecars].reverse(), titles)).toBe(sidecars[index]);
+        });
+    });
+    fc.assert(property, { seed: 1, numRuns: 50 });
 });
 
 test('a name of any length and script finds the sidecar that Takeout writes for it', () => {

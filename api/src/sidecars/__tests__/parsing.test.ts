@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { sidecar } from '../../assets/endpoints';
-import { parseTakeout, parseXmp, writeXmp } from '..';
+import { parseICloudList, parseTakeout, parseXmp, writeXmp } from '..';
 
 const xmp = (attributes: string, elements = ''): string => `<?xpacket begin="" id="W5M0"?>
 <x:xmpmeta xmlns:x="adobe:ns:meta/"><rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#">
@@ -156,4 +156,30 @@ describe('Takeout JSON', () => {
         });
         fc.assert(property, { seed: 3, numRuns: 100 });
     });
+});
+
+describe("iCloud's lists", () => {
+    const read = (...lines: string[]) =>
+        parseICloudList(Buffer.from(`\ufeff${lines.join('\r\n')}\r\n`));
+
+    test.each([
+        ['Saturday June 4,2022 12:11 PM GMT', '2022-06-04T12:11:00.000Z'],
+        ['Friday October 06,2023 12:05 AM GMT', '2023-10-06T00:05:00.000Z'],
+        ['Monday May 2,2011 9:05\u202fPM GMT', '2011-05-02T21:05:00.000Z'],
+        ['Monday January 1,0001 12:00 AM GMT', undefined],
+        ['', undefined],
+    ])('%j is %s', (date, takenAtUtc) => {
+        const facts = { sidecar: { takenAtUtc, isFavorite: true }, albums: [], isTrashed: false };
+        expect(
+            read('imgName,favorite,deleted,originalCreationDate', `"a, ""b"".jpg",yes,no,"${date}"`)
+        ).toEqual({ kind: 'details', photos: [['a, "b".jpg', facts]] });
+    });
+
+    test.each([
+        ['Images', { kind: 'album', names: ['a.jpg'] }],
+        ['imageName', { kind: 'other' }],
+        ['imgName', { kind: 'other' }],
+    ])('the header %s tells what it is', (header, expected) =>
+        expect(read(header, 'a.jpg')).toEqual(expected)
+    );
 });

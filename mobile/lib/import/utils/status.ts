@@ -13,7 +13,7 @@ export function asides(report: ImportReport): string[] {
         missed > 0 && `${formatNumber(missed)} not added`,
         held > 0 && `${formatNumber(held)} already here`,
         albums > 0 && counted(albums, 'album'),
-        trashed > 0 && `${formatNumber(trashed)} left in Google's trash`,
+        trashed > 0 && `${formatNumber(trashed)} left in the export's trash`,
     ].filter((part) => part !== false);
 }
 

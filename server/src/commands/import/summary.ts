@@ -19,9 +19,9 @@ export function summary(report: ImportReport, processing: number): string {
         report.totalFiles === 0
             ? 'Found no photos or videos.'
             : `Added ${counted(added, 'file', 'files')}.`,
-        held > 0 && `${counted(held, 'was', 'were')} already in your library.`,
+        held > 0 && `${counted(held, 'was', 'were')} already in your library, or came twice.`,
         albums > 0 && `Filled ${counted(albums, 'album', 'albums')}.`,
-        trashed > 0 && `Left out ${counted(trashed, 'file', 'files')} from Google's trash.`,
+        trashed > 0 && `Left out ${counted(trashed, 'file', 'files')} from the export's trash.`,
         deleted.length > 0 &&
             `Passed over ${counted(deleted.length, 'file', 'files')} that you had deleted. ` +
                 'Add --restore-deleted to bring them back.',

@@ -1,7 +1,7 @@
 import { type BigIntStats, createReadStream } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
 import { basename, dirname, resolve, sep } from 'node:path';
-import { type ImportFile, isLitter, type Note } from '@gallery/api/importing';
+import { type ImportFile, isExportPart, isLitter, type Note } from '@gallery/api/importing';
 import { sidecarKind } from '@gallery/api/sidecars';
 import { reasonOf } from '../../platform/problem';
 import { streamedFile, unreadable } from './streamed-file';
@@ -25,7 +25,7 @@ function fileOnDisk(path: Buffer, stats: BigIntStats): ImportFile {
     return streamedFile(details, async () => createReadStream(path, { highWaterMark: 2 ** 20 }));
 }
 
-/** Every file under `paths`, through links and into Takeout's zips. What cannot be read goes to `failed`. */
+/** Every file under `paths`, through links and into an export's zips. What cannot be read goes to `failed`. */
 export async function findFiles(paths: string[], failed: Note[]): Promise<ImportFile[]> {
     const files: ImportFile[] = [];
     const seenFolders = new Set<string>();
@@ -39,15 +39,19 @@ export async function findFiles(paths: string[], failed: Note[]): Promise<Import
             const isCutOff = cause.startsWith('End of central directory');
             failed.push({
                 path,
-                reason: isCutOff ? 'The zip is cut off or damaged' : unreadable(error),
+                reason: isCutOff
+                    ? 'The zip is cut off or damaged. Download it again'
+                    : unreadable(error),
             });
         }
     }
 
     async function visitFolder(path: Buffer, isWanted: (name: string) => unknown): Promise<void> {
         const names = await readdir(path, { encoding: 'buffer' });
+        const folder = withSlashes(String(path));
         for (const name of names.sort(Buffer.compare)) {
-            if (!isLitter(String(name)) && isWanted(String(name))) await visit(childOf(path, name));
+            if (!isLitter(String(name), folder) && isWanted(String(name)))
+                await visit(childOf(path, name));
         }
     }
 
@@ -63,7 +67,7 @@ export async function findFiles(paths: string[], failed: Note[]): Promise<Import
                 await visitFolder(path, () => true);
             } else if (!stats.isFile()) {
                 // A pipe or a device, whose reading might never end.
-            } else if ((isNamedByUser ? /\.zip$/i : /^takeout.*\.zip$/i).test(basename(text))) {
+            } else if (/\.zip$/i.test(text) && (isNamedByUser || isExportPart(basename(text)))) {
                 await visitZip(text);
             } else {
                 files.push(fileOnDisk(path, stats));
@@ -74,8 +78,10 @@ export async function findFiles(paths: string[], failed: Note[]): Promise<Import
         }
     }
 
-    for (const path of new Set(paths.map((each) => resolve(each))))
-        await visit(Buffer.from(path), true);
+    for (const path of new Set(paths.map((each) => resolve(each)))) {
+        // Litter that is named among other paths came from the shell's `*`.
+        if (paths.length === 1 || !isLitter(basename(path))) await visit(Buffer.from(path), true);
+    }
     for (const folder of foldersOfLooseFiles) {
         await visitFolder(Buffer.from(folder), sidecarKind).catch((error) =>
             failed.push({ path: folder, reason: unreadable(error) })

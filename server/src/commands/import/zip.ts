@@ -15,7 +15,7 @@ export async function filesInZip(path: string): Promise<ImportFile[]> {
         const parts = yauzl
             .getFileNameLowLevel(flags, entry.fileNameRaw, entry.extraFields, false)
             .split('/');
-        if (parts.some(isLitter)) continue;
+        if (parts.some((part, at) => isLitter(part, parts[at - 1]))) continue;
         const name = parts.pop();
         if (!name) continue;
         const details = {

@@ -1,5 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
-import { mkdir, mkdtemp, symlink, utimes, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, symlink, utimes, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { writeXmp } from '@gallery/api/sidecars';
@@ -7,9 +7,10 @@ import { expect, onTestFinished, test } from 'vitest';
 import { ZipFile } from 'yazl';
 import type { Account } from '../../../../../testing/accounts';
 import { narrowProxy } from '../../../../../testing/narrow-proxy';
-import { makeJpeg } from '../../../../../testing/pictures';
+import { distinct, makeJpeg } from '../../../../../testing/pictures';
 import { gallery } from '../../../../../testing/process';
 import { serverForTests } from '../../../../../testing/server';
+import { makeVideo } from '../../../../../testing/videos';
 
 type Files = Record<string, Buffer | string>;
 
@@ -24,16 +25,19 @@ async function folderOf(files: Files): Promise<string> {
     return root;
 }
 
-function zipOf(files: Files): Promise<Buffer> {
+function zipOf(files: Files, folder = 'Takeout/Google Fotos'): Promise<Buffer> {
     const zip = new ZipFile();
     for (const [path, content] of Object.entries(files)) {
-        zip.addBuffer(Buffer.from(content), `Takeout/Google Fotos/${path}`, {
+        zip.addBuffer(Buffer.from(content), `${folder}/${path}`, {
             compress: path.endsWith('json'),
         });
     }
     zip.end();
     return buffer(zip.outputStream);
 }
+
+const json = (timestamp: number, more = {}): string =>
+    JSON.stringify({ photoTakenTime: { timestamp: String(timestamp) }, ...more });
 
 const run = ({ email, password }: Pick<Account, 'email' | 'password'>, ...args: string[]) =>
     gallery(['import', '--server', server.url, ...args], {
@@ -97,8 +101,6 @@ test('a messy folder goes in, each refusal is named, and a second run undoes no 
 
 test("Takeout's parts are read in place, with sidecars across parts, albums, and no trash", async () => {
     const anna = await server.addAccount();
-    const json = (timestamp: number, more = {}) =>
-        JSON.stringify({ photoTakenTime: { timestamp: String(timestamp) }, ...more });
     const [rome, damaged] = [await makeJpeg(), await makeJpeg({ color: 'red' })];
     const second = await zipOf({
         'Fotos von 2019/a(1).jpg': await makeJpeg(),
@@ -125,7 +127,7 @@ test("Takeout's parts are read in place, with sidecars across parts, albums, and
     });
 
     const { output } = await run(anna, root);
-    expect(output).toContain("Left out 1 file from Google's trash.");
+    expect(output).toContain("Left out 1 file from the export's trash.");
     expect(output).toContain('damaged.jpg: It cannot be read: the zip is damaged here');
     expect(output).toContain('takeout-003.zip: The zip is cut off or damaged');
     expect(await libraryOf(anna)).toEqual({
@@ -142,6 +144,88 @@ test("Takeout's parts are read in place, with sidecars across parts, albums, and
     expect((await anna.api.albums.list()).albums).toMatchObject([
         { title: 'Rom & Ostia', count: 1 },
     ]);
+});
+
+test("Takeout's loose videos get their facts, its motion photos stay one item, and a lost part fails", async () => {
+    const anna = await server.addAccount();
+    const video = await makeVideo({
+        frames: [{ width: 64, height: 48, channels: 3, data: Buffer.alloc(64 * 48 * 3, 120) }],
+    });
+    const motionPhoto = async () => Buffer.concat([await makeJpeg(), video]);
+    const root = await folderOf({
+        'takeout-001.zip': await zipOf({
+            '2019/a.MP.jpg': await motionPhoto(),
+            '2019/b.jpg': await motionPhoto(),
+            '2019/b.MP4': distinct(video),
+            '2019/GH01.MP4.json': json(1_560_000_000, { title: 'GH01.MP4' }),
+            'Rome/GH01.MP4.json': json(1_560_000_000, { title: 'GH01.MP4' }),
+            'Rome/metadata.json': JSON.stringify({ title: 'Rome' }),
+            '2019/MVI.MOV.json': json(1_560_000_000, { title: 'MVI.MOV' }),
+            '2017/MVI.MOV.json': json(1_500_000_000, { title: 'MVI.MOV' }),
+        }),
+        'takeout-002.zip': await zipOf({ '2019/a.MP': video }),
+        'GH01-003.MP4': distinct(video),
+        'MVI-004.MOV': distinct(video),
+        'takeout-005.zip.crdownload': 'PK',
+        'takeout-006.tgz': 'gzip',
+    });
+
+    expect(await run(anna, root)).toEqual({
+        code: 1,
+        output: expect.stringMatching(
+            /Could not be taken:\n.*crdownload: Its download did not finish\n.*tgz: .*Unpack it first/
+        ),
+    });
+    expect(await libraryOf(anna)).toEqual({
+        'a.MP.jpg': expect.anything(),
+        'b.jpg': expect.anything(),
+        'b.MP4': expect.anything(),
+        'GH01-003.MP4': expect.objectContaining({ takenAt: expect.stringMatching(/^2019-06-08/) }),
+        'MVI-004.MOV': expect.objectContaining({ dateSource: 'fileTime' }),
+    });
+    expect((await anna.api.albums.list()).albums).toMatchObject([{ title: 'Rome', count: 1 }]);
+});
+
+test("Apple's exports and libraries give their originals, with iCloud's dates, marks and albums", async () => {
+    const anna = await server.addAccount();
+    const details = (...rows: string[]): string =>
+        ['imgName,favorite,deleted,originalCreationDate', ...rows].join('\n');
+    const root = await folderOf({
+        'iCloud Fotos Teil 1 von 2.zip': await zipOf(
+            {
+                'Photos/a.jpg': await makeJpeg(),
+                'Photos/twin.jpg': await makeJpeg(),
+                'Photos/deleted.jpg': await makeJpeg(),
+                'Photos/Photo Details.csv': details(
+                    'a.jpg,yes,no,"Friday February 4,2022 9:11 PM GMT"',
+                    'twin.jpg,no,no,',
+                    'deleted.jpg,no,yes,'
+                ),
+                'Albums/Winter.csv': 'Images\na.jpg\ntwin.jpg',
+                'Memories/Snow.csv': 'imageName\na.jpg',
+            },
+            'Teil 1'
+        ),
+        'Teil 2/Photos/twin.jpg': await makeJpeg(),
+        'Teil 2/Photos/Photo Details-1.csv': details('twin.jpg,no,no,'),
+        'Teil 2/Recently Deleted/gone.jpg': await makeJpeg(),
+        'Photos Library.photoslibrary/originals/A/A1.jpeg': await makeJpeg(),
+        'Photos Library.photoslibrary/resources/derivatives/A/A1_1_105_c.jpeg': await makeJpeg(),
+        'Photos Library.photoslibrary/database/Photos.sqlite': 'SQLite',
+        '@eaDir/thumb.jpg': await makeJpeg(),
+    });
+
+    const everything = (await readdir(root)).map((name) => join(root, name));
+    const { code, output } = await run(anna, ...everything);
+    expect(code).toBe(0);
+    expect(output).toContain('Added 4 files.');
+    expect(output).not.toContain('Passed over');
+    expect(await libraryOf(anna)).toEqual({
+        'a.jpg': expect.objectContaining({ takenAt: '2022-02-04T21:11:00', isFavorite: true }),
+        'twin.jpg': expect.anything(),
+        'A1.jpeg': expect.anything(),
+    });
+    expect((await anna.api.albums.list()).albums).toMatchObject([{ title: 'Winter', count: 1 }]);
 });
 
 test('a wrong path, address or password gets one line', async () => {
