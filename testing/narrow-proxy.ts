@@ -1,13 +1,18 @@
 import { once } from 'node:events';
-import { createServer, request } from 'node:http';
+import { createServer, type IncomingMessage, request } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 /** A proxy on loopback that answers 413 past `limitBytes` of a body, or hangs up past `cutAfterBytes`. */
 export async function narrowProxy(
     target: string,
-    { limitBytes = Infinity, cutAfterBytes = Infinity }
+    {
+        limitBytes = Infinity,
+        cutAfterBytes = Infinity,
+        onRequest = async (_: IncomingMessage): Promise<void> => {},
+    }
 ): Promise<{ url: string; close(): void }> {
-    const server = createServer((incoming, outgoing) => {
+    const server = createServer(async (incoming, outgoing) => {
+        await onRequest(incoming);
         const { method, headers } = incoming;
         const onward = request(target + incoming.url, { method, headers }, (answer) =>
             answer.pipe(outgoing.writeHead(answer.statusCode ?? 502, answer.headers))

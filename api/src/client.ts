@@ -28,11 +28,11 @@ export interface Client extends JsonCalls {
         details: UploadDetails,
         options?: UploadOptions
     ): Promise<{ id: string; isNew: boolean }>;
-    /** Slower, but it passes a proxy's limit, and goes on from where it was cut, also in a later call. */
+    /** Slower, but it passes a proxy's limit, and goes on from where it was cut. */
     uploadInParts(
         body: UploadBody,
         details: UploadDetails & { checksum: string; byteSize: number },
-        options?: UploadOptions
+        options: UploadOptions & Pick<Transfer, 'begun' | 'onBegun'>
     ): Promise<{ id: string }>;
 }
 
@@ -118,8 +118,7 @@ const sending = ({ signal, onProgress }: UploadOptions = {}): AxiosRequestConfig
 
 function partUploader(http: AxiosInstance): Client['uploadInParts'] {
     const limits: Transfer['limits'] = {};
-    const pathsByChecksum = new Map<string, string>();
-    return async (body, { byteSize, ...details }, { signal, onProgress } = {}) => {
+    return async (body, { byteSize, ...details }, { signal, onProgress, begun, onBegun }) => {
         const reader = partReader(body);
         const id = await sendInParts({
             byteSize,
@@ -135,13 +134,12 @@ function partUploader(http: AxiosInstance): Client['uploadInParts'] {
                 const get = (name: string): string | null => answer.headers[name] ?? null;
                 return { status: answer.status, headers: { get }, text: '' };
             },
-            begun: pathsByChecksum.get(details.checksum),
-            onBegun: (path) => pathsByChecksum.set(details.checksum, path),
+            begun,
+            onBegun,
             onProgress,
             limits,
             signal,
         }).finally(reader.close);
-        pathsByChecksum.delete(details.checksum);
         return { id };
     };
 }

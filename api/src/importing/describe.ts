@@ -11,7 +11,7 @@ import { readICloudLists } from './icloud';
 import { inLanes } from './lanes';
 import { isNamedAsVideo } from './names';
 import { readSidecar } from './read-sidecar';
-import { type ImportFile, pathOf } from './report';
+import { type ImportFile, type ImportReport, pathOf } from './report';
 
 export interface Described extends SidecarFacts {
     /** Sidecars that belong to the photo but could not be read. */
@@ -24,6 +24,7 @@ const PART_NUMBER = /-\d{3}(?=\.\w+$)/;
 /** Reads an export's JSON and lists now, as matching needs them, and each XMP file when its photo's turn comes. */
 export async function describer(
     sidecars: ImportFile[],
+    report: ImportReport,
     signal?: AbortSignal
 ): Promise<(photo: ImportFile) => Promise<Described>> {
     const takeout = new Map<ImportFile, TakeoutFile | Error>();
@@ -31,8 +32,10 @@ export async function describer(
     const describedFolders = new Set<string>();
     const videosByTitle = new Map<string, ImportFile[]>();
     const jsonFiles = sidecars.filter((file) => sidecarKind(file.name) === 'json');
+    report.unreadSidecars = jsonFiles.length;
     await inLanes(jsonFiles, signal, async (file) => {
         const parsed = await readSidecar(file, parseTakeout);
+        report.unreadSidecars--;
         takeout.set(file, parsed);
         if (parsed instanceof Error) return;
         if (parsed.kind === 'album') albumTitles.set(takeoutFolder(file.folder), parsed.title);

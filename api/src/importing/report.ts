@@ -21,6 +21,8 @@ export interface Note {
 
 /** How an import stands. It is updated in place, and its caller draws it as often as it likes. */
 export interface ImportReport {
+    /** Takeout's are all read before the first photo is sent. */
+    unreadSidecars: number;
     totalFiles: number;
     doneFiles: number;
     totalBytes: number;
@@ -41,6 +43,7 @@ export interface ImportReport {
 }
 
 export const newReport = (): ImportReport => ({
+    unreadSidecars: 0,
     totalFiles: 0,
     doneFiles: 0,
     totalBytes: 0,

@@ -1,29 +1,25 @@
 import type { Client } from '../client';
 import { ApiError, reasonOf } from '../errors';
 import { sidecarKind } from '../sidecars';
-import { withDeviceOffset } from '../wall-clock';
 import { fillAlbums } from './albums';
 import { describer } from './describe';
 import { inLanes } from './lanes';
 import { motionCopyTest } from './motion-photos';
 import { isArchive, isExportPart, isNamedAsMedia, isUnfinishedDownload } from './names';
 import { type ImportFile, type ImportReport, pathOf } from './report';
+import { type BegunUploads, isProxyLimit, isUnanswered, sender } from './send';
 
 /** Up to this size, a file with an unknown ending is sent for the server to judge by its content. */
 const MAX_UNKNOWN_BYTES = 200e6;
 const RETRY_AFTER_MS = [500, 2000, 8000];
 
 export interface ImportOptions {
+    begunUploads?: BegunUploads;
     /** Also send what the user has deleted from the library, which brings it back. */
     restoreDeleted?: boolean;
     signal?: AbortSignal;
     retryAfterMs?: number[];
 }
-
-const isUnanswered = (error: unknown): boolean => error instanceof ApiError && error.status === 0;
-
-const isProxyLimit = (error: unknown): boolean =>
-    error instanceof ApiError && error.code === 'proxy_limit';
 
 /** No later file would fare better: the session has ended, or there is no room. */
 const isFinal = (error: unknown): boolean =>
@@ -54,7 +50,12 @@ export async function importFiles(
     client: Client,
     files: ImportFile[],
     report: ImportReport,
-    { restoreDeleted, signal: cancelled, retryAfterMs = RETRY_AFTER_MS }: ImportOptions = {}
+    {
+        begunUploads = new Map(),
+        restoreDeleted,
+        signal: cancelled,
+        retryAfterMs = RETRY_AFTER_MS,
+    }: ImportOptions = {}
 ): Promise<void> {
     const stop = new AbortController();
     const { signal } = stop;
@@ -64,6 +65,7 @@ export async function importFiles(
     report.totalBytes += photos.reduce((sum, photo) => sum + photo.byteSize, 0);
     const describe = await describer(
         files.filter((file) => sidecarKind(file.name)),
+        report,
         signal
     );
     const isMotionCopy = motionCopyTest(photos);
@@ -81,27 +83,7 @@ export async function importFiles(
         return call();
     }
 
-    let smallestRefusedBytes = Infinity;
-
-    /** Whole, which is quickest, and in parts after a cut or a proxy's refusal. */
-    async function send(photo: ImportFile, checksum: string, onProgress: (bytes: number) => void) {
-        const { name: fileName, byteSize, createdAt } = photo;
-        const details = { fileName, fileCreatedAt: withDeviceOffset(createdAt), checksum };
-        const options = { signal, onProgress };
-        if (byteSize < smallestRefusedBytes) {
-            try {
-                return await client.upload(await photo.body(), details, options);
-            } catch (error) {
-                if (isProxyLimit(error)) {
-                    smallestRefusedBytes = Math.min(smallestRefusedBytes, byteSize);
-                } else if (!isUnanswered(error)) throw error;
-            }
-        }
-        const { id } = await patiently(async () =>
-            client.uploadInParts(await photo.body(), { ...details, byteSize }, options)
-        );
-        return { id, isNew: true };
-    }
+    const send = sender(client, { begunUploads, signal, patiently });
 
     async function take(photo: ImportFile, onProgress: (bytes: number) => void): Promise<void> {
         const { sidecar, albums: titles, isTrashed, broken } = await describe(photo);

@@ -114,8 +114,11 @@ interface Entry<File> {
 /** Different long names can be cut to one, and are then numbered. The title tells them apart. */
 function amongCut<File>(rivals: Entry<File>[], { stem, number }: Subject): Entry<File>[] {
     const letters = lettersOf(stem);
-    const fitting = rivals.filter(
-        ({ titleLetters }) => titleLetters?.startsWith(letters) ?? !stem.endsWith(')')
+    // A slice compares many times faster than `startsWith`, and there may be thousands of rivals.
+    const fitting = rivals.filter(({ titleLetters }) =>
+        titleLetters === undefined
+            ? !stem.endsWith(')')
+            : titleLetters.slice(0, letters.length) === letters
     );
     // A photo keeps one letter more than its sidecar, so it may be numbered among fewer namesakes.
     const own =

@@ -68,6 +68,9 @@ async function gather(entry: FileSystemEntry, files: ImportFile[], failed: Note[
 
 type Find = (failed: Note[]) => Promise<ImportFile[]>;
 
+/** Lets Retry, or the same drop again, go on within a large file. */
+const begunUploads = new Map<string, string>();
+
 let waiting: [find: Find, restoreDeleted: boolean][] = [];
 
 /** Files that are added during an upload join it. */
@@ -89,7 +92,7 @@ async function upload(find: Find, restoreDeleted: boolean): Promise<void> {
         const files = await findFiles(report.failed);
         if (signal.aborted || report.stoppedBy) break;
         sidecars.push(files.filter((file) => sidecarKind(file.name)));
-        await importFiles(api, files, report, { restoreDeleted: isWanted, signal });
+        await importFiles(api, files, report, { begunUploads, restoreDeleted: isWanted, signal });
     }
 
     clearInterval(timer);

@@ -1,4 +1,6 @@
-import { Presets, SingleBar } from 'cli-progress';
+import cliProgress from 'cli-progress';
+
+const { Format, Presets, SingleBar } = cliProgress;
 
 /** Shows a bar for the time of `work`. A log gets a line every 10 s. */
 export async function withProgress<Result>(
@@ -6,7 +8,10 @@ export async function withProgress<Result>(
 ): Promise<Result> {
     const bar = new SingleBar(
         {
-            format: '{bar} {percentage}%  {note}  {eta_formatted} left',
+            format: '{bar} {percentage}%  {note}  {eta_formatted}',
+            // With no pace to go by, the library gives "NULL" or "INF".
+            formatTime: (seconds, options) =>
+                seconds > 0 ? `${Format.TimeFormat(seconds, options, 1)} left` : '',
             barsize: 30,
             etaBuffer: 200,
             clearOnComplete: true,

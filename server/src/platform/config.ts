@@ -71,7 +71,7 @@ function readS3(setting: Setting): S3Settings | undefined {
 const isAddressOrRange = (text: string): boolean =>
     /^(loopback|linklocal|uniquelocal)$/.test(text) || isIP(text.replace(/\/\d+$/, '')) > 0;
 
-const userFolders = envPaths('gallery', { suffix: '' });
+export const userFolders = envPaths('gallery', { suffix: '' });
 
 export function readConfig(flags: Flags, env: NodeJS.ProcessEnv = process.env): Config {
     const setting: Setting = (name) => env[`GALLERY_${name}`] || undefined;

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import type { Client } from '../../client';
 import { quotaReached, unreachable } from '../../errors';
 import { addFakeUser, createFakeServer, startFakeSession } from '../../fake';
 import { type ImportFile, importFiles, newReport } from '..';
@@ -22,9 +23,9 @@ function setUp() {
         password: 'sesame',
     });
     const { token } = startFakeSession(server.world, user);
-    async function run(files: ImportFile[]) {
+    async function run(files: ImportFile[], instead: Partial<Client> = {}) {
         const report = newReport();
-        await importFiles(server.client({ token: () => token }), files, report, {
+        await importFiles({ ...server.client({ token: () => token }), ...instead }, files, report, {
             retryAfterMs: [0],
         });
         return report;
@@ -53,4 +54,25 @@ test('a full quota stops the run, while a connection that breaks costs only its 
     const report = await run(photos);
     expect(report.stoppedBy).toBeUndefined();
     expect(report.failed).toHaveLength(photos.length);
+});
+
+test.each([
+    { seconds: 6, percent: 1, way: 'in parts' },
+    { seconds: 6, percent: 10, way: 'whole' },
+    { seconds: 1, percent: 0, way: 'whole' },
+    { seconds: 200, percent: 90, way: 'whole' },
+])('a file at $percent% after $seconds s goes $way', async ({ seconds, percent, way }) => {
+    vi.useFakeTimers({ toFake: ['Date'] });
+    onTestFinished(() => void vi.useRealTimers());
+    const { world, run } = setUp();
+    const report = await run([file('a.mp4', 'x'.repeat(100))], {
+        async upload(_body, _details, options) {
+            vi.setSystemTime(Date.now() + seconds * 1000);
+            options?.onProgress?.(percent);
+            options?.signal?.throwIfAborted();
+            return { id: 'sent whole', isNew: true };
+        },
+    });
+    expect(report).toMatchObject({ added: 1, failed: [] });
+    expect(world.assets).toHaveLength(way === 'in parts' ? 1 : 0);
 });

@@ -51,12 +51,15 @@ function useStatus(): { status?: Status; putAway(): void } {
 
     function statusNow(): Status | undefined {
         if (report && cancel) {
-            const { doneFiles, totalFiles, doneBytes, totalBytes } = report;
+            const { doneFiles, totalFiles, doneBytes, totalBytes, unreadSidecars } = report;
             const count = `${formatNumber(Math.min(doneFiles + 1, totalFiles))} of ${formatNumber(totalFiles)}`;
-            const title = totalFiles === 0 ? 'Looking for photos' : `Uploading ${count}`;
+            const title =
+                unreadSidecars > 0
+                    ? `Reading ${counted(unreadSidecars, 'sidecar')}`
+                    : `Uploading ${count}`;
             return {
                 icon: CloudUpload,
-                title,
+                title: totalFiles === 0 ? 'Looking for photos' : title,
                 timeLeft: uploadLeft,
                 fraction: doneBytes / totalBytes,
             };

@@ -3,15 +3,19 @@ import { type ImportReport, importFiles, newReport } from '@gallery/api/importin
 import { Problem } from '../../platform/problem';
 import { withProgress } from '../progress';
 import { whileSignedIn } from '../sign-in';
+import { begunUploadsOnDisk } from './begun-uploads';
 import { summary } from './summary';
 import { findFiles } from './walk';
 
 const watching = (report: ImportReport, work: Promise<void>): Promise<void> =>
     withProgress((onProgress) => {
         const timer = setInterval(() => {
-            const { doneBytes, totalBytes, doneFiles, totalFiles } = report;
-            if (doneBytes > 0)
-                onProgress(doneBytes, totalBytes, `${doneFiles} of ${totalFiles} files`);
+            const { doneBytes, totalBytes, doneFiles, totalFiles, unreadSidecars } = report;
+            const note =
+                unreadSidecars > 0
+                    ? `${unreadSidecars} sidecars to read`
+                    : `${doneFiles} of ${totalFiles} files`;
+            if (totalBytes > 0) onProgress(doneBytes, totalBytes, note);
         }, 200);
         return work.finally(() => clearInterval(timer));
     });
@@ -27,12 +31,13 @@ export async function importPaths(
         const report = newReport();
         console.error('Looking for photos and videos…');
         const files = await findFiles(paths, report.failed);
+        const begunUploads = await begunUploadsOnDisk();
         const interruption = new AbortController();
         process.once('SIGINT', () => {
             report.stoppedBy = 'Interrupted';
             interruption.abort();
         });
-        const options = { restoreDeleted, signal: interruption.signal };
+        const options = { begunUploads, restoreDeleted, signal: interruption.signal };
         await watching(report, importFiles(client, files, report, options));
         const { processing } = await client.assets.progress().catch(() => ({ processing: 0 }));
         console.log(summary(report, processing));

@@ -22,7 +22,9 @@ function fileOnDisk(path: Buffer, stats: BigIntStats): ImportFile {
         byteSize: Number(stats.size),
         createdAt: birthtime.getTime() > 0 && birthtime < mtime ? birthtime : mtime,
     };
-    return streamedFile(details, async () => createReadStream(path, { highWaterMark: 2 ** 20 }));
+    // Each read takes a whole new buffer, which for a sidecar would be nearly all waste.
+    const highWaterMark = Math.min(2 ** 20, details.byteSize + 1);
+    return streamedFile(details, async () => createReadStream(path, { highWaterMark }));
 }
 
 /** Every file under `paths`, through links and into an export's zips. What cannot be read goes to `failed`. */

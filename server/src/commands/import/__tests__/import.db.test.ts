@@ -44,6 +44,8 @@ const run = ({ email, password }: Pick<Account, 'email' | 'password'>, ...args: 
         GALLERY_EMAIL: email,
         GALLERY_PASSWORD: password,
         TZ: 'Europe/Lisbon',
+        HOME: server.sandbox.dataDir,
+        XDG_CACHE_HOME: server.sandbox.dataDir,
     });
 
 async function libraryOf({ api }: Account) {
@@ -268,4 +270,36 @@ test.each([
         'Ünï.jpg': { checksum: hash('sha1', loose) },
         'b.jpg': { checksum: hash('sha1', zipped) },
     });
+});
+
+test('a second run goes on within a file that the first sent in part', async () => {
+    const anna = await server.addAccount();
+    const large = Buffer.concat([await makeJpeg(), randomBytes(5e6)]);
+    const root = await folderOf({ 'a.jpg': large });
+    const { db } = server.context;
+    const uploads = () =>
+        db.read.selectFrom('uploads').selectAll().where('userId', '=', anna.id).execute();
+    const setQuota = (quotaBytes: number | null) =>
+        db.write((tx) =>
+            tx.updateTable('users').set({ quotaBytes }).where('id', '=', anna.id).execute()
+        );
+    const proxy = await narrowProxy(server.url, {
+        limitBytes: 2e6,
+        onRequest: async ({ method }) => {
+            // With no room left, the last part is refused and the run stops.
+            if (method === 'PATCH') await setQuota(1);
+        },
+    });
+    onTestFinished(proxy.close);
+    expect((await run(anna, root, '--server', proxy.url)).output).toContain(
+        'Stopped with 1 file to go'
+    );
+    const [begun] = await uploads();
+    expect(begun?.received).toBeGreaterThan(3e6);
+
+    await setQuota(null);
+    expect(await run(anna, root)).toMatchObject({ code: 0 });
+    const asset = (await libraryOf(anna))['a.jpg'];
+    expect(asset?.checksum).toBe(hash('sha1', large));
+    expect(await uploads()).toMatchObject([{ id: begun?.id, assetId: asset?.id }]);
 });
