@@ -408,6 +408,16 @@ describe('a bad file', () => {
         await expectColors((await drawn(damaged)).preview);
     });
 
+    test('one that cannot be unpacked says so, and a black one is drawn', async () => {
+        const black = await picture().linear(0).tiff({ compression: 'lzw' }).toBuffer();
+        expect((await drawn(black, reader)).color).toBe(0);
+        const LZMA = 34_925;
+        black.writeUInt16LE(LZMA, black.indexOf('03010300010000000500', 0, 'hex') + 8);
+        expect(await tryDrawing(black, reader)).toEqual({
+            problem: expect.stringMatching(/compression/i),
+        });
+    });
+
     test('one past the limit is refused from its header', async () => {
         const file = await picture().png().toBuffer();
         for (const at of [16, 20]) file.writeUInt32BE(30_000, at);

@@ -77,6 +77,12 @@ async function shrunk(
     }
 }
 
+/** What libvips cannot read, it fills with one colour. Only a strict reading tells that from a picture. */
+async function assertRead(file: Buffer, { data, channels }: Raster): Promise<void> {
+    if (!data.subarray(channels).equals(data.subarray(0, -channels))) return;
+    await toRaster(sharp(file, { ...optionsFor(file), failOn: 'error' }).resize(1, 1));
+}
+
 /** JPEG, PNG, WebP, GIF and TIFF. */
 export async function decodeStill(
     stored: Buffer,
@@ -87,6 +93,7 @@ export async function decodeStill(
     const header = await sharp(file, optionsFor(file)).metadata();
     assertDrawableSize(header);
     const small = await shrunk(file, header, sizeFor(header), hints);
+    await assertRead(file, small);
     if (!header.icc && namesAdobeRgb(header.exif)) adobeRgbToSrgb(small);
     const turn = exifTurn(hints.orientation ?? header.orientation);
     return {
