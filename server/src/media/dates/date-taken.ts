@@ -2,7 +2,6 @@ import { DAY_MS, type DateSource, dayNumber, type Sidecar, wallClockMs } from '@
 import { IANAZone } from 'luxon';
 import { dateInName, type NamedDate } from './file-name';
 import {
-    atOffset,
     isBelievable,
     MINUTE_MS,
     msOf,
@@ -82,7 +81,9 @@ export function dateTaken(evidence: DateEvidence): DateTaken {
     /** The device may have left the zone since, but a name still shows the clock of the place. */
     function placed(stamp: Stamp): Stamp {
         if (zone || 'local' in stamp) return stamp;
-        return atOffset(stamp.utc, offsetByName(named, stamp.utc));
+        const offset = offsetByName(named, stamp.utc);
+        // A long video makes it up to its length too small, so it is not kept as the zone.
+        return offset === undefined ? stamp : { local: stamp.utc + offset * MINUTE_MS };
     }
 
     const capture = evidence.captured.find(believed);

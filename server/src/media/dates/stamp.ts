@@ -11,10 +11,6 @@ export const HOUR_MS = 60 * MINUTE_MS;
 
 export const msOf = (stamp: Stamp): number => ('utc' in stamp ? stamp.utc : stamp.local);
 
-/** A moment, with its wall clock if the offset is known. */
-export const atOffset = (utc: number, offset: number | undefined): Stamp =>
-    offset === undefined ? { utc } : { local: utc + offset * MINUTE_MS, offset };
-
 /** Year, month, day, hour, minute and second, or undefined when no calendar has them. */
 export function calendarMs(parts: number[]): number | undefined {
     const [year = 0, month = 1, day = 1, hour = 0, minute = 0, second = 0] = parts;

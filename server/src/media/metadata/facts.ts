@@ -1,4 +1,4 @@
-import { atOffset, parseClock, parseOffset, type Stamp } from '../dates/stamp';
+import { MINUTE_MS, parseClock, parseOffset, type Stamp } from '../dates/stamp';
 import type { Size } from '../pictures/geometry';
 
 /** ExifTool's values by `Group:Name`. */
@@ -124,7 +124,8 @@ function dateText(tags: Tags, key: string): string {
 function captureDates(tags: Tags): Stamp[] {
     const clockAt = (key: string) => parseClock(dateText(tags, key));
     const stated = parseOffset(OFFSETS.flatMap((key) => textOf(tags[key]) ?? [])[0]);
-    const moment = (utc: number): Stamp => atOffset(utc, stated);
+    const moment = (utc: number): Stamp =>
+        stated === undefined ? { utc } : { local: utc + stated * MINUTE_MS, offset: stated };
 
     const clocks = LOCAL_DATES.flatMap((key) => clockAt(key) ?? []);
     const stamps = LOCAL_DATES.flatMap((key) => {
