@@ -52,6 +52,11 @@ test.describe('with a mouse', () => {
             }),
             'metadata.json': JSON.stringify({ title: 'Rome' }),
             '._a.jpg': 'litter',
+            'b.jpg': await makeJpeg(),
+            'b.jpg.json': JSON.stringify({
+                photoTakenTime: { timestamp: '1560000000' },
+                trashed: true,
+            }),
         };
         await mkdir(join(root, 'Rome'), { recursive: true });
         for (const [name, content] of Object.entries(files))
@@ -62,7 +67,7 @@ test.describe('with a mouse', () => {
         await page.goto('/');
         await expect(page.getByText('No photos yet')).toBeVisible();
         await drop(page, [root]);
-        await expect(strip).toHaveText('Added 1 item1 album');
+        await expect(strip).toContainText('Added 1 item1 not added · 1 album');
         await expect(photo).toBeVisible();
 
         await member.api.assets.trashMany({
@@ -71,6 +76,7 @@ test.describe('with a mouse', () => {
         await drop(page, [root]);
         await expect(strip).toContainText('Nothing new to add');
         await page.getByRole('button', { name: 'See why' }).click();
+        await expect(page.getByRole('dialog')).toContainText("1 file from the export's trash");
         await page.getByRole('button', { name: 'Bring back' }).click();
         await expect(strip).toContainText('Added 1 item');
         expect((await member.api.albums.list()).albums).toMatchObject([

@@ -21,6 +21,8 @@ export interface Note {
 
 /** How an import stands. It is updated in place, and its caller draws it as often as it likes. */
 export interface ImportReport {
+    /** Counted by a caller whose search for files is slow. */
+    foundFiles: number;
     /** Takeout's are all read before the first photo is sent. */
     unreadSidecars: number;
     totalFiles: number;
@@ -43,6 +45,7 @@ export interface ImportReport {
 }
 
 export const newReport = (): ImportReport => ({
+    foundFiles: 0,
     unreadSidecars: 0,
     totalFiles: 0,
     doneFiles: 0,

@@ -1,8 +1,8 @@
 import {
     type ImportFile,
+    type ImportReport,
     importFiles,
     isLitter,
-    type Note,
     newReport,
 } from '@gallery/api/importing';
 import { sidecarKind } from '@gallery/api/sidecars';
@@ -40,7 +40,12 @@ function importFile(file: File, folder = ''): ImportFile {
     };
 }
 
-async function gather(entry: FileSystemEntry, files: ImportFile[], failed: Note[]): Promise<void> {
+interface Search {
+    report: ImportReport;
+    signal: AbortSignal;
+}
+
+async function gather(entry: FileSystemEntry, files: ImportFile[], search: Search): Promise<void> {
     const path = entry.fullPath.slice(1);
     const folder = path.slice(0, -entry.name.length - 1);
     if (isLitter(entry.name, folder)) return;
@@ -50,23 +55,24 @@ async function gather(entry: FileSystemEntry, files: ImportFile[], failed: Note[
                 (entry as FileSystemFileEntry).file(...ends)
             );
             files.push(importFile(file, folder));
+            search.report.foundFiles++;
             return;
         }
         const reader = (entry as FileSystemDirectoryEntry).createReader();
-        for (;;) {
+        while (!search.signal.aborted) {
             // It gives a hundred at a time.
             const some = await new Promise<FileSystemEntry[]>((...ends) =>
                 reader.readEntries(...ends)
             );
             if (some.length === 0) return;
-            await Promise.all(some.map((each) => gather(each, files, failed)));
+            await Promise.all(some.map((each) => gather(each, files, search)));
         }
     } catch {
-        failed.push({ path, reason: UNREADABLE });
+        search.report.failed.push({ path, reason: UNREADABLE });
     }
 }
 
-type Find = (failed: Note[]) => Promise<ImportFile[]>;
+type Find = (search: Search) => Promise<ImportFile[]>;
 
 /** Lets Retry, or the same drop again, go on within a large file. */
 const begunUploads = new Map<string, string>();
@@ -89,7 +95,7 @@ async function upload(find: Find, restoreDeleted: boolean): Promise<void> {
 
     const sidecars: ImportFile[][] = [];
     for (const [findFiles, isWanted] of waiting) {
-        const files = await findFiles(report.failed);
+        const files = await findFiles({ report, signal });
         if (signal.aborted || report.stoppedBy) break;
         sidecars.push(files.filter((file) => sidecarKind(file.name)));
         await importFiles(api, files, report, { begunUploads, restoreDeleted: isWanted, signal });
@@ -115,8 +121,8 @@ export const uploadFiles = (files: File[]): Promise<void> =>
     );
 
 export const uploadFolders = (entries: FileSystemEntry[]): Promise<void> =>
-    upload(async (failed) => {
+    upload(async (search) => {
         const files: ImportFile[] = [];
-        for (const entry of entries) await gather(entry, files, failed);
+        for (const entry of entries) await gather(entry, files, search);
         return files;
     }, false);

@@ -50,7 +50,7 @@ export function DropZone(): ReactElement | null {
     }, []);
     if (!isOver) return null;
     return (
-        <View pointerEvents="none" className="absolute inset-0 bg-surface/95 p-4">
+        <View pointerEvents="none" className="absolute inset-0 bg-surface p-4">
             <View className="flex-1 rounded-[20px] border-2 border-dashed border-action">
                 <Notice
                     icon={FolderUp}

@@ -14,7 +14,7 @@ interface Props extends Pick<SheetProps, 'isOpen' | 'onClose'> {
 }
 
 export function MissedSheet({
-    report: { failed, foreign, deleted },
+    report: { failed, foreign, deleted, trashed },
     onBringBack,
     ...sheet
 }: Props): ReactElement {
@@ -37,6 +37,11 @@ export function MissedSheet({
                         />
                     )}
                 </View>
+            )}
+            {trashed > 0 && (
+                <Text variant="detail" className="rounded-lg bg-wash/20 px-4 py-3">
+                    {counted(trashed, 'file')} from the export's trash
+                </Text>
             )}
             {notes.slice(0, MOST_LISTED).map(({ path, reason }, at) => (
                 // biome-ignore lint/suspicious/noArrayIndexKey: a path may come twice, and the list only grows

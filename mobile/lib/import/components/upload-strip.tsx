@@ -29,7 +29,7 @@ const LINGER_MS = 5000;
 interface Status {
     icon: LucideIcon;
     title: string;
-    timeLeft?: string;
+    note?: string;
     fraction?: number;
 }
 
@@ -60,7 +60,8 @@ function useStatus(): { status?: Status; putAway(): void } {
             return {
                 icon: CloudUpload,
                 title: totalFiles === 0 ? 'Looking for photos' : title,
-                timeLeft: uploadLeft,
+                note:
+                    totalFiles === 0 ? `${counted(report.foundFiles, 'file')} so far` : uploadLeft,
                 fraction: doneBytes / totalBytes,
             };
         }
@@ -72,7 +73,7 @@ function useStatus(): { status?: Status; putAway(): void } {
             return {
                 icon: Hourglass,
                 title: `Preparing ${counted(processing.left, 'item')}`,
-                timeLeft: processingLeft,
+                note: processingLeft,
                 fraction,
             };
         }
@@ -101,7 +102,7 @@ export function UploadStrip(): ReactElement | null {
     const isOnTabs = useIsOnTabs();
     const isWide = useIsWide();
     const [aboveTabs, { bottom }] = [useTabBarInset(), useSafeAreaInsets()];
-    const hasMissed = report !== undefined && missedCount(report) > 0;
+    const hasMissed = report !== undefined && !cancel && missedCount(report) > 0;
     const isAllWell = status?.icon === Check && !hasMissed;
     useEffect(() => {
         if (!isAllWell) return;
@@ -113,19 +114,27 @@ export function UploadStrip(): ReactElement | null {
     const action = retry
         ? { label: 'Retry', onPress: retry }
         : hasMissed && { label: 'See why', onPress: () => setIsListOpen(true) };
-    const detail = [status.timeLeft, ...(report ? asides(report) : [])].filter(Boolean).join(' · ');
+    const detail = [status.note, ...(report && !cancel ? asides(report) : [])]
+        .filter(Boolean)
+        .join(' · ');
     return (
         <View
             role="region"
             aria-label="Upload"
             className={classes(
                 'absolute overflow-hidden border-edge bg-surface',
-                isWide ? 'left-20 mb-4 w-[420px] rounded-2xl border' : 'inset-x-0 border-t'
+                // In a narrower window it would cover Timeline's zoom control.
+                isWide ? 'left-20 mb-20 xl:mb-4 w-[420px] rounded-2xl border' : 'inset-x-0 border-t'
             )}
             style={{ bottom: areAway ? bottom : aboveTabs }}
         >
             <View className="min-h-[66px] flex-row items-center gap-3 py-2 pl-3 pr-1">
-                <View className="h-11 w-11 items-center justify-center rounded-[10px] bg-wash/20">
+                <View
+                    className={classes(
+                        'h-11 w-11 items-center justify-center rounded-[10px] bg-wash/20',
+                        action && !isWide && 'hidden'
+                    )}
+                >
                     <Icon
                         icon={status.icon}
                         tone={status.icon === TriangleAlert ? 'danger' : 'ink'}

@@ -2,23 +2,23 @@ import type { ImportReport } from '@gallery/api/importing';
 import { counted, formatNumber } from '@/utils/format';
 
 /** The files that did not go in and that the user may want to hear about. */
-export const missedCount = ({ failed, foreign, deleted }: ImportReport): number =>
-    failed.length + foreign.length + deleted.length;
+export const missedCount = ({ failed, foreign, deleted, trashed }: ImportReport): number =>
+    failed.length + foreign.length + deleted.length + trashed;
 
-/** `2 not added · 14 already here` */
+/** `2 not added · 14 already here`. A line breaks only between them. */
 export function asides(report: ImportReport): string[] {
-    const { held, trashed, albums } = report;
+    const { held, albums } = report;
     const missed = missedCount(report);
     return [
         missed > 0 && `${formatNumber(missed)} not added`,
         held > 0 && `${formatNumber(held)} already here`,
         albums > 0 && counted(albums, 'album'),
-        trashed > 0 && `${formatNumber(trashed)} left in the export's trash`,
-    ].filter((part) => part !== false);
+    ].flatMap((part) => (part ? part.replaceAll(' ', '\u00a0') : []));
 }
 
-export function outcome({ added, totalFiles, stoppedBy }: ImportReport): string {
+export function outcome({ added, failed, totalFiles, stoppedBy }: ImportReport): string {
     if (stoppedBy)
         return `${stoppedBy}. Added ${formatNumber(added)} of ${formatNumber(totalFiles)}`;
-    return added > 0 ? `Added ${counted(added, 'item')}` : 'Nothing new to add';
+    if (added > 0) return `Added ${counted(added, 'item')}`;
+    return failed.length > 0 ? 'Nothing was added' : 'Nothing new to add';
 }
