@@ -22,7 +22,7 @@ const PHOTO_NAME =
     /\.(jpe?g|jpe|jfif|hei[cf]|hif|avif|png|webp|gif|tiff?|bmp|jxl|dng|cr[23w]|nef|nrw|arw|sr[2f]|orf|rw2|raf|pef|srw|mrw|x3f|raw)$/i;
 
 export const isNamedAsVideo = (name: string): boolean =>
-    /\.(mp4|mp|m4v|mov|qt|webm|mkv|avi|m2?ts|3g[p2]|mpe?g|wmv|flv|mod|tod|vob)$/i.test(name);
+    /\.(mp4|mp|m4v|mov|qt|webm|mkv|avi|m2?ts|3g[p2]|mpe?g|wmv|asf|flv|dv|mod|tod|vob)$/i.test(name);
 
 /** The server goes by a file's content. The name only tells whether a refusal is a loss. */
 export const isNamedAsMedia = (name: string): boolean =>
