@@ -1,6 +1,6 @@
 import { DAY_MS, type DateSource, dayNumber, type Sidecar, wallClockMs } from '@gallery/api';
 import { IANAZone } from 'luxon';
-import { dateInName, type NamedDate } from './file-name';
+import { dateInName } from './file-name';
 import {
     isBelievable,
     MINUTE_MS,
@@ -50,21 +50,10 @@ function sidecarStamp(sidecar: Sidecar, capture: Stamp | undefined): Stamp | und
     return capture && Math.abs(utc - msOf(capture)) <= WIDEST_OFFSET_MS ? undefined : { utc };
 }
 
-const HALF_HOUR_MS = 30 * MINUTE_MS;
-
-/** The offset that makes a name's wall clock and a moment agree, if a zone can have it. */
-function offsetByName(named: NamedDate | undefined, utc: number): number | undefined {
-    if (!named || named.isWholeDay || 'utc' in named.stamp) return undefined;
-    // Upwards, since phones name a video at its start and stamp it at its end.
-    const ms = Math.ceil((named.stamp.local - utc - MINUTE_MS) / HALF_HOUR_MS) * HALF_HOUR_MS;
-    return Math.abs(ms) <= WIDEST_OFFSET_MS ? ms / MINUTE_MS : undefined;
-}
-
 /** The one rule for a date that the user has not edited. No machine's zone or clock enters it. */
 export function dateTaken(evidence: DateEvidence): DateTaken {
     const { zone, uploadedAt } = evidence;
     const fileTime = parseClock(evidence.fileCreatedAt);
-    const named = dateInName(evidence.fileName);
     const believed = (stamp: Stamp | undefined): Stamp | undefined =>
         stamp && isBelievable(stamp, uploadedAt) ? stamp : undefined;
 
@@ -78,18 +67,10 @@ export function dateTaken(evidence: DateEvidence): DateTaken {
         return { takenAt, timezone: zone ?? null, dateSource };
     }
 
-    /** The device may have left the zone since, but a name still shows the clock of the place. */
-    function placed(stamp: Stamp): Stamp {
-        if (zone || 'local' in stamp) return stamp;
-        const offset = offsetByName(named, stamp.utc);
-        // A long video makes it up to its length too small, so it is not kept as the zone.
-        return offset === undefined ? stamp : { local: stamp.utc + offset * MINUTE_MS };
-    }
-
     const capture = evidence.captured.find(believed);
     const sidecar = believed(sidecarStamp(evidence.sidecar, capture));
-    if (sidecar) return settle(placed(sidecar), 'sidecar');
-    if (capture) return settle(placed(capture), 'capture');
+    if (sidecar) return settle(sidecar, 'sidecar');
+    if (capture) return settle(capture, 'capture');
 
     // Copying only ever makes the file system's date later, so an earlier date is the better one.
     const isFileTimeSet = fileTime && Math.abs(fileTime.local - DOS_EPOCH) > DAY_MS;
@@ -97,14 +78,13 @@ export function dateTaken(evidence: DateEvidence): DateTaken {
         (isFileTimeSet && believed(fileTime)) || { utc: uploadedAt },
         'fileTime'
     );
+    const named = dateInName(evidence.fileName);
     if (named && believed(named.stamp)) {
         const date = settle(named.stamp, 'fileName');
         const isEarlier = named.isWholeDay
             ? dayNumber(date.takenAt) < dayNumber(lastResort.takenAt)
             : date.takenAt < lastResort.takenAt;
-        // A name that is later by only some hours was given in a zone further east.
-        const isEastward = offsetByName(named, Date.parse(evidence.fileCreatedAt)) !== undefined;
-        if (isEarlier || isEastward) return date;
+        if (isEarlier) return date;
     }
     const modified = believed(evidence.modified);
     const edited = modified && settle(modified, 'capture');
