@@ -5,6 +5,17 @@
 
 export const DAY_MS = 86_400_000;
 
+export const MONTHS = [
+    ...['January', 'February', 'March', 'April', 'May', 'June', 'July'],
+    ...['August', 'September', 'October', 'November', 'December'],
+];
+
+const SHORT_MONTHS = MONTHS.map((name) => name.slice(0, 3).toLowerCase());
+
+/** From 1 to 12, by the first three letters of an English name. 0 for any other. */
+export const monthNumber = (name = ''): number =>
+    SHORT_MONTHS.indexOf(name.slice(0, 3).toLowerCase()) + 1;
+
 export const wallClockMs = (wallClock: string): number => Date.parse(`${wallClock}Z`);
 
 export const wallClockText = (ms: number): string => new Date(ms).toISOString().slice(0, 19);

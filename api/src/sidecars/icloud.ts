@@ -1,3 +1,4 @@
+import { MONTHS } from '../wall-clock';
 import { compact, decodeText, type SidecarFacts } from './facts';
 
 type ICloudList =
@@ -10,13 +11,11 @@ const FIELD = /(?:^|,)(?:"((?:[^"]|"")*)"|([^,]*))/g;
 const fieldsOf = (line: string): string[] =>
     [...line.matchAll(FIELD)].map(([, quoted, bare = '']) => quoted?.replaceAll('""', '"') ?? bare);
 
-const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
-
 /** `Saturday June 4,2022 12:11 PM GMT` */
 function readMoment(text = ''): string | undefined {
     const match = / (\w{3})\w* (\d\d?), ?(\d{4}) (\d\d?):(\d\d)\s([AP])M GMT$/.exec(text);
     const [, monthName = '', day, year, hour, minute, half] = match ?? [];
-    const month = MONTHS.indexOf(monthName);
+    const month = MONTHS.findIndex((name) => name.slice(0, 3) === monthName);
     if (month < 0 || Number(year) < 1800 || Number(year) > 9000) return undefined;
     const hours = (Number(hour) % 12) + (half === 'P' ? 12 : 0);
     return new Date(

@@ -1,8 +1,15 @@
-import { type AssetFilter, dayText, type Offer, type SearchChoices, type Tile } from '@gallery/api';
+import {
+    type AssetFilter,
+    dayText,
+    MONTHS,
+    type Offer,
+    type SearchChoices,
+    type Tile,
+} from '@gallery/api';
 import type { Database } from '../platform/database';
 import { listTiles } from '../timeline/queries';
 import { dateOffer, yearsOf } from './date-offers';
-import { MONTHS, monthOf, yearOf } from './dates/calendar';
+import { monthOf, yearOf } from './dates/calendar';
 import { parseSentence } from './grammar/parse';
 import { type Library, libraryOf } from './library';
 import { peopleOffers, placeOffers } from './offers';

@@ -1,8 +1,7 @@
-import { MAX_SENTENCE_LENGTH, type Offer, type Suggestion } from '@gallery/api';
+import { MAX_SENTENCE_LENGTH, MONTHS, type Offer, type Suggestion } from '@gallery/api';
 import type { Database } from '../platform/database';
 import { oncePer } from '../platform/once-per';
 import { dateOffer, yearsOf } from './date-offers';
-import { MONTHS } from './dates/calendar';
 import { GLUE } from './grammar/english';
 import { parseSentence } from './grammar/parse';
 import { keysOf, LITERAL, nameKey, type Token, tokenize } from './grammar/tokens';

@@ -3,6 +3,7 @@ import {
     dayStartMs,
     dayText,
     deviceWallClockMs,
+    MONTHS,
     TileFlag,
     wallClockText,
 } from '@gallery/api';
@@ -10,21 +11,6 @@ import type { GridTile } from '../types';
 
 // Written out by hand: these run for every heading of every frame of a scrub, where date-fns's
 // `format` takes too long on Hermes, and they must not pass through the device's time zone.
-
-export const MONTHS = [
-    'January',
-    'February',
-    'March',
-    'April',
-    'May',
-    'June',
-    'July',
-    'August',
-    'September',
-    'October',
-    'November',
-    'December',
-];
 
 export const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 

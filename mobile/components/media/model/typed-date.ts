@@ -1,5 +1,4 @@
-import { dayText } from '@gallery/api';
-import { MONTHS } from './labels';
+import { dayText, MONTHS } from '@gallery/api';
 
 const NOT_A_MONTH = /^(\d+|st|nd|rd|th|of|the|(mon|tue|wed|thu|fri|sat|sun)[a-z]*)$/;
 

@@ -1,3 +1,4 @@
+import { MONTHS, monthNumber } from '@gallery/api';
 import { calendarMs, HALF_OF_DAY, HOUR_MS, hourOfDay, type Stamp } from './stamp';
 
 export interface NamedDate {
@@ -5,11 +6,6 @@ export interface NamedDate {
     /** The name gives only the day, and the stamp is its noon. */
     isWholeDay: boolean;
 }
-
-const MONTHS = [
-    ...['january', 'february', 'march', 'april', 'may', 'june', 'july', 'august', 'september'],
-    ...['october', 'november', 'december'],
-];
 
 const YEAR = String.raw`(?<year>(?:18|19|20)\d\d)`;
 const MONTH = String.raw`(?<month>\d\d?)`;
@@ -54,12 +50,9 @@ const RANDOM =
 /** Pixel phones, OneDrive and Zoom name their files in UTC. */
 const NAMED_IN_UTC = /PXL_\d|_iOS\b|^GMT\d/i;
 
-const monthNumber = (month: string): number =>
-    Number(month) || MONTHS.findIndex((name) => name.startsWith(month.toLowerCase())) + 1;
-
 function dateAt(match: RegExpExecArray): NamedDate | undefined {
     const { year, month = '', day } = match.groups ?? {};
-    const date = [Number(year), monthNumber(month), Number(day)];
+    const date = [Number(year), Number(month) || monthNumber(month), Number(day)];
     const rest = match.input.slice(match.index + match[0].length);
     const [time, ...parts] = rest.match(TIME) ?? [];
     const [hour = 0, ...lesser] = parts.filter(Boolean).map(Number);

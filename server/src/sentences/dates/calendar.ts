@@ -1,4 +1,4 @@
-import { DAY_MS, type DateRange, dayStartMs, dayText } from '@gallery/api';
+import { DAY_MS, type DateRange, dayStartMs, dayText, MONTHS } from '@gallery/api';
 import type { Doubt } from '../grammar/meaning';
 
 export interface Calendar {
@@ -34,11 +34,6 @@ export interface Period {
     recurs?: boolean;
     doubt?: Doubt;
 }
-
-export const MONTHS = [
-    ...['January', 'February', 'March', 'April', 'May', 'June', 'July'],
-    ...['August', 'September', 'October', 'November', 'December'],
-];
 
 export const yearOf = (day: string): number => Number(day.slice(0, 4));
 export const monthOf = (day: string): number => Number(day.slice(5, 7));

@@ -1,3 +1,4 @@
+import { MONTHS, monthNumber } from '@gallery/api';
 import {
     type Calendar,
     capitalised,
@@ -5,7 +6,6 @@ import {
     daysAfter,
     daysFrom,
     lengthOf,
-    MONTHS,
     monthOf,
     monthsFrom,
     type Occasion,
@@ -16,7 +16,7 @@ import {
     weekdayOf,
     yearOf,
 } from './calendar';
-import { MONTH, monthNumber, numberOf, ORDINAL, pattern, type Rule } from './phrase';
+import { MONTH, numberOf, ORDINAL, pattern, type Rule } from './phrase';
 
 const LEAP_YEAR = 2024;
 /** How far back a holiday that moves is listed, when no year is named. */

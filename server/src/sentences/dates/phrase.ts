@@ -70,9 +70,6 @@ export const MONTH =
     '(jan(?:uary)?|febr?(?:uary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|' +
     'sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
 
-export const monthNumber = (name = ''): number =>
-    'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ').indexOf(name.slice(0, 3)) + 1;
-
 /** Two digits mean the latest such year that has begun. */
 export function fullYear(digits: string, thisYear: number): number {
     const number = Number(digits.replace("'", ''));
