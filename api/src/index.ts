@@ -12,6 +12,7 @@ export * from './endpoint';
 export * from './endpoints';
 export * from './errors';
 export * from './fields';
+export * from './groups';
 export * from './links/endpoints';
 export * from './memories/endpoints';
 export * from './people/endpoints';

@@ -1,3 +1,4 @@
+import { addToGroup } from '../groups';
 import {
     parseTakeout,
     parseXmp,
@@ -41,8 +42,7 @@ export async function describer(
         if (parsed.kind === 'album') albumTitles.set(takeoutFolder(file.folder), parsed.title);
         if (parsed.kind !== 'photo') return;
         describedFolders.add(takeoutFolder(file.folder));
-        if (!isNamedAsVideo(parsed.title)) return;
-        if (!videosByTitle.get(parsed.title)?.push(file)) videosByTitle.set(parsed.title, [file]);
+        if (isNamedAsVideo(parsed.title)) addToGroup(videosByTitle, parsed.title, file);
     });
     const photoJson = (file?: ImportFile) => {
         const parsed = file && takeout.get(file);

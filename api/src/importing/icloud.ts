@@ -1,3 +1,4 @@
+import { addToGroup } from '../groups';
 import { parseICloudList, type SidecarFacts, sidecarKind, tidyTitle } from '../sidecars';
 import { readSidecar } from './read-sidecar';
 import { type ImportFile, pathOf } from './report';
@@ -14,9 +15,7 @@ export async function readICloudLists(
         if (list instanceof Error || list.kind === 'other') continue;
         if (list.kind === 'album') {
             const title = tidyTitle(file.name.slice(0, -'.csv'.length).normalize('NFC'));
-            for (const name of list.names) {
-                if (title && !titlesByName.get(name)?.push(title)) titlesByName.set(name, [title]);
-            }
+            if (title) for (const name of list.names) addToGroup(titlesByName, name, title);
             continue;
         }
         for (const [name, facts] of list.photos) {

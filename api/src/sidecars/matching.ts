@@ -1,3 +1,4 @@
+import { addToGroup } from '../groups';
 export interface FileName {
     /** With `/` between its parts. A folder inside a zip continues the zip's own path. */
     folder: string;
@@ -144,7 +145,7 @@ export function sidecarFinder<File extends FileName>(
         const title = titleOf(file);
         const entry = { file, number, titleLetters: title ? lettersOf(title) : undefined };
         const key = `${kind}/${takeoutFolder(file.folder)}/${name}`;
-        if (!index.get(key)?.push(entry)) index.set(key, [entry]);
+        addToGroup(index, key, entry);
     }
     for (const namesakes of index.values()) {
         namesakes.sort((a, b) => countOf(a.number) - countOf(b.number));

@@ -1,4 +1,4 @@
-import { invalid, notFound, type Sidecar, wallClockMs } from '@gallery/api';
+import { addToGroup, invalid, notFound, type Sidecar, wallClockMs } from '@gallery/api';
 import { sql } from 'kysely';
 import { ownedBy } from '../access';
 import type { Context } from '../platform/context';
@@ -47,7 +47,7 @@ export async function shiftDates(tx: Transaction, ids: string[], seconds: number
     const idsByDay = new Map<number, string[]>();
     for (const { id, takenAt } of rows) {
         const { day } = editedDate(takenAt + seconds * 1000);
-        if (!idsByDay.get(day)?.push(id)) idsByDay.set(day, [id]);
+        addToGroup(idsByDay, day, id);
     }
     const takenAt = sql<number>`"takenAt" + ${seconds * 1000}`;
     for (const [day, ofDay] of idsByDay) {

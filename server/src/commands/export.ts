@@ -2,7 +2,7 @@ import { createReadStream, createWriteStream } from 'node:fs';
 import { mkdir, rename, rm, utimes, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { type Asset, type AssetFilter, assetPath, type Client } from '@gallery/api';
+import { type Asset, type AssetFilter, addToGroup, assetPath, type Client } from '@gallery/api';
 import { writeXmp } from '@gallery/api/sidecars';
 import pLimit from 'p-limit';
 import { distinctNames, folded } from '../assets/file-names';
@@ -32,7 +32,7 @@ async function albumTitlesByAsset(client: Client): Promise<Map<string, string[]>
     const titles = new Map<string, string[]>();
     for (const { id: albumId, title } of (await client.albums.list()).albums) {
         for (const id of await idsOf(client, { albumId, scope: 'own' })) {
-            titles.set(id, [...(titles.get(id) ?? []), title]);
+            addToGroup(titles, id, title);
         }
     }
     return titles;

@@ -1,4 +1,4 @@
-import { type DateRange, duringAny, type Offer } from '@gallery/api';
+import { addToGroup, type DateRange, duringAny, type Offer } from '@gallery/api';
 import type { Database } from '../platform/database';
 import { dateAt } from './dates';
 import type { Calendar } from './dates/calendar';
@@ -21,8 +21,7 @@ export async function yearsOf(db: Database, userId: string, library: Library): P
         .execute();
     const years: Years = new Map();
     for (const each of [...own, ...library.sharedDays].sort((a, b) => b.day - a.day)) {
-        const year = String(Math.floor(each.day / 10_000));
-        if (!years.get(year)?.push(each)) years.set(year, [each]);
+        addToGroup(years, String(Math.floor(each.day / 10_000)), each);
     }
     kept.set(library, years);
     return years;

@@ -1,4 +1,4 @@
-import type { Offer, Place, SearchChoices } from '@gallery/api';
+import { addToGroup, type Offer, type Place, type SearchChoices } from '@gallery/api';
 import { oncePer } from '../platform/once-per';
 import { nameKey } from './grammar/tokens';
 import { type Library, totalOf } from './library';
@@ -27,9 +27,7 @@ export const peopleOffers = oncePer(({ people }: Library): Offer[] => {
 const citiesByName = oncePer(({ cities }: Library): Map<string, PlaceCount[]> => {
     const byName = new Map<string, PlaceCount[]>();
     for (const city of cities) {
-        for (const name of LEVELS.map((level) => city[level])) {
-            if (!byName.get(name)?.push(city)) byName.set(name, [city]);
-        }
+        for (const level of LEVELS) addToGroup(byName, city[level], city);
     }
     return byName;
 });
